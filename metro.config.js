@@ -1,0 +1,5 @@
+// Metro calls Promise.withResolvers, which Node 20 lacks.
+require('core-js/actual/promise/with-resolvers');
+const { getDefaultConfig } = require('expo/metro-config');
+
+module.exports = getDefaultConfig(__dirname);
