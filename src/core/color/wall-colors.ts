@@ -1,7 +1,7 @@
 import type { PaintColor } from './types';
 
 /** The editor's color strip. The first seven fit a phone's width, so they span the whole range. */
-export const WALL_COLORS: readonly PaintColor[] = [
+export const WALL_COLORS: readonly (PaintColor & { readonly name: string })[] = [
   { name: 'Sage', hex: '#A3B09A' },
   { name: 'Warm White', hex: '#F1ECE0' },
   { name: 'Navy', hex: '#2F3E55' },
