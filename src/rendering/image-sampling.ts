@@ -1,0 +1,46 @@
+import {
+  FilterMode,
+  MipmapMode,
+  Skia,
+  TileMode,
+  type SkCanvas,
+  type SkImage,
+  type SkPaint,
+  type SkShader,
+} from '@shopify/react-native-skia';
+
+import { createRectangleAtOrigin, limitSize } from '../core/geometry/rectangle';
+import type { Rectangle, RgbaImage, Size } from '../core/geometry/types';
+import { runInDisposalScope } from './disposal-scope';
+import { renderRgbaImage } from './shared-surface';
+
+export function getImageSize(image: SkImage): Size {
+  return { width: image.width(), height: image.height() };
+}
+
+/** Stretches `image` to fill `destination`, with mipmaps so that a reduction does not alias. */
+export function drawScaledImage(
+  canvas: SkCanvas,
+  image: SkImage,
+  destination: Rectangle,
+  paint?: SkPaint,
+): void {
+  const source = createRectangleAtOrigin(getImageSize(image));
+  const mipmapMode = destination.width < source.width ? MipmapMode.Linear : MipmapMode.None;
+  canvas.drawImageRectOptions(image, source, destination, FilterMode.Linear, mipmapMode, paint ?? null);
+}
+
+/** A bilinear shader that stretches `image` to fill `bounds`. The caller disposes the result. */
+export function createImageShader(image: SkImage, bounds: Rectangle, tileMode = TileMode.Clamp): SkShader {
+  const [scaleX, scaleY] = [bounds.width / image.width(), bounds.height / image.height()];
+  return runInDisposalScope((track) => {
+    const matrix = track(Skia.Matrix([scaleX, 0, bounds.x, 0, scaleY, bounds.y, 0, 0, 1]));
+    return image.makeShaderOptions(tileMode, tileMode, FilterMode.Linear, MipmapMode.None, matrix);
+  });
+}
+
+/** Returns the pixels of `image`, reduced so that the long edge is at most `maxEdge`. */
+export function readRgbaImage(image: SkImage, maxEdge: number): RgbaImage {
+  const size = limitSize(getImageSize(image), maxEdge);
+  return renderRgbaImage(size, (canvas) => drawScaledImage(canvas, image, createRectangleAtOrigin(size)));
+}

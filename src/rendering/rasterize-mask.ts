@@ -1,0 +1,132 @@
+import {
+  BlendMode,
+  FillType,
+  PaintStyle,
+  Skia,
+  StrokeCap,
+  StrokeJoin,
+  type SkCanvas,
+  type SkImage,
+} from '@shopify/react-native-skia';
+import { LRUCache } from 'lru-cache';
+
+import type { MaskEdit, MaskShape } from '../core/design/types';
+import {
+  createRectangleAtOrigin,
+  getBoundingRectangle,
+  intersectRectangles,
+  roundRectangleOutward,
+  uniteRectangles,
+} from '../core/geometry/rectangle';
+import type { Rectangle, Size } from '../core/geometry/types';
+import { runInDisposalScope } from './disposal-scope';
+import { drawScaledImage } from './image-sampling';
+import { createRasterMask, readCoverage, renderCoverage, type RasterMask } from './raster-mask';
+
+/** One byte per pixel of `bounds`, whose edges are integers. */
+interface CoverageBuffer {
+  readonly coverage: Uint8Array;
+  readonly bounds: Rectangle;
+}
+
+/** The bytes of the masks before and after the latest edit, which spare the next edit a readback. */
+const recentCoverageByMask = new LRUCache<RasterMask, Uint8Array>({ max: 2, memoMethod: readCoverage });
+
+function getShapeBounds(shape: MaskShape): Rectangle {
+  if (shape.kind === 'raster') return shape.bounds;
+  return getBoundingRectangle(shape.points, shape.kind === 'stroke' ? shape.radius : 0);
+}
+
+/** The pixels of `clip` that `edits` can change, or null when there are none. */
+function getEditBounds(edits: readonly MaskEdit[], clip: Rectangle): Rectangle | null {
+  const rectangles = edits.flatMap(({ shape }) => intersectRectangles(getShapeBounds(shape), clip) ?? []);
+  return rectangles.length > 0 ? roundRectangleOutward(rectangles.reduce(uniteRectangles)) : null;
+}
+
+function copyOverlap(source: CoverageBuffer, destination: CoverageBuffer): void {
+  const overlap = intersectRectangles(source.bounds, destination.bounds);
+  if (!overlap) return;
+  for (let y = overlap.y; y < overlap.y + overlap.height; y++) {
+    const sourceOffset = (y - source.bounds.y) * source.bounds.width + overlap.x - source.bounds.x;
+    destination.coverage.set(
+      source.coverage.subarray(sourceOffset, sourceOffset + overlap.width),
+      (y - destination.bounds.y) * destination.bounds.width + overlap.x - destination.bounds.x,
+    );
+  }
+}
+
+/** Crops `source` to `bounds`, or pads it with zero coverage. */
+function resizeBuffer(source: CoverageBuffer | null, bounds: Rectangle): CoverageBuffer {
+  const buffer = { coverage: new Uint8Array(bounds.width * bounds.height), bounds };
+  if (source) copyOverlap(source, buffer);
+  return buffer;
+}
+
+function drawEdit(
+  canvas: SkCanvas,
+  { operation, shape }: MaskEdit,
+  imageByPath: ReadonlyMap<string, SkImage>,
+): void {
+  runInDisposalScope((track) => {
+    const paint = track(Skia.Paint());
+    paint.setAntiAlias(true);
+    paint.setBlendMode(operation === 'add' ? BlendMode.SrcOver : BlendMode.DstOut);
+    if (shape.kind === 'raster') {
+      drawScaledImage(canvas, imageByPath.get(shape.maskPath)!, shape.bounds, paint);
+    } else if (shape.kind === 'stroke' && shape.points.length === 1) {
+      canvas.drawCircle(shape.points[0].x, shape.points[0].y, shape.radius, paint);
+    } else {
+      const builder = track(Skia.PathBuilder.Make());
+      builder.addPoly([...shape.points], shape.kind === 'polygon');
+      builder.setFillType(FillType.EvenOdd);
+      if (shape.kind === 'stroke') {
+        paint.setStyle(PaintStyle.Stroke);
+        paint.setStrokeWidth(2 * shape.radius);
+        paint.setStrokeCap(StrokeCap.Round);
+        paint.setStrokeJoin(StrokeJoin.Round);
+      }
+      canvas.drawPath(track(builder.build()), paint);
+    }
+  });
+}
+
+/**
+ * Applies `edits` to `previous`, an earlier result or null for an empty mask, and renders only the
+ * pixels that they touch. `imageByPath` holds the image of each raster shape in `edits`.
+ * Returns a new mask cropped to its bounds, whose image the caller disposes, or null when no added
+ * shape intersects the photo.
+ */
+export function rasterizeMask(
+  previous: RasterMask | null,
+  edits: readonly MaskEdit[],
+  photoSize: Size,
+  imageByPath: ReadonlyMap<string, SkImage>,
+): RasterMask | null {
+  const additions = edits.filter(({ operation }) => operation === 'add');
+  const addedBounds = getEditBounds(additions, createRectangleAtOrigin(photoSize));
+  const bounds = previous ? uniteRectangles(previous.bounds, addedBounds ?? previous.bounds) : addedBounds;
+  if (!bounds) return null;
+
+  const previousBuffer = previous && {
+    coverage: recentCoverageByMask.memo(previous),
+    bounds: previous.bounds,
+  };
+  const buffer = resizeBuffer(previousBuffer, bounds);
+  const dirtyBounds = getEditBounds(edits, bounds);
+  if (dirtyBounds) {
+    const coverage = runInDisposalScope((track) =>
+      renderCoverage(dirtyBounds, (canvas) => {
+        if (previous) {
+          const dirtyCoverage = resizeBuffer(buffer, dirtyBounds).coverage;
+          canvas.drawImage(track(createRasterMask(dirtyCoverage, dirtyBounds, dirtyBounds).image), 0, 0);
+        }
+        canvas.translate(-dirtyBounds.x, -dirtyBounds.y);
+        for (const edit of edits) drawEdit(canvas, edit, imageByPath);
+      }),
+    );
+    copyOverlap({ coverage, bounds: dirtyBounds }, buffer);
+  }
+  const mask = createRasterMask(buffer.coverage, bounds, bounds);
+  recentCoverageByMask.set(mask, buffer.coverage);
+  return mask;
+}
