@@ -1,5 +1,5 @@
 const ES_MODULE_PACKAGES =
-  '@shopify/react-native-skia|@material/material-color-utilities|@expo-google-fonts|tinybase|immer|culori|reanimated-color-picker|lucide-react-native|react-error-boundary';
+  '@shopify/react-native-skia|@material/material-color-utilities|@expo-google-fonts|tinybase|immer|culori|reanimated-color-picker|lucide-react-native|react-error-boundary|image-dimensions';
 const DEVICE_TEST_GLOB = '**/*.device.test.ts?(x)';
 
 const commonOptions = {

@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Icon, type IconGlyph } from './icon';
+import { Text } from './text';
+import { type ColorToken, RADIUS, SPACING, useThemeColors } from './theme';
+import { Touchable, type TouchableProps } from './touchable';
+
+export type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger' | 'overlay';
+
+const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorToken; background?: ColorToken }> = {
+  primary: { foreground: 'onAccent', background: 'accent' },
+  secondary: { foreground: 'text', background: 'fill' },
+  plain: { foreground: 'text' },
+  danger: { foreground: 'danger', background: 'fill' },
+  overlay: { foreground: 'onOverlay', background: 'overlay' },
+};
+
+type ButtonProps = Omit<TouchableProps, 'children'> & {
+  label: string;
+  icon?: IconGlyph;
+  variant?: ButtonVariant;
+  isBusy?: boolean;
+};
+
+export function Button({
+  label,
+  icon,
+  variant = 'secondary',
+  isBusy = false,
+  style,
+  onPress,
+  ...props
+}: ButtonProps): ReactElement {
+  const colors = useThemeColors();
+  const { foreground, background } = VARIANT_COLORS[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      onPress={isBusy ? undefined : onPress}
+      style={[styles.control, styles.labeled, background && { backgroundColor: colors[background] }, style]}
+      {...props}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[foreground]} />
+      ) : (
+        icon && <Icon icon={icon} color={foreground} size={20} />
+      )}
+      <Text variant="label" color={foreground} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** A button whose `label` is only its accessible name. */
+export function IconButton({
+  label,
+  icon,
+  variant = 'plain',
+  isBusy = false,
+  style,
+  onPress,
+  ...props
+}: ButtonProps & { icon: IconGlyph }): ReactElement {
+  const colors = useThemeColors();
+  const { foreground, background } = VARIANT_COLORS[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      onPress={isBusy ? undefined : onPress}
+      style={[styles.control, background && { backgroundColor: colors[background] }, style]}
+      {...props}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[foreground]} />
+      ) : (
+        <Icon icon={icon} color={foreground} />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+  },
+  labeled: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,2 @@
+/** An expected failure whose `message` is written for the user and shown as it is. */
+export class UserFacingError extends Error {}
