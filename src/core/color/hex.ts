@@ -1,3 +1,5 @@
+import { clampValue } from '../clamp';
+
 /** sRGB channels, 0 to 255. */
 export type RgbChannels = readonly [red: number, green: number, blue: number];
 
@@ -32,7 +34,7 @@ export function convertHexToRgb(hex: string): RgbChannels {
 /** Rounds each channel and clamps it to 0 to 255. */
 export function convertRgbToHex(channels: RgbChannels): string {
   const packed = channels.reduce(
-    (accumulator, channel) => (accumulator << 8) | Math.min(255, Math.max(0, Math.round(channel))),
+    (accumulator, channel) => (accumulator << 8) | clampValue(Math.round(channel), 0, 255),
     0,
   );
   return `#${packed.toString(16).padStart(6, '0').toUpperCase()}`;

@@ -1,0 +1,76 @@
+import { clampValue } from '../clamp';
+import { convertHexToOklch, convertOklchToHex } from './oklch';
+
+// All lightness and chroma values are in OKLCH.
+const LIGHTEST_PAINT = 0.965;
+const DARKEST_PAINT = 0.28;
+const STEP_COUNT = 6;
+/** Below this chroma a color reads as a neutral, whose hue says little. */
+const NEUTRAL_CHROMA = 0.025;
+
+/** Seven colors of one hue from light to dark, as on a paint strip. `hex` is one of them. */
+export function listLightnessSteps(hex: string): string[] {
+  const color = convertHexToOklch(hex);
+  const position = (LIGHTEST_PAINT - color.lightness) / (LIGHTEST_PAINT - DARKEST_PAINT);
+  // An off-white keeps one lighter step and a near-black one darker step while there is room for it.
+  const [minCount, maxCount] = [position > 0.03 ? 1 : 0, position < 0.97 ? STEP_COUNT - 1 : STEP_COUNT];
+  const lighterCount = clampValue(Math.round(position * STEP_COUNT), minCount, maxCount);
+
+  function listSteps(count: number, endLightness: number, endChromaRatio: number): string[] {
+    const stepFraction = Math.min(1 / count, 0.075 / Math.abs(endLightness - color.lightness));
+    return Array.from({ length: count }, (_, index) => {
+      const fraction = (index + 1) * stepFraction;
+      return convertOklchToHex({
+        lightness: color.lightness + (endLightness - color.lightness) * fraction,
+        chroma: color.chroma * (1 + (endChromaRatio - 1) * fraction),
+        hue: color.hue,
+      });
+    });
+  }
+
+  return [
+    ...listSteps(lighterCount, LIGHTEST_PAINT, 0.25).reverse(),
+    hex,
+    ...listSteps(STEP_COUNT - lighterCount, DARKEST_PAINT, 0.7),
+  ];
+}
+
+/** Muted colors for a feature wall or a door: both neighboring hues, the opposite one and its two neighbors. */
+export function suggestAccentColors(hex: string): string[] {
+  const { lightness, chroma, hue } = convertHexToOklch(hex);
+  const accentLightness = lightness > 0.6 ? Math.min(0.56, lightness - 0.2) : Math.max(0.68, lightness + 0.2);
+  const accentChroma = clampValue(chroma, 0.055, 0.08);
+  return [180, 140, -110, 50, -50].map((hueOffset) =>
+    convertOklchToHex({ lightness: accentLightness, chroma: accentChroma, hue: hue + hueOffset }),
+  );
+}
+
+/** Colors for woodwork and ceilings that share the wall's undertone: a white, an off-white and a near-black. */
+export function suggestTrimColors(hex: string): string[] {
+  const { chroma, hue } = convertHexToOklch(hex);
+  return [
+    { lightness: 0.975, maxChroma: 0.006 },
+    { lightness: 0.91, maxChroma: 0.014 },
+    { lightness: 0.33, maxChroma: 0.016 },
+  ].map(({ lightness, maxChroma }) =>
+    convertOklchToHex({ lightness, chroma: Math.min(chroma, maxChroma), hue }),
+  );
+}
+
+/** Wall colors for the three most colorful of `photoShades`: three tones of each hue and one of the opposite hue. */
+export function suggestColorsFromPhoto(photoShades: readonly string[]): string[] {
+  const shades = photoShades.map(convertHexToOklch).sort((first, second) => second.chroma - first.chroma);
+  const distinctShades = shades.filter(
+    ({ hue }, index) =>
+      !shades.slice(0, index).some((other) => Math.abs(((other.hue - hue + 540) % 360) - 180) < 25),
+  );
+  const suggestions = distinctShades
+    .slice(0, 3)
+    .flatMap(({ chroma, hue }) => [
+      { lightness: 0.88, chroma: Math.min(chroma, 0.028), hue },
+      { lightness: 0.72, chroma: Math.min(chroma, 0.05), hue },
+      { lightness: 0.48, chroma: Math.min(chroma, 0.065), hue },
+      ...(chroma < NEUTRAL_CHROMA ? [] : [{ lightness: 0.78, chroma: 0.032, hue: hue + 180 }]),
+    ]);
+  return [...new Set(suggestions.map(convertOklchToHex))];
+}
