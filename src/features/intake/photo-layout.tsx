@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { MAX_CONTENT_WIDTH, SPACING, useThemeColors } from '../../components/theme';
+import { useLayoutSize } from '../../components/use-layout-size';
+import type { Size } from '../../core/geometry/types';
+
+const SIDE_PANEL_WIDTH = 360;
+
+interface PhotoLayoutProps {
+  renderPhoto: (viewportSize: Size) => ReactNode;
+  /** The controls. */
+  children: ReactNode;
+}
+
+/** A photo on neutral grey, with controls below it, or beside it in landscape. */
+export function PhotoLayout({ renderPhoto, children }: PhotoLayoutProps): ReactElement {
+  const colors = useThemeColors();
+  const { width, height } = useWindowDimensions();
+  const [viewportSize, handleLayout] = useLayoutSize();
+  const isLandscape = width > height;
+  return (
+    <View style={[styles.frame, isLandscape && styles.row]}>
+      <View onLayout={handleLayout} style={[styles.viewport, { backgroundColor: colors.canvas }]}>
+        <View style={styles.photo}>{viewportSize && renderPhoto(viewportSize)}</View>
+      </View>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={isLandscape ? styles.sidePanel : styles.bottomPanel}
+        contentContainerStyle={styles.controls}
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  row: { flexDirection: 'row' },
+  viewport: { flex: 1, overflow: 'hidden' },
+  photo: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  bottomPanel: { flexGrow: 0, maxHeight: '60%' },
+  sidePanel: { flexGrow: 0, width: SIDE_PANEL_WIDTH },
+  controls: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.page,
+    paddingVertical: SPACING.lg,
+  },
+});
