@@ -18,7 +18,7 @@ interface Cluster extends WeightedLab {
   readonly widestAxis: keyof Lab;
 }
 
-const MAX_SHADE_COUNT = 6;
+export const MAX_SHADE_COUNT = 6;
 const MAX_ITERATION_COUNT = 12;
 /** ΔE76. Iteration ends when no center moves farther. */
 const CONVERGENCE_DISTANCE = 0.5;

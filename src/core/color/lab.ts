@@ -3,6 +3,8 @@
  * Hermes. A function with a `target` parameter allocates nothing when the caller passes one.
  */
 
+import { convertHexToRgb, convertRgbToHex } from './hex';
+
 export interface Lab {
   l: number;
   a: number;
@@ -29,7 +31,7 @@ export function convertLinearToSrgb(linear: number): number {
   return linear <= 0.0031308 ? linear * 12.92 : 1.055 * Math.pow(linear, 1 / 2.4) - 0.055;
 }
 
-/** The linear value of each sRGB byte. Hermes indexes a plain array faster than a typed array. */
+/** The linear value of each sRGB byte. */
 export const LINEAR_BY_BYTE: readonly number[] = Array.from({ length: 256 }, (_, byte) =>
   convertSrgbToLinear(byte / 255),
 );
@@ -95,12 +97,12 @@ export function convertLabToRgb(lab: Readonly<Lab>, target?: Rgb): Rgb {
 
 /** `hex` is `#RRGGBB`, in either case. */
 export function convertHexToLab(hex: string, target?: Lab): Lab {
-  const packed = parseInt(hex.slice(1), 16);
-  return convertRgbToLab(packed >> 16, (packed >> 8) & 255, packed & 255, target);
+  const [red, green, blue] = convertHexToRgb(hex);
+  return convertRgbToLab(red, green, blue, target);
 }
 
 /** Returns uppercase `#RRGGBB`, with each channel clamped to the sRGB gamut. */
 export function convertLabToHex(lab: Readonly<Lab>): string {
   const { red, green, blue } = convertLabToRgb(lab);
-  return `#${((red << 16) | (green << 8) | blue).toString(16).padStart(6, '0').toUpperCase()}`;
+  return convertRgbToHex([red, green, blue]);
 }

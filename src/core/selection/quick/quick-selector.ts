@@ -1,3 +1,4 @@
+import { clampValue } from '../../clamp';
 import type { SelectionBarrier } from '../../design/types';
 import type { ImagePoint, Point, RgbaImage, Size } from '../../geometry/types';
 import { rasterizeBarriers } from '../barriers';
@@ -45,7 +46,7 @@ function createSeedSelector(image: RgbaImage, seed: Point, blockedIndices: reado
 }
 
 function convertToPixelIndex(coordinate: number, imageLength: number, pixelCount: number): number {
-  return Math.max(0, Math.min(pixelCount - 1, Math.floor((coordinate * pixelCount) / imageLength)));
+  return clampValue(Math.floor((coordinate * pixelCount) / imageLength), 0, pixelCount - 1);
 }
 
 /** `workingCopy` spans `imageSize`, the coordinate space of seeds and barriers. Needs no preparation. */
