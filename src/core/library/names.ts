@@ -1,0 +1,36 @@
+import { LibraryError } from './library-error';
+
+/** Code points. At 4 bytes each, the name and its extension stay below the 255-byte limit of file systems. */
+const MAX_FILE_NAME_LENGTH = 60;
+
+/** Returns `text` trimmed and otherwise as typed. `maxLength` counts code points. */
+export function validateName(text: string, maxLength: number): string {
+  // TinyBase reserves strings that start with U+FFFC or U+FFFD. iOS dictation can insert the first.
+  const name = text.replace(/^[\s\uFFFC\uFFFD]+/, '').trimEnd();
+  if (/^[\s\u200B-\u200F\u2060]*$/.test(name)) throw new LibraryError('blank-name');
+  if (Array.from(name).length > maxLength) throw new LibraryError('long-name');
+  return name;
+}
+
+function truncateText(text: string, codePointCount: number): string {
+  return Array.from(text).slice(0, codePointCount).join('').trimEnd();
+}
+
+/** Shortens `name` so that the result has at most `maxLength` code points. */
+export function appendNameSuffix(name: string, suffix: string, maxLength: number): string {
+  return truncateText(name, maxLength - suffix.length) + suffix;
+}
+
+export function getNextDesignName(usedNames: readonly string[]): string {
+  const usedNumbers = usedNames.map((name) => Number(/^Design (\d{1,9})$/.exec(name)?.[1] ?? 0));
+  return `Design ${Math.max(usedNames.length, ...usedNumbers) + 1}`;
+}
+
+/** Returns one path segment that Android, iOS and Windows accept and that no URI parser reinterprets. */
+export function createSafeFileName(name: string, extension: string): string {
+  const baseName = name
+    .replace(/[\u202A-\u202E\u2066-\u2069]|\p{Surrogate}/gu, '')
+    .replace(/[\p{Control}\s/\\:*?"<>|%#^`{}[\]]+/gu, ' ')
+    .replace(/^[. ]+|[. ]+$/g, '');
+  return `${truncateText(baseName, MAX_FILE_NAME_LENGTH) || 'Design'}.${extension}`;
+}

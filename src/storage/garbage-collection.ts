@@ -1,0 +1,126 @@
+import { decodeDataFile } from './data-file';
+import { type Database, STORE_DIRECTORY } from './database';
+import {
+  DRAFTS_DIRECTORY,
+  getDesignDirectory,
+  listRevisionPaths,
+  MARKERS_DIRECTORY,
+  readRevision,
+} from './design-files';
+import { readDraft } from './draft-repository';
+import { DIRECTORY_TABLE_IDS, type RowChange, STORE_FILE } from './store-schema';
+import { Tables } from './tables';
+
+export const QUARANTINE_DIRECTORY = 'quarantine';
+
+interface Collection {
+  readonly database: Database;
+  /** The live store and each valid retained generation. */
+  readonly snapshots: readonly Database['tables'][];
+  /** Designs that have a draft or that this launch has written to. */
+  readonly skippedDesignIds: Set<string>;
+  readonly removeEntry: (path: string) => Promise<void>;
+}
+
+async function readGenerations({
+  files,
+}: Database): Promise<{ snapshots: Tables[]; damagedPaths: string[] }> {
+  const snapshots: Tables[] = [];
+  const damagedPaths: string[] = [];
+  for (const name of await files.listDirectory(STORE_DIRECTORY)) {
+    const path = `${STORE_DIRECTORY}/${name}`;
+    const { data } = decodeDataFile(STORE_FILE, await files.readFile(path));
+    if (data) snapshots.push(new Tables(data.tablesJson));
+    else damagedPaths.push(path);
+  }
+  return { snapshots, damagedPaths };
+}
+
+async function removeSupersededDrafts({
+  database,
+  skippedDesignIds,
+  removeEntry,
+}: Collection): Promise<void> {
+  for (const id of await database.files.listDirectory(DRAFTS_DIRECTORY)) {
+    if (skippedDesignIds.has(id) || (await readDraft(database, id))) skippedDesignIds.add(id);
+    else await removeEntry(`${DRAFTS_DIRECTORY}/${id}`);
+  }
+}
+
+async function removeUnownedDirectories({
+  database,
+  snapshots,
+  skippedDesignIds,
+  removeEntry,
+}: Collection): Promise<void> {
+  for (const tableId of DIRECTORY_TABLE_IDS) {
+    const rowIds = new Set(snapshots.flatMap((snapshot) => snapshot.listRowIds(tableId)));
+    for (const id of await database.files.listDirectory(tableId)) {
+      if (!rowIds.has(id) && !skippedDesignIds.has(id)) await removeEntry(`${tableId}/${id}`);
+    }
+  }
+}
+
+async function removeFilesExcept(
+  collection: Collection,
+  directory: string,
+  keptPaths: readonly string[],
+): Promise<void> {
+  for (const name of await collection.database.files.listDirectory(directory)) {
+    const path = `${directory}/${name}`;
+    if (keptPaths.includes(path)) continue;
+    if (keptPaths.some((keptPath) => keptPath.startsWith(`${path}/`)))
+      await removeFilesExcept(collection, path, keptPaths);
+    else await collection.removeEntry(path);
+  }
+}
+
+async function removeSupersededFiles(collection: Collection, designId: string): Promise<void> {
+  const { database, snapshots } = collection;
+  const directory = getDesignDirectory(designId);
+  const rows = snapshots.flatMap((snapshot) => snapshot.findRow('designs', designId) ?? []);
+  const rowByRevisionId = new Map(rows.map((row) => [row.revisionId, row]));
+  const keptPaths: string[] = [];
+  for (const [revisionId, row] of rowByRevisionId) {
+    const design = await readRevision(database, designId, row);
+    // The references of a damaged design file are unknown, so every file stays.
+    if (!design) return;
+    keptPaths.push(...listRevisionPaths(design, revisionId).map((path) => `${directory}/${path}`));
+  }
+  await removeFilesExcept(collection, directory, keptPaths);
+  if (rowByRevisionId.size <= 1) await database.files.deleteEntry(`${MARKERS_DIRECTORY}/${designId}`);
+}
+
+/**
+ * Removes the files of earlier launches that no retained generation and no draft refers to. After
+ * corruption they are quarantined instead of deleted, since the damaged generation may refer to them.
+ */
+export async function collectGarbage(database: Database): Promise<void> {
+  const { files, tables, activeDesignIds } = database;
+  const { snapshots, damagedPaths } = await readGenerations(database);
+  const hasCorruption = database.loadStatus === 'recovered' || damagedPaths.length > 0;
+  const quarantineDirectory = `${QUARANTINE_DIRECTORY}/${database.getTime()}`;
+  const collection: Collection = {
+    database,
+    snapshots: [tables, ...snapshots],
+    skippedDesignIds: new Set(activeDesignIds),
+    removeEntry: (path) =>
+      hasCorruption ? files.moveEntry(path, `${quarantineDirectory}/${path}`) : files.deleteEntry(path),
+  };
+
+  await removeSupersededDrafts(collection);
+  await removeUnownedDirectories(collection);
+  for (const designId of await files.listDirectory(MARKERS_DIRECTORY)) {
+    if (!collection.skippedDesignIds.has(designId)) await removeSupersededFiles(collection, designId);
+  }
+
+  const tombstoneDeletions = tables
+    .listRowIds('deletedDesigns')
+    .filter((id) => !activeDesignIds.has(id))
+    .map((id): RowChange => ({ tableId: 'deletedDesigns', id, row: null }));
+  // The new generation drops the verified journal, so later damage to a file rolls nothing back.
+  if (hasCorruption || database.hasLoadedJournal || tombstoneDeletions.length > 0)
+    await database.commit(tombstoneDeletions);
+  // These go last: while one remains, an interrupted collection is repeated in quarantine mode.
+  for (const path of damagedPaths) await collection.removeEntry(path);
+}
