@@ -1,8 +1,7 @@
 import { MAX_PAINT_LABEL_LENGTH } from '../color/paint-color';
 import type { PaintColor } from '../color/types';
+import { MAX_CATALOG_COLOR_COUNT } from '../library/limits';
 import { UserFacingError } from '../user-facing-error';
-
-export const MAX_CATALOG_COLOR_COUNT = 50_000;
 
 /** The entries that were skipped for one reason. */
 export interface SkippedEntries {

@@ -1,4 +1,4 @@
-import { convertRgbToHex, type HexParseResult, parseHexColor } from '../color/hex';
+import { type HexParseResult, parseHexColor, parseRgbColor } from '../color/hex';
 import { createPaintColor } from '../color/paint-color';
 import type { PaintColor } from '../color/types';
 import { type ColumnName, type CsvHeader, normalizeHeaderName } from './csv-columns';
@@ -25,15 +25,9 @@ function parseHexCell(cell: string): HexParseResult {
 
 function parseChannelCells(cells: readonly string[]): HexParseResult {
   // Three decimal places could also be a thousands group, so only one or two are accepted.
-  const [red, green, blue] = cells.map((cell) => (/^\d+([.,]00?)?$/.test(cell) ? parseInt(cell, 10) : NaN));
-  if (cells.length === 3 && Math.max(red, green, blue) <= 255) {
-    return { isValid: true, hex: convertRgbToHex([red, green, blue]) };
-  }
-  const isFractional = cells.every((cell) => /^(0?[.,]\d+|0|1([.,]0+)?)$/.test(cell));
-  return {
-    isValid: false,
-    reason: isFractional ? FRACTIONAL_CHANNEL_REASON : 'R, G and B are not all whole numbers from 0 to 255.',
-  };
+  const result = parseRgbColor(cells.map((cell) => cell.replace(/[.,]00?$/, '')));
+  const isFractional = !result.isValid && cells.every((cell) => /^(0?[.,]\d+|0|1([.,]0+)?)$/.test(cell));
+  return isFractional ? { isValid: false, reason: FRACTIONAL_CHANNEL_REASON } : result;
 }
 
 /** The hex column takes precedence. R, G and B are used where it is empty or invalid. */

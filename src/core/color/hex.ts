@@ -25,6 +25,14 @@ export function parseHexColor(text: string): HexParseResult {
   return { isValid: true, hex: `#${sixDigits.toUpperCase()}` };
 }
 
+/** `channelTexts` holds red, green and blue as decimal integers. */
+export function parseRgbColor(channelTexts: readonly string[]): HexParseResult {
+  const [red, green, blue] = channelTexts.map((text) => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN));
+  return channelTexts.length === 3 && Math.max(red, green, blue) <= 255
+    ? { isValid: true, hex: convertRgbToHex([red, green, blue]) }
+    : { isValid: false, reason: 'Red, green and blue must be whole numbers from 0 to 255.' };
+}
+
 /** `hex` must be `#RRGGBB`. */
 export function convertHexToRgb(hex: string): RgbChannels {
   const packed = parseInt(hex.slice(1), 16);

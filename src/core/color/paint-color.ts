@@ -13,11 +13,11 @@ export function createPaintColor(hex: string, identity: PaintIdentity): PaintCol
   return { hex, ...(name && { name }), ...(brand && { brand }), ...(code && { code }) };
 }
 
-export function isSamePaint(first: PaintColor, second: PaintColor): boolean {
+export function isSamePaint(first: PaintColor | null, second: PaintColor | null): boolean {
   return (
-    first.hex === second.hex &&
-    first.name === second.name &&
-    first.brand === second.brand &&
-    first.code === second.code
+    first?.hex === second?.hex &&
+    first?.name === second?.name &&
+    first?.brand === second?.brand &&
+    first?.code === second?.code
   );
 }

@@ -1,0 +1,52 @@
+import type { ReactElement, Ref } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { SPACING } from '../../components/theme';
+import { isSamePaint } from '../../core/color/paint-color';
+import type { PaintColor } from '../../core/color/types';
+import { CATALOG_COLUMN_COUNT, CatalogColorTile } from './catalog-color-tile';
+
+interface CatalogGridProps {
+  ref?: Ref<FlatList<PaintColor>>;
+  /** Scrolls with the grid. */
+  header: ReactElement;
+  colors: readonly PaintColor[];
+  selectedColor: PaintColor | null;
+  onSelect: (color: PaintColor) => void;
+}
+
+/** A virtualized grid of named colors. */
+export function CatalogGrid({
+  ref,
+  header,
+  colors,
+  selectedColor,
+  onSelect,
+}: CatalogGridProps): ReactElement {
+  return (
+    <FlatList
+      ref={ref}
+      data={colors}
+      numColumns={CATALOG_COLUMN_COUNT}
+      renderItem={({ item }) => (
+        <CatalogColorTile color={item} isSelected={isSamePaint(item, selectedColor)} onSelect={onSelect} />
+      )}
+      ListHeaderComponent={header}
+      initialNumToRender={6}
+      windowSize={7}
+      // On Android, clipping detaches the header's text fields and so drops their focus.
+      removeClippedSubviews={false}
+      keyboardShouldPersistTaps="handled"
+      columnWrapperStyle={styles.row}
+      contentContainerStyle={styles.content}
+      style={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { paddingHorizontal: SPACING.page, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  // The negative margin offsets the tiles' selection rings.
+  row: { marginHorizontal: -SPACING.xs },
+});

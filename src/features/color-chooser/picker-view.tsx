@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../components/text';
+import { TextField } from '../../components/text-field';
+import { SPACING } from '../../components/theme';
+import type { PaintColor } from '../../core/color/types';
+import { WALL_COLORS } from '../../core/color/wall-colors';
+import { HuePicker } from './hue-picker';
+import type { ColorEntry } from './use-color-entry';
+
+const CHANNEL_LABELS = ['Red', 'Green', 'Blue'];
+
+interface PickerViewProps {
+  color: PaintColor | null;
+  entry: ColorEntry;
+  onPreview: (color: PaintColor) => void;
+  onChange: (color: PaintColor) => void;
+}
+
+export function PickerView({ color, entry, onPreview, onChange }: PickerViewProps): ReactElement {
+  return (
+    <View style={styles.view}>
+      <HuePicker
+        hex={(color ?? WALL_COLORS[0]).hex}
+        onPreview={(hex) => onPreview({ hex })}
+        onChange={(hex) => onChange({ hex })}
+      />
+      <View style={styles.row}>
+        {CHANNEL_LABELS.map((label, channelIndex) => (
+          <TextField
+            key={label}
+            label={label}
+            value={entry.channelTexts[channelIndex]}
+            placeholder="0–255"
+            inputMode="numeric"
+            returnKeyType="done"
+            selectTextOnFocus
+            onChangeText={(newText) =>
+              entry.setChannelTexts(
+                entry.channelTexts.map((text, index) => (index === channelIndex ? newText : text)),
+              )
+            }
+            onBlur={() => entry.channelTexts.every(Boolean) && entry.commitColor()}
+            style={styles.field}
+          />
+        ))}
+      </View>
+      {entry.channelError ? (
+        <Text role="alert" variant="caption" color="danger">
+          {entry.channelError}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { gap: SPACING.sm, marginTop: SPACING.xs },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  field: { flex: 1 },
+});
