@@ -63,7 +63,7 @@ function isCompleteIsoMedia(bytes: Uint8Array, view: DataView): boolean {
     if (readFourCharacterCode(bytes, offset + 4) === 'mdat') return offset + boxLength <= bytes.length;
     offset += boxLength;
   }
-  return offset === bytes.length;
+  return false;
 }
 
 const COMPLETENESS_CHECKS: Record<ImageType, (bytes: Uint8Array, view: DataView) => boolean> = {

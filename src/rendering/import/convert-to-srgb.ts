@@ -24,8 +24,8 @@ uniform shader photo;
 
 half4 main(float2 position) {
   float4 premultiplied = photo.eval(position);
-  float3 onWhite = premultiplied.rgb + (1.0 - premultiplied.a);
-  return half4(encodeSrgb(toLinearSrgb(onWhite)), 1.0);
+  float3 color = encodeSrgb(toLinearSrgb(premultiplied.rgb / max(premultiplied.a, 0.001)));
+  return half4(mix(float3(1.0), color, premultiplied.a), 1.0);
 }`);
 
 // On phones the shared surface has no color space, so it ignores ICC profiles. Display P3 is the only
