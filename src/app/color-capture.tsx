@@ -1,0 +1,1 @@
+export { ColorCaptureScreen as default } from '../features/color-capture/color-capture-screen';
