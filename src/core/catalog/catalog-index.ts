@@ -4,7 +4,7 @@ import { convertHexToOklch } from '../color/oklch';
 import type { PaintColor } from '../color/types';
 
 /** Indexing one segment takes about one frame under Hermes. */
-const SEGMENT_COLOR_COUNT = 1000;
+export const SEGMENT_COLOR_COUNT = 1000;
 
 /** Consecutive colors of a catalog, with parallel arrays of what a query compares. */
 export interface CatalogSegment {
