@@ -3,12 +3,13 @@ import { applyRecipe } from '../core/design/regions';
 import type { Design } from '../core/design/types';
 import { listImagePaths, listUserTextureIds } from '../core/library/design-references';
 import { LibraryError } from '../core/library/library-error';
+import type { FileStore } from '../platform/types';
 import { type DataFileType, decodeDataFile, encodeDataFile } from './data-file';
 import type { CommittedChange, Database } from './database';
 import { designSchema } from './design-schema';
 import type { Row } from './store-schema';
 
-export const DESIGN_FILE: DataFileType<Design> = { kind: 'design', schema: designSchema };
+const DESIGN_FILE: DataFileType<Design> = { kind: 'design', schema: designSchema };
 export const DRAFTS_DIRECTORY = 'drafts';
 /** Holds an empty file, named by the design's id, for each design that may have unreferenced files. */
 export const MARKERS_DIRECTORY = 'modified';
@@ -53,7 +54,7 @@ export function removeDeletedTextures({ tables }: Database, design: Design): Des
 
 /** Resolves to null for a missing or damaged file. The row overrides the file's id, name and date. */
 export async function readRevision(
-  { files }: Database,
+  files: Pick<FileStore, 'readFile'>,
   id: string,
   row: Row<'designs'>,
 ): Promise<Design | null> {

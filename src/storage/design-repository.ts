@@ -45,7 +45,7 @@ export function createDesignRepository(database: Database): DesignRepository {
   }));
 
   async function loadDesign(designId: string): Promise<Design> {
-    const design = await readRevision(database, designId, tables.getRow('designs', designId));
+    const design = await readRevision(files, designId, tables.getRow('designs', designId));
     if (!design) throw new LibraryError('damaged-design');
     return removeDeletedTextures(database, design);
   }

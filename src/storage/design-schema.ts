@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_IMAGE_EDGE } from '../core/design/defaults';
 import type { Design } from '../core/design/types';
 import type { ImagePoint } from '../core/geometry/types';
 import { hexSchema, idSchema, paintColorSchema, relativePathSchema, timestampSchema } from './field-schemas';
@@ -97,8 +98,8 @@ export const designSchema: z.ZodType<Design> = z.object({
   sourceType: z.enum(['photo', 'template']),
   templateId: z.string().nullable(),
   baseImagePath: relativePathSchema,
-  width: z.int().positive(),
-  height: z.int().positive(),
+  width: z.int().positive().max(MAX_IMAGE_EDGE),
+  height: z.int().positive().max(MAX_IMAGE_EDGE),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   content: z.object({

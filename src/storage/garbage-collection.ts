@@ -82,7 +82,7 @@ async function removeSupersededFiles(collection: Collection, designId: string): 
   const rowByRevisionId = new Map(rows.map((row) => [row.revisionId, row]));
   const keptPaths: string[] = [];
   for (const [revisionId, row] of rowByRevisionId) {
-    const design = await readRevision(database, designId, row);
+    const design = await readRevision(database.files, designId, row);
     // The references of a damaged design file are unknown, so every file stays.
     if (!design) return;
     keptPaths.push(...listRevisionPaths(design, revisionId).map((path) => `${directory}/${path}`));

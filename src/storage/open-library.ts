@@ -1,13 +1,17 @@
 import { LOW_STORAGE_THRESHOLD } from '../core/library/limits';
-import type { Platform } from '../platform/types';
+import type { PickedDirectory, Platform } from '../platform/types';
+import type { ProgressListener } from './backup/backup-items';
+import { type BackupReport, createBackup } from './backup/create-backup';
+import { restoreBackup, type RestoreReport } from './backup/restore-backup';
 import { type CatalogRepository, createCatalogRepository } from './catalog-repository';
 import { openDatabase } from './database';
 import { createDesignRepository, type DesignRepository } from './design-repository';
 import { createDraftRepository, type DraftRepository } from './draft-repository';
 import { deleteExportsBefore, shareJpeg } from './export-files';
-import { collectGarbage } from './garbage-collection';
+import { collectGarbage, QUARANTINE_DIRECTORY } from './garbage-collection';
 import type { LoadStatus } from './load-tables';
 import { createPaletteRepository, type PaletteRepository } from './palette-repository';
+import { measureStorageUsage, type StorageUsage } from './storage-usage';
 import { createTextureRepository, type TextureRepository } from './texture-repository';
 
 const LOAD_NOTICES: Readonly<Record<LoadStatus, string | null>> = {
@@ -23,6 +27,10 @@ export interface Library
   extends DesignRepository, DraftRepository, PaletteRepository, TextureRepository, CatalogRepository {
   readonly loadReport: { readonly status: LoadStatus; readonly notice: string | null };
   isStorageLow(): Promise<boolean>;
+  measureStorageUsage(): Promise<StorageUsage>;
+  deleteQuarantine(): Promise<void>;
+  createBackup(directory: PickedDirectory, onProgress: ProgressListener): Promise<BackupReport>;
+  restoreBackup(uri: string, onProgress: ProgressListener): Promise<RestoreReport>;
   /** Writes a temporary file, named after `name`, and opens the share sheet. */
   shareJpeg(name: string, jpegBytes: Uint8Array): Promise<void>;
   /** Deletes the exports, temporary files and superseded files of earlier launches. Never rejects. */
@@ -32,7 +40,7 @@ export interface Library
 /** `createId` returns a UUID. Rejects, without having written anything, if the store cannot be read. */
 export async function openLibrary(platform: Platform, createId: () => string): Promise<Library> {
   const database = await openDatabase(platform.documents, createId);
-  const { loadStatus, getTime } = database;
+  const { loadStatus, getTime, runExclusive } = database;
   const launchTime = getTime();
   const drafts = createDraftRepository(database);
   let collection: Promise<unknown> | null = null;
@@ -45,11 +53,17 @@ export async function openLibrary(platform: Platform, createId: () => string): P
     ...createCatalogRepository(database),
     loadReport: { status: loadStatus, notice: LOAD_NOTICES[loadStatus] },
     isStorageLow: async () => ((await platform.getFreeDiskSpace()) ?? Infinity) < LOW_STORAGE_THRESHOLD,
+    measureStorageUsage: () => measureStorageUsage(platform.documents),
+    deleteQuarantine: () => runExclusive(() => platform.documents.deleteEntry(QUARANTINE_DIRECTORY)),
+    createBackup: (directory, onProgress) =>
+      runExclusive(() => createBackup(platform, database, directory, onProgress)),
+    restoreBackup: (uri, onProgress) =>
+      runExclusive(() => restoreBackup(platform, database, uri, onProgress)),
     shareJpeg: (name, jpegBytes) => shareJpeg(platform, getTime(), name, jpegBytes),
     async collectGarbage() {
       // A failed step only leaves files for the next launch.
       collection ??= Promise.allSettled([
-        database.runExclusive(() => collectGarbage(database)),
+        runExclusive(() => collectGarbage(database)),
         deleteExportsBefore(platform.cache, launchTime),
         platform.deleteTemporaryFilesBefore(launchTime),
       ]);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_DESIGN_NAME_LENGTH } from '../core/design/defaults';
 import { MAX_PALETTE_COLOR_COUNT } from '../core/library/limits';
 import { PALETTE_COLOR_SOURCES } from '../core/library/types';
 import { TEXTURE_CATEGORIES } from '../core/texture/categories';
@@ -7,7 +8,10 @@ import type { DataFileType } from './data-file';
 import { idSchema, paintColorSchema, timestampSchema } from './field-schemas';
 
 /** TinyBase silently drops a string cell that starts with one of its two reserved characters. */
-const nameSchema = z.string().regex(/^[^\uFFFC\uFFFD]/);
+const nameSchema = z
+  .string()
+  .max(2 * MAX_DESIGN_NAME_LENGTH)
+  .regex(/^[^\uFFFC\uFFFD]/);
 
 export const ROW_SCHEMAS = {
   designs: z.object({

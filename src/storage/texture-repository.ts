@@ -53,7 +53,7 @@ export function createTextureRepository(database: Database, drafts: DraftReposit
     const changes: CommittedChange[] = [];
     for (const designId of listSavedDesignIds(textureId)) {
       const row = tables.getRow('designs', designId);
-      const savedDesign = await readRevision(database, designId, row);
+      const savedDesign = await readRevision(files, designId, row);
       if (!savedDesign) continue;
       const design = removeTextures(savedDesign, [textureId]);
       const thumbnailBytes =

@@ -1,4 +1,7 @@
-import type { Design, DesignContent } from '../design/types';
+import { castDraft } from 'immer';
+
+import { applyRecipe } from '../design/regions';
+import type { Design, DesignContent, TextureFinish } from '../design/types';
 
 /** Distinguishes a user texture, which can be deleted, from a built-in one. */
 export const USER_TEXTURE_ID_PREFIX = 'user-';
@@ -10,12 +13,26 @@ export function listImagePaths({ baseImagePath, content }: Design): string[] {
   return [...new Set([baseImagePath, ...maskPaths])];
 }
 
-/** Returns the distinct ids of the user textures in regions and variants. */
-export function listUserTextureIds({ regions, variants }: DesignContent): string[] {
-  const finishes = [
+function listTextureFinishes({ regions, variants }: DesignContent): TextureFinish[] {
+  return [
     ...regions.map(({ finish }) => finish),
     ...variants.flatMap(({ finishByRegionId }) => Object.values(finishByRegionId)),
-  ];
-  const textureIds = finishes.flatMap((finish) => (finish.type === 'texture' ? [finish.textureId] : []));
-  return [...new Set(textureIds)].filter((textureId) => textureId.startsWith(USER_TEXTURE_ID_PREFIX));
+  ].filter((finish) => finish.type === 'texture');
+}
+
+/** Returns the distinct ids of the user textures in regions and variants. */
+export function listUserTextureIds(content: DesignContent): string[] {
+  const textureIds = new Set(listTextureFinishes(content).map(({ textureId }) => textureId));
+  return [...textureIds].filter((textureId) => textureId.startsWith(USER_TEXTURE_ID_PREFIX));
+}
+
+export function replaceTextureIds(
+  content: DesignContent,
+  replacements: ReadonlyMap<string, string>,
+): DesignContent {
+  return applyRecipe(content, (draft) => {
+    for (const finish of castDraft(listTextureFinishes(draft))) {
+      finish.textureId = replacements.get(finish.textureId) ?? finish.textureId;
+    }
+  });
 }
