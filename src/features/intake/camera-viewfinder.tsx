@@ -135,7 +135,7 @@ export function CameraViewfinder({
         <Touchable
           aria-label="Capture photo"
           disabled={!isReady}
-          onPress={() => captureAction.run()}
+          onPress={() => void captureAction.run()}
           style={[styles.shutterRing, { borderColor: colors.accent }]}
         >
           <View style={[styles.shutter, { backgroundColor: colors.accent }]} />
