@@ -52,9 +52,13 @@ export function createBrowserFileStore(databaseName: string): FileStore {
     writeFile,
     deleteEntry,
     getFileSize,
-    async moveEntry(sourcePath, destinationPath) {
+    async moveEntry(sourcePath, destinationDirectory) {
       for (const path of await listEntryPaths(sourcePath)) {
-        await set(destinationPath + path.slice(sourcePath.length), await readFile(path), runTransaction);
+        await set(
+          `${destinationDirectory}/${path.slice(sourcePath.lastIndexOf('/') + 1)}`,
+          await readFile(path),
+          runTransaction,
+        );
       }
       await deleteEntry(sourcePath);
     },

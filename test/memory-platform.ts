@@ -24,9 +24,9 @@ function createMemoryFileStore(files: Map<string, Uint8Array>): MemoryFileStore 
     async writeFile(path, bytes) {
       files.set(path, new Uint8Array(bytes));
     },
-    async moveEntry(sourcePath, destinationPath) {
+    async moveEntry(sourcePath, destinationDirectory) {
       for (const path of listEntryPaths(sourcePath)) {
-        files.set(destinationPath + path.slice(sourcePath.length), files.get(path)!);
+        files.set(`${destinationDirectory}/${path.slice(sourcePath.lastIndexOf('/') + 1)}`, files.get(path)!);
         files.delete(path);
       }
     },

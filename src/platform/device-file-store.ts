@@ -1,4 +1,4 @@
-import { Directory, File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStore } from './types';
 
@@ -7,8 +7,10 @@ export function createDeviceFileStore(root: Directory): FileStore {
     return [new File(root, path), new Directory(root, path)].find((entry) => entry.exists);
   }
 
-  function createParentDirectory(path: string): void {
-    new Directory(root, ...path.split('/').slice(0, -1)).create({ intermediates: true, idempotent: true });
+  function createDirectory(path: string): Directory {
+    const directory = new Directory(root, path);
+    directory.create({ intermediates: true, idempotent: true });
+    return directory;
   }
 
   return {
@@ -17,7 +19,7 @@ export function createDeviceFileStore(root: Directory): FileStore {
       return file.exists ? file.bytes() : null;
     },
     async writeFile(path, bytes) {
-      createParentDirectory(path);
+      createDirectory(Paths.dirname(path));
       const file = new File(root, path);
       await file.write(bytes);
       // Android issues one FileChannel.write and ignores its count, which is short on a full disk.
@@ -25,12 +27,10 @@ export function createDeviceFileStore(root: Directory): FileStore {
         throw new Error(`Wrote ${file.size} of ${bytes.length} bytes to "${path}".`);
       }
     },
-    async moveEntry(sourcePath, destinationPath) {
+    async moveEntry(sourcePath, destinationDirectory) {
       const source = findEntry(sourcePath);
       if (!source) throw new Error(`sourcePath "${sourcePath}" does not exist.`);
-      createParentDirectory(destinationPath);
-      const Entry = source instanceof File ? File : Directory;
-      await source.move(new Entry(root, destinationPath));
+      await source.move(createDirectory(destinationDirectory));
     },
     async deleteEntry(path) {
       findEntry(path)?.delete();

@@ -2,7 +2,7 @@ import { Skia } from '@shopify/react-native-skia';
 import { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Linking } from 'react-native';
+import { Linking, Platform as NativePlatform } from 'react-native';
 
 import {
   deleteTemporaryFilesBefore,
@@ -52,7 +52,10 @@ export function createDevicePlatform(): Platform {
       provider: Skia.TypefaceFontProvider.Make(),
       familyNames: SYSTEM_FONT_FAMILY_NAMES,
     }),
-    shareFile: async (cachePath, mimeType) => shareAsync(await cache.resolveUri(cachePath), { mimeType }),
+    async shareFile(cachePath, mimeType) {
+      // Given a type, iOS appends its preferred extension and shares "name.jpg.jpeg".
+      await shareAsync(await cache.resolveUri(cachePath), NativePlatform.OS === 'ios' ? {} : { mimeType });
+    },
     openSettings: () => Linking.openSettings(),
   };
 }

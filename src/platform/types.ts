@@ -6,8 +6,8 @@ export interface FileStore {
   readFile(path: string): Promise<Uint8Array | null>;
   /** Creates parent directories and replaces an existing file. It is not atomic and does not fsync. */
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
-  /** Moves a file or a directory to `destinationPath`, which must not exist. Creates parent directories. */
-  moveEntry(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Moves a file or a directory into `destinationDirectory`, which it creates if necessary. */
+  moveEntry(sourcePath: string, destinationDirectory: string): Promise<void>;
   /** Deletes a file, or a directory recursively. A missing `path` is not an error. */
   deleteEntry(path: string): Promise<void>;
   /** Resolves to the names of the direct children in any order, or to none for a missing directory. */

@@ -20,6 +20,8 @@ export interface Database {
   /** The live store. Only `commit` changes it. */
   readonly tables: Omit<Tables, 'applyChanges'>;
   readonly loadStatus: LoadStatus;
+  /** The items whose last save the launch undid, because one of its files was incomplete. */
+  readonly rolledBackNames: readonly string[];
   /** Whether the loaded generation has journal entries, which the next commit drops. */
   readonly hasLoadedJournal: boolean;
   /** The designs that this launch has written to. Garbage collection skips them. */
@@ -46,7 +48,7 @@ export async function openDatabase(documents: FileStore, createId: () => string)
   const getTime = (): number => (lastTime = Math.max(Date.now(), lastTime + 1));
   const files = createLibraryFiles(documents, getTime);
   const log = await openGenerationLog(files, STORE_DIRECTORY, getTime);
-  const { tables, status, hasJournal } = await loadTables(files, log);
+  const { tables, status, hasJournal, rolledBackNames } = await loadTables(files, log);
   const mutex = new Mutex();
   let operationCount = 0;
   let journal: JournalEntry[] = [];
@@ -88,6 +90,7 @@ export async function openDatabase(documents: FileStore, createId: () => string)
     files,
     tables,
     loadStatus: status,
+    rolledBackNames,
     hasLoadedJournal: hasJournal,
     activeDesignIds: new Set(),
     createId,

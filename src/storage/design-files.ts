@@ -11,7 +11,7 @@ import type { Row } from './store-schema';
 
 const DESIGN_FILE: DataFileType<Design> = { kind: 'design', schema: designSchema };
 export const DRAFTS_DIRECTORY = 'drafts';
-/** Holds an empty file, named by the design's id, for each design that may have unreferenced files. */
+/** Holds a marker file, named by the design's id, for each design that may have unreferenced files. */
 export const MARKERS_DIRECTORY = 'modified';
 
 export function getDesignDirectory(designId: string): string {
@@ -37,7 +37,7 @@ export async function markDesignModified(
   designId: string,
 ): Promise<void> {
   if (activeDesignIds.has(designId)) return;
-  await files.writeFile(`${MARKERS_DIRECTORY}/${designId}`, new Uint8Array());
+  await files.writeFile(`${MARKERS_DIRECTORY}/${designId}`, new Uint8Array(1));
   activeDesignIds.add(designId);
 }
 

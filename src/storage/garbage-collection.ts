@@ -49,12 +49,11 @@ async function removeSupersededDrafts({
 
 async function removeUnownedDirectories({
   database,
-  snapshots,
   skippedDesignIds,
   removeEntry,
 }: Collection): Promise<void> {
   for (const tableId of DIRECTORY_TABLE_IDS) {
-    const rowIds = new Set(snapshots.flatMap((snapshot) => snapshot.listRowIds(tableId)));
+    const rowIds = new Set(database.tables.listRowIds(tableId));
     for (const id of await database.files.listDirectory(tableId)) {
       if (!rowIds.has(id) && !skippedDesignIds.has(id)) await removeEntry(`${tableId}/${id}`);
     }
@@ -105,7 +104,9 @@ export async function collectGarbage(database: Database): Promise<void> {
     snapshots: [tables, ...snapshots],
     skippedDesignIds: new Set(activeDesignIds),
     removeEntry: (path) =>
-      hasCorruption ? files.moveEntry(path, `${quarantineDirectory}/${path}`) : files.deleteEntry(path),
+      hasCorruption
+        ? files.moveEntry(path, `${quarantineDirectory}/${path.slice(0, path.lastIndexOf('/'))}`)
+        : files.deleteEntry(path),
   };
 
   await removeSupersededDrafts(collection);

@@ -11,6 +11,7 @@ interface LoadResult {
   readonly tables: Tables;
   readonly status: LoadStatus;
   readonly hasJournal: boolean;
+  readonly rolledBackNames: readonly string[];
 }
 
 /** Returns the changes that undo each commit with an incomplete file, except for rows that a later commit replaced. */
@@ -58,11 +59,21 @@ export async function loadTables(files: LibraryFiles, log: GenerationLog): Promi
   });
   const { tablesJson, journal } = newest?.data ?? { tablesJson: '{}', journal: [] };
   const tables = new Tables(tablesJson);
-  if (newest?.status === 'newer-format') return { tables, status: 'newer-format', hasJournal: false };
+  if (newest?.status === 'newer-format')
+    return { tables, status: 'newer-format', hasJournal: false, rolledBackNames: [] };
 
   const rollbacks = await listRollbacks(files, journal);
+  const rolledBackNames = rollbacks.flatMap(({ tableId, id }) => {
+    const row = tables.findRow(tableId, id);
+    return row && 'name' in row ? [row.name] : [];
+  });
   tables.applyChanges(rollbacks);
   const isRecovered = hasDamagedGeneration || rollbacks.length > 0;
   if (isRecovered) tables.applyChanges(await listCompletedDeletions(files, tables));
-  return { tables, status: isRecovered ? 'recovered' : 'clean', hasJournal: journal.length > 0 };
+  return {
+    tables,
+    status: isRecovered ? 'recovered' : 'clean',
+    hasJournal: journal.length > 0,
+    rolledBackNames: [...new Set(rolledBackNames)],
+  };
 }

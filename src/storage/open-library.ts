@@ -4,7 +4,7 @@ import type { ProgressListener } from './backup/backup-items';
 import { type BackupReport, createBackup } from './backup/create-backup';
 import { restoreBackup, type RestoreReport } from './backup/restore-backup';
 import { type CatalogRepository, createCatalogRepository } from './catalog-repository';
-import { openDatabase } from './database';
+import { type Database, openDatabase } from './database';
 import { createDesignRepository, type DesignRepository } from './design-repository';
 import { createDraftRepository, type DraftRepository } from './draft-repository';
 import { deleteExportsBefore, shareJpeg } from './export-files';
@@ -21,6 +21,13 @@ const LOAD_NOTICES: Readonly<Record<LoadStatus, string | null>> = {
   'newer-format':
     'Your data was saved by a newer version of this app. It is untouched: update the app to use it.',
 };
+
+function getLoadNotice({ loadStatus, rolledBackNames }: Database): string | null {
+  const [firstName, ...otherNames] = rolledBackNames;
+  if (!firstName) return LOAD_NOTICES[loadStatus];
+  const subject = `“${firstName}”${otherNames.length > 0 ? ` and ${otherNames.length} more` : ''}`;
+  return `The last save of ${subject} was undone, because one of its files is missing or damaged. Everything else is safe.`;
+}
 
 /** All persistent user data. Expected failures reject with a `LibraryError`. No method uses `this`. */
 export interface Library
@@ -51,7 +58,7 @@ export async function openLibrary(platform: Platform, createId: () => string): P
     ...createPaletteRepository(database),
     ...createTextureRepository(database, drafts),
     ...createCatalogRepository(database),
-    loadReport: { status: loadStatus, notice: LOAD_NOTICES[loadStatus] },
+    loadReport: { status: loadStatus, notice: getLoadNotice(database) },
     isStorageLow: async () => ((await platform.getFreeDiskSpace()) ?? Infinity) < LOW_STORAGE_THRESHOLD,
     measureStorageUsage: () => measureStorageUsage(platform.documents),
     deleteQuarantine: () => runExclusive(() => platform.documents.deleteEntry(QUARANTINE_DIRECTORY)),

@@ -27,6 +27,7 @@ async function writeGenerations(count: number) {
 beforeEach(async () => {
   jest.useFakeTimers();
   library = await createPopulatedLibrary();
+  jest.advanceTimersByTime(1000);
 });
 
 afterEach(() => jest.useRealTimers());
@@ -66,6 +67,16 @@ test('a damaged newest generation is reported and quarantined with the files tha
   );
   await library.deleteQuarantine();
   expect(listPaths('quarantine/')).toEqual([]);
+});
+
+test('a lost write undoes only its own save, by name, and quarantines its other files', async () => {
+  await createSavedDesign(library, 'porch');
+  await createSavedDesign(library, 'yard');
+  library.files.set('designs/porch/masks/wall.png', new Uint8Array());
+  library = await restartLibrary(library);
+  expect(library.loadReport.notice).toContain('“porch” was undone');
+  expect(library.designs.getItems().map(({ name }) => name)).toEqual(['yard', 'hall', 'kitchen']);
+  expect(listPaths('quarantine/')).toContainEqual(expect.stringContaining('porch/photo.jpg'));
 });
 
 test('data of a newer format is never written to', async () => {
