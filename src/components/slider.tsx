@@ -12,6 +12,8 @@ interface SliderProps {
   maximum: number;
   step?: number;
   unit?: string;
+  /** Puts the label above the track, to share a row with other controls. */
+  isCompact?: boolean;
   /** Called during a drag. */
   onPreview?: (value: number) => void;
   /** Called once when a drag ends, and on each screen-reader adjustment. */
@@ -25,6 +27,7 @@ export function Slider({
   maximum,
   step = 1,
   unit = '',
+  isCompact = false,
   onPreview,
   onChange,
 }: SliderProps): ReactElement {
@@ -44,7 +47,7 @@ export function Slider({
   }
 
   return (
-    <View style={styles.row}>
+    <View style={isCompact ? styles.compactRow : styles.row}>
       <Text aria-hidden variant="caption" style={styles.label}>
         {label}
       </Text>
@@ -72,7 +75,7 @@ export function Slider({
           setDrag(null);
           onChange(minimum + offset);
         }}
-        style={styles.slider}
+        style={isCompact ? styles.compactSlider : styles.slider}
       />
       <Text
         aria-hidden
@@ -86,6 +89,21 @@ export function Slider({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  compactRow: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    minWidth: 104,
+    paddingBottom: SPACING.page + SPACING.xs,
+  },
+  compactSlider: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: -SPACING.sm - 2,
+    height: MIN_TARGET_SIZE,
+    zIndex: 1,
+  },
   label: { minWidth: 56 },
   slider: { flex: 1, height: MIN_TARGET_SIZE },
   value: { minWidth: 34, textAlign: 'right' },

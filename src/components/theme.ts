@@ -49,6 +49,7 @@ export const TYPOGRAPHY = {
   body: { fontFamily: 'LibreFranklin_400Regular', fontSize: 15, lineHeight: 22 },
   label: { fontFamily: 'LibreFranklin_600SemiBold', fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: 'LibreFranklin_400Regular', fontSize: 12, lineHeight: 16 },
+  tab: { fontFamily: 'LibreFranklin_400Regular', fontSize: 11, lineHeight: 16, letterSpacing: -0.1 },
 } as const;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 32 } as const;

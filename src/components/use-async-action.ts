@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { UserFacingError } from '../core/user-facing-error';
 import { showNotice } from './notices';
 
-interface AsyncAction<Arguments extends unknown[]> {
+export interface AsyncAction<Arguments extends unknown[]> {
   /** Resolves to whether the action ran without an error. It never rejects. */
   run: (...actionArguments: Arguments) => Promise<boolean>;
   isRunning: boolean;

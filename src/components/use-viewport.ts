@@ -25,6 +25,8 @@ interface ViewportOptions {
   viewportSize: Size;
   /** Receives one-finger input on the JavaScript thread. Without it, one finger pans. */
   onPointer?: (input: PointerInput) => void;
+  /** Called on the JavaScript thread at the end of a pan or zoom. */
+  onCameraSettle?: (camera: Camera) => void;
 }
 
 export interface Viewport {
@@ -52,9 +54,11 @@ export function useViewport({
   imageSize: { width, height },
   viewportSize,
   onPointer,
+  onCameraSettle,
 }: ViewportOptions): Viewport {
   const touches = useSharedValue<readonly Touch[]>([]);
   const isPointerActive = useSharedValue(false);
+  const hasMovedCamera = useSharedValue(false);
   const viewTransform = useDerivedValue(() =>
     computeViewTransform(camera.get(), { width, height }, viewportSize),
   );
@@ -100,6 +104,7 @@ export function useViewport({
       const to = measureTouches(current);
       const movement = { from: from.center, to: to.center, zoomFactor: to.span / from.span };
       camera.set(moveCamera(camera.get(), { width, height }, viewportSize, movement));
+      hasMovedCamera.set(true);
     },
     onTouchesUp: (event) => {
       'worklet';
@@ -114,6 +119,8 @@ export function useViewport({
       'worklet';
       emitPointer('up', touches.get()[0]);
       touches.set([]);
+      if (onCameraSettle && hasMovedCamera.get()) scheduleOnRN(onCameraSettle, camera.get());
+      hasMovedCamera.set(false);
     },
   });
 

@@ -31,3 +31,9 @@ export function getNextRegionName(regions: readonly Pick<Region, 'name'>[]): str
   const usedNumbers = regions.map(({ name }) => Number(/^Wall (\d{1,6})$/.exec(name)?.[1] ?? 0));
   return `Wall ${Math.max(0, ...usedNumbers) + 1}`;
 }
+
+export function moveRegion(fromIndex: number, toIndex: number): ContentRecipe {
+  return ({ regions }) => {
+    if (fromIndex !== toIndex) regions.splice(toIndex, 0, ...regions.splice(fromIndex, 1));
+  };
+}

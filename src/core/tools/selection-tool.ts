@@ -67,10 +67,13 @@ export class SelectionTool implements Tool {
 
   getGuide(): ToolGuide {
     const { points, isPressed, isDrag } = this.path;
-    if (!isPressed || !isDrag) return {};
+    // On a painted region, barriers would hide the edge that they made.
+    const isFinished = getMarkingMode(this.host) === 'new' && this.host.getActiveRegion() !== null;
+    const barriers = isFinished ? [] : this.host.getContent().barriers;
+    if (!isPressed || !isDrag) return { barriers };
     return this.isScribble
-      ? { outline: { points, isClosed: false } }
-      : { magnifiedPoint: points[points.length - 1] };
+      ? { barriers, outline: { points, isClosed: false } }
+      : { barriers, magnifiedPoint: points[points.length - 1] };
   }
 
   private createRequest(points: readonly ImagePoint[]): SelectionRequest {

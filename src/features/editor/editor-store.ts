@@ -10,6 +10,8 @@ import type { Design, DesignContent, Region } from '../../core/design/types';
 export interface EditorState {
   /** The open design. Its content is `history.present`. */
   readonly design: Design | null;
+  /** The argument of `openDesign`. Its identity marks one visit to the editor. */
+  readonly openedDesign: Design | null;
   readonly history: History<DesignContent>;
   /** The content during a drag. It is drawn, but neither stored nor added to the history. */
   readonly previewContent: DesignContent | null;
@@ -28,6 +30,7 @@ interface EditorDependencies {
 
 const CLOSED_STATE: EditorState = {
   design: null,
+  openedDesign: null,
   history: createHistory(EMPTY_CONTENT),
   previewContent: null,
   cleanContent: null,
@@ -39,12 +42,13 @@ export function hasUnsavedChanges({ design, cleanContent }: EditorState): boolea
   return design !== null && design.content !== cleanContent;
 }
 
+export function getSelectedRegions({ history, selectedRegionIds }: EditorState): Region[] {
+  return selectedRegionIds.flatMap((regionId) => history.present.regions.filter(({ id }) => id === regionId));
+}
+
 /** Returns the most recently selected region. Tools edit its mask; finishes apply to the whole selection. */
-export function getActiveRegion({ history, selectedRegionIds }: EditorState): Region | null {
-  const selectedRegions = selectedRegionIds.flatMap((regionId) =>
-    history.present.regions.filter(({ id }) => id === regionId),
-  );
-  return selectedRegions.at(-1) ?? null;
+export function getActiveRegion(state: EditorState): Region | null {
+  return getSelectedRegions(state).at(-1) ?? null;
 }
 
 /** The open design and its undo history. It lives above the router and the error boundary. */
@@ -60,6 +64,7 @@ export class EditorStore {
     this.state.setState({
       ...CLOSED_STATE,
       design: { ...design, content },
+      openedDesign: design,
       history: createHistory(content),
       cleanContent: isClean ? content : null,
       isSaved,
@@ -79,6 +84,11 @@ export class EditorStore {
       cleanContent: savedDesign.content,
       isSaved: true,
     });
+  }
+
+  /** The user gave up the unsaved changes, so the design may close. */
+  markDiscarded(): void {
+    this.state.setState(({ history }) => ({ cleanContent: history.present }));
   }
 
   updateContent(recipe: ContentRecipe): void {

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { playSelectionHaptic } from './haptics';
+import { Icon, type IconGlyph } from './icon';
+import { Text } from './text';
+import { SPACING, useThemeColors } from './theme';
+import { Touchable } from './touchable';
+
+export interface IconTab<Value> {
+  value: Value;
+  label: string;
+  icon: IconGlyph;
+}
+
+interface IconTabsProps<Value> {
+  label: string;
+  tabs: readonly IconTab<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A bar of labeled icons at the bottom of a screen. It scrolls when large text makes it too wide. */
+export function IconTabs<Value>({ label, tabs, value, onChange }: IconTabsProps<Value>): ReactElement {
+  const colors = useThemeColors();
+  return (
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={[styles.bar, { borderTopColor: colors.hairline }]}
+      contentContainerStyle={styles.list}
+    >
+      <View role="tablist" aria-label={label} style={styles.list}>
+        {tabs.map((tab) => {
+          const isSelected = tab.value === value;
+          const color = isSelected ? 'accent' : 'secondaryText';
+          return (
+            <Touchable
+              key={tab.label}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => {
+                playSelectionHaptic();
+                onChange(tab.value);
+              }}
+              style={[styles.tab, { borderTopColor: isSelected ? colors.accent : 'transparent' }]}
+            >
+              <Icon icon={tab.icon} color={color} />
+              <Text variant="tab" color={color}>
+                {tab.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0, borderTopWidth: StyleSheet.hairlineWidth },
+  list: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: 1 },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingTop: SPACING.sm - 2,
+    paddingBottom: SPACING.xs + 2,
+    borderTopWidth: 2,
+  },
+});

@@ -1,0 +1,126 @@
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import House from 'lucide-react-native/icons/house';
+import Images from 'lucide-react-native/icons/images';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ActionSheet, type SheetAction } from '../../components/action-sheet';
+import { Button } from '../../components/button';
+import { EmptyState } from '../../components/empty-state';
+import { Screen } from '../../components/screen';
+import { SPACING } from '../../components/theme';
+import type { DesignSummary } from '../../core/library/types';
+import { useDesignSummaries } from '../../storage/library-context';
+import { useStartDesign } from '../intake/use-start-design';
+import { DesignMenu } from './design-menu';
+import { DesignTile } from './design-tile';
+import { DraftBanner } from './draft-banner';
+import { FanDeck } from './fan-deck';
+import { useDrafts } from './use-drafts';
+import { useOpenDesign } from './use-open-design';
+
+const MAX_TILE_WIDTH = 300;
+const FLOATING_BUTTON_HEIGHT = 52;
+
+export function DesignsScreen(): ReactElement {
+  const designs = useDesignSummaries();
+  const [drafts, refreshDrafts] = useDrafts();
+  const opening = useOpenDesign();
+  const { takePhoto, chooseFromGallery } = useStartDesign();
+  const [isStartMenuOpen, setIsStartMenuOpen] = useState(false);
+  const [menuDesign, setMenuDesign] = useState<DesignSummary | null>(null);
+
+  const insets = useSafeAreaInsets();
+  const gridWidth = useWindowDimensions().width - insets.left - insets.right - 2 * SPACING.page;
+  const columnCount = Math.max(2, Math.ceil(gridWidth / MAX_TILE_WIDTH));
+  const tileWidth = (gridWidth - (columnCount - 1) * SPACING.lg) / columnCount;
+
+  const startActions: SheetAction[] = [
+    { label: 'Take photo', icon: Camera, onPress: takePhoto },
+    { label: 'Choose from gallery', icon: Images, onPress: chooseFromGallery },
+    { label: 'Use a template', icon: House, onPress: () => router.navigate('/templates') },
+  ];
+
+  return (
+    <Screen isTab title="Designs">
+      <FlatList
+        key={columnCount}
+        data={designs}
+        numColumns={columnCount}
+        initialNumToRender={3}
+        windowSize={5}
+        columnWrapperStyle={styles.columns}
+        contentContainerStyle={[styles.grid, designs.length > 0 && styles.gridAboveButton]}
+        renderItem={({ item }) => (
+          <DesignTile
+            design={item}
+            width={tileWidth}
+            onOpen={() => opening.run(item.id)}
+            onOpenMenu={() => setMenuDesign(item)}
+          />
+        )}
+        ListHeaderComponent={
+          drafts.length > 0 ? (
+            <View style={styles.drafts}>
+              {drafts.map((draft) => (
+                <DraftBanner
+                  key={draft.design.id}
+                  draft={draft}
+                  onContinue={() => opening.run(draft.design.id)}
+                  onDiscarded={refreshDrafts}
+                />
+              ))}
+            </View>
+          ) : undefined
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration={<FanDeck />}
+            title="No designs yet"
+            message="Photograph a room or a house, tap a wall and try a color. Your photos stay on this phone."
+          >
+            {startActions.map(({ label, icon, onPress }, index) => (
+              <Button
+                key={label}
+                label={label}
+                icon={icon}
+                variant={index === 0 && drafts.length === 0 ? 'primary' : 'secondary'}
+                onPress={() => onPress()}
+              />
+            ))}
+          </EmptyState>
+        }
+      />
+      {designs.length > 0 && (
+        <Button
+          variant="primary"
+          label="New design"
+          icon={Plus}
+          onPress={() => setIsStartMenuOpen(true)}
+          style={styles.floatingButton}
+        />
+      )}
+      {isStartMenuOpen && (
+        <ActionSheet title="New design" actions={startActions} onClose={() => setIsStartMenuOpen(false)} />
+      )}
+      {menuDesign && <DesignMenu design={menuDesign} onClose={() => setMenuDesign(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexGrow: 1, gap: SPACING.page, paddingTop: SPACING.sm },
+  gridAboveButton: { paddingBottom: FLOATING_BUTTON_HEIGHT + 2 * SPACING.page },
+  columns: { gap: SPACING.lg, paddingHorizontal: SPACING.page },
+  drafts: { gap: SPACING.sm, paddingHorizontal: SPACING.page },
+  floatingButton: {
+    position: 'absolute',
+    right: SPACING.page,
+    bottom: SPACING.page,
+    minHeight: FLOATING_BUTTON_HEIGHT,
+    boxShadow: '0 2px 10px rgba(0, 0, 0, 0.25)',
+  },
+});

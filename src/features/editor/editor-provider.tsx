@@ -1,0 +1,71 @@
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+
+import { showNotice } from '../../components/notices';
+import { showErrorNotice } from '../../components/use-async-action';
+import type { Design } from '../../core/design/types';
+import { createSceneLoader, SceneLoaderDisposedError } from '../../rendering/scene-loader';
+import { useLibrary } from '../../storage/library-context';
+import { useTextureSource } from '../textures/use-texture-source';
+import { EditorContext } from './editor-context';
+import { EditorStore } from './editor-store';
+import { createEditorSession, type EditorSession } from './session/editor-session';
+import { SessionContext, type SessionStatus } from './session/session-context';
+
+function reportToolError(error: unknown): void {
+  if (!(error instanceof SceneLoaderDisposedError)) showErrorNotice(error, 'That didn’t work. Try again.');
+}
+
+/** Provides the editor's store, and a session for each design that it opens. */
+export function EditorProvider({ children }: { children: ReactNode }): ReactElement {
+  const library = useLibrary();
+  const { readTexture, hasTexture } = useTextureSource();
+  const [editor] = useState(
+    () =>
+      new EditorStore({
+        hasTexture,
+        onColorApplied: (color) => library.addRecentColor(color).catch(console.warn),
+      }),
+  );
+  const openedDesign = useStore(editor.state, (state) => state.openedDesign);
+  const [loaded, setLoaded] = useState<{ design: Design; status: SessionStatus } | null>(null);
+
+  useEffect(() => {
+    if (!openedDesign) return undefined;
+    let session: EditorSession | undefined;
+    let isCurrent = true;
+    createSceneLoader({ readDesignFile: library.readDesignFile, readTexture }, openedDesign)
+      .then((loader) => {
+        if (!isCurrent) return loader.dispose();
+        session = createEditorSession(
+          { editor, library, createId: randomUUID, showNotice, onError: reportToolError },
+          openedDesign,
+          loader,
+        );
+        return setLoaded({ design: openedDesign, status: session });
+      })
+      .catch((error: unknown) => {
+        console.warn(error);
+        if (isCurrent) setLoaded({ design: openedDesign, status: 'failed' });
+      });
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') void session?.writeDraft();
+    });
+    return () => {
+      isCurrent = false;
+      subscription.remove();
+      session?.dispose();
+      setLoaded(null);
+    };
+  }, [editor, library, openedDesign, readTexture]);
+
+  return (
+    <EditorContext value={editor}>
+      <SessionContext value={loaded && loaded.design === openedDesign ? loaded.status : null}>
+        {children}
+      </SessionContext>
+    </EditorContext>
+  );
+}

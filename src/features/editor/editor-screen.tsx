@@ -1,0 +1,49 @@
+import Redo from 'lucide-react-native/icons/redo-2';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+
+import { Button, IconButton } from '../../components/button';
+import { Screen } from '../../components/screen';
+import type { Design } from '../../core/design/types';
+import { useEditorState } from './editor-context';
+import { hasUnsavedChanges } from './editor-store';
+import { EditorWorkspace } from './editor-workspace';
+import { useSession, useToolState } from './session/session-context';
+import { hasOpenPolygon } from './session/tool-controller';
+import { SessionGate } from './session-gate';
+import { useSaveDesign } from './use-save-design';
+import { useUnsavedChangesPrompt } from './use-unsaved-changes-prompt';
+
+function Editor({ design }: { design: Design }): ReactElement {
+  const { tools } = useSession();
+  const isPolygonOpen = useToolState(hasOpenPolygon);
+  const canUndo = useEditorState(({ history }) => history.past.length > 0);
+  const canRedo = useEditorState(({ history }) => history.future.length > 0);
+  const needsSave = useEditorState((state) => hasUnsavedChanges(state) || !state.isSaved);
+  const save = useSaveDesign();
+  useUnsavedChangesPrompt(save.run);
+
+  return (
+    <Screen
+      title={design.name}
+      actions={
+        <>
+          <IconButton
+            label="Undo"
+            icon={Undo}
+            disabled={!canUndo && !isPolygonOpen}
+            onPress={() => tools.undoEdit()}
+          />
+          <IconButton label="Redo" icon={Redo} disabled={!canRedo} onPress={() => tools.redoEdit()} />
+          <Button label="Save" variant={needsSave ? 'primary' : 'secondary'} onPress={() => save.run()} />
+        </>
+      }
+    >
+      <EditorWorkspace design={design} />
+    </Screen>
+  );
+}
+
+export function EditorScreen(): ReactElement {
+  return <SessionGate>{(design) => <Editor design={design} />}</SessionGate>;
+}
