@@ -1,7 +1,8 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
+import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '../../components/button';
+import { Button, IconButton } from '../../components/button';
 import { Progress } from '../../components/progress';
 import { Screen } from '../../components/screen';
 import { useAsyncAction } from '../../components/use-async-action';
@@ -50,7 +51,14 @@ export function ColorCaptureScreen(): ReactElement {
   return (
     <Screen
       title="Color Capture"
-      actions={step.kind === 'frozen' && <Button label="Retake" variant="plain" onPress={showCamera} />}
+      actions={
+        step.kind === 'frozen' && (
+          <>
+            <IconButton label="Choose from gallery" icon={Images} onPress={chooseFromGallery} />
+            <Button label="Retake" variant="plain" onPress={showCamera} />
+          </>
+        )
+      }
     >
       {step.kind === 'live' && (
         <LiveReading

@@ -20,7 +20,6 @@ import { PaintDetailsSheet } from './paint-details-sheet';
 import { ShadeTile } from './shade-tile';
 import type { ColorDestination } from './use-color-destination';
 
-const MAX_SWATCH_COUNT = 6;
 /** The key of the swatch that the finger picked. Extracted shades are keyed by their hex. */
 const PICKED_KEY = 'picked';
 
@@ -47,16 +46,13 @@ export function FrozenFrame({ frame, destination }: FrozenFrameProps): ReactElem
   const [isDetailsSheetOpen, setIsDetailsSheetOpen] = useState(false);
 
   const samplePoint = whiteBalance.status === 'picking' ? pickedPoint : (previewPoint ?? pickedPoint);
-  // The picked color comes first, and displaces the smallest of six shades.
   const swatches = [
-    ...(samplePoint ? [{ key: PICKED_KEY, hex: averagePatchColor(frame, samplePoint) }] : []),
     ...shades.map(({ hex }) => ({ key: hex, hex })),
-  ]
-    .slice(0, MAX_SWATCH_COUNT)
-    .map(({ key, hex }) => ({
-      key,
-      hex: whiteBalance.status === 'on' ? applyWhiteBalance(hex, whiteBalance.whiteHex) : hex,
-    }));
+    ...(samplePoint ? [{ key: PICKED_KEY, hex: averagePatchColor(frame, samplePoint) }] : []),
+  ].map(({ key, hex }) => ({
+    key,
+    hex: whiteBalance.status === 'on' ? applyWhiteBalance(hex, whiteBalance.whiteHex) : hex,
+  }));
   const selectedColors = swatches.filter(({ key }) => selectedKeys.includes(key)).map(({ hex }) => ({ hex }));
   const source = selectedKeys.every((key) => key === PICKED_KEY) ? 'camera' : 'extracted';
 
@@ -103,6 +99,7 @@ export function FrozenFrame({ frame, destination }: FrozenFrameProps): ReactElem
             <ShadeTile
               key={key}
               hex={hex}
+              isPicked={key === PICKED_KEY}
               isSelected={selectedKeys.includes(key)}
               onPress={() => toggleSwatch(key)}
             />

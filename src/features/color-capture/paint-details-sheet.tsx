@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
+import { Button } from '../../components/button';
 import { requestConfirmation } from '../../components/dialogs';
 import { Sheet } from '../../components/sheet';
+import { Text } from '../../components/text';
 import { createPaintColor, isSamePaint, type PaintIdentity } from '../../core/color/paint-color';
 import type { PaintColor } from '../../core/color/types';
 import { NearestPaintMatches } from '../catalogs/nearest-paint-matches';
@@ -28,9 +30,9 @@ export function PaintDetailsSheet({
   const [identity, setIdentity] = useState<PaintIdentity>({});
   const color = createPaintColor(baseColor.hex, identity);
 
-  function selectMatch(match: PaintColor): void {
-    setBaseColor(match);
-    setIdentity(match);
+  function selectPaint(paint: PaintColor): void {
+    setBaseColor(paint);
+    setIdentity(paint);
   }
 
   async function confirmClose(): Promise<void> {
@@ -52,9 +54,14 @@ export function PaintDetailsSheet({
         <DestinationButtons colors={[color]} source={source} destination={destination} onAdded={onClose} />
       }
     >
-      <ColorSummary color={color} />
+      <ColorSummary color={color}>
+        {color.hex !== hex && <Button label="Reset" onPress={() => selectPaint({ hex })} />}
+      </ColorSummary>
       <PaintIdentityFields identity={identity} onChange={setIdentity} />
-      <NearestPaintMatches hex={hex} onSelect={selectMatch} />
+      <Text role="heading" variant="heading">
+        Closest paints
+      </Text>
+      <NearestPaintMatches hex={hex} onSelect={selectPaint} />
     </Sheet>
   );
 }

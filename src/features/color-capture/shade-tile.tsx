@@ -1,7 +1,9 @@
+import Pipette from 'lucide-react-native/icons/pipette';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { playSelectionHaptic } from '../../components/haptics';
+import { Icon } from '../../components/icon';
 import { ColorPatch } from '../../components/swatch';
 import { Text } from '../../components/text';
 import { RADIUS, SPACING, useThemeColors } from '../../components/theme';
@@ -10,17 +12,19 @@ import { describeColor } from '../../core/color/describe-color';
 
 interface ShadeTileProps {
   hex: string;
+  /** True for the color under the finger, false for an extracted shade. */
+  isPicked: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
-/** A paint chip with its hex. Three fill a row. */
-export function ShadeTile({ hex, isSelected, onPress }: ShadeTileProps): ReactElement {
+/** A paint chip with its hex. Four fill a row. */
+export function ShadeTile({ hex, isPicked, isSelected, onPress }: ShadeTileProps): ReactElement {
   const colors = useThemeColors();
   return (
     <Touchable
       role="checkbox"
-      aria-label={`${describeColor({ hex })}, ${hex}`}
+      aria-label={`${isPicked ? 'Picked color' : describeColor({ hex })}, ${hex}`}
       aria-checked={isSelected}
       onPress={() => {
         playSelectionHaptic();
@@ -31,22 +35,26 @@ export function ShadeTile({ hex, isSelected, onPress }: ShadeTileProps): ReactEl
       <View style={[styles.ring, { borderColor: isSelected ? colors.text : 'transparent' }]}>
         <ColorPatch hex={hex} style={styles.patch} />
       </View>
-      <Text
-        variant="caption"
-        color={isSelected ? 'text' : 'secondaryText'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={styles.hex}
-      >
-        {hex}
-      </Text>
+      <View style={styles.caption}>
+        <Text
+          variant="caption"
+          color={isSelected ? 'text' : 'secondaryText'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.hex}
+        >
+          {hex}
+        </Text>
+        {isPicked && <Icon icon={Pipette} size={12} />}
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { width: '33.33%', paddingBottom: SPACING.xs },
+  target: { width: '25%', paddingBottom: SPACING.xs },
   ring: { padding: 2, borderWidth: 2, borderRadius: RADIUS.control },
   patch: { height: 34 },
-  hex: { paddingHorizontal: SPACING.xs },
+  caption: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
+  hex: { flex: 1 },
 });
