@@ -6,12 +6,13 @@ import { Text } from './text';
 import { type ColorToken, RADIUS, SPACING, useThemeColors } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger' | 'overlay';
+export type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'accent' | 'danger' | 'overlay';
 
 const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorToken; background?: ColorToken }> = {
   primary: { foreground: 'onAccent', background: 'accent' },
   secondary: { foreground: 'text', background: 'fill' },
   plain: { foreground: 'text' },
+  accent: { foreground: 'accent' },
   danger: { foreground: 'danger', background: 'fill' },
   overlay: { foreground: 'onOverlay', background: 'overlay' },
 };

@@ -15,6 +15,7 @@ import { Touchable } from './touchable';
 export function ReorderList<Item>(props: ReorderableListProps<Item>): ReactElement {
   // The offset lets the handle's press begin before the pan takes the touch.
   const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-4, 4]));
+  // @ts-expect-error The list needs a builder gesture, but in Gesture Handler 3 its type name means a hook gesture.
   return <ReorderableList panGesture={panGesture} {...props} />;
 }
 

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     justifyContent: 'space-between',
-    minWidth: 104,
+    minWidth: 96,
     paddingBottom: SPACING.page + SPACING.xs,
   },
   compactSlider: {

@@ -2,14 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, useThemeColors } from '../../components/theme';
+import { FAN_DECK_SHADES } from './fan-deck-shades';
 
-const STRIPS = [
-  ['#2F3E55', '#5D7290', '#A5B6C8'],
-  ['#4F6350', '#85977D', '#C3CDB9'],
-  ['#B68A3C', '#D5B472', '#EDDDB6'],
-  ['#A3573C', '#C98A6C', '#E7C5B1'],
-  ['#6E2B34', '#A5666A', '#DAB3B1'],
-];
 const DEGREES_BETWEEN_STRIPS = 21;
 
 /** An illustration: paint chips fanned out. */
@@ -17,8 +11,8 @@ export function FanDeck(): ReactElement {
   const colors = useThemeColors();
   return (
     <View aria-hidden style={styles.deck}>
-      {STRIPS.map((shades, index) => {
-        const angle = (index - (STRIPS.length - 1) / 2) * DEGREES_BETWEEN_STRIPS;
+      {FAN_DECK_SHADES.map((shades, index) => {
+        const angle = (index - (FAN_DECK_SHADES.length - 1) / 2) * DEGREES_BETWEEN_STRIPS;
         return (
           <View
             key={angle}
@@ -43,7 +37,7 @@ export function FanDeck(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  deck: { width: 46, height: 164 },
+  deck: { width: 46, height: 176 },
   strip: {
     position: 'absolute',
     width: 46,

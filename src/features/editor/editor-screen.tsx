@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Button, IconButton } from '../../components/button';
 import { Screen } from '../../components/screen';
+import { SPACING } from '../../components/theme';
 import type { Design } from '../../core/design/types';
 import { useEditorState } from './editor-context';
 import { hasUnsavedChanges } from './editor-store';
@@ -35,7 +36,12 @@ function Editor({ design }: { design: Design }): ReactElement {
             onPress={() => tools.undoEdit()}
           />
           <IconButton label="Redo" icon={Redo} disabled={!canRedo} onPress={() => tools.redoEdit()} />
-          <Button label="Save" variant={needsSave ? 'primary' : 'secondary'} onPress={() => save.run()} />
+          <Button
+            label="Save"
+            variant={needsSave ? 'accent' : 'plain'}
+            style={{ paddingHorizontal: SPACING.sm }}
+            onPress={() => save.run()}
+          />
         </>
       }
     >

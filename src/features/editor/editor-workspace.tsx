@@ -21,7 +21,7 @@ import { type PanelId, ViewBar } from './panels/view-bar';
 
 const SIDE_PANEL_WIDTH = 380;
 /** Under the canvas, at the default text size. */
-const PANEL_HEIGHTS: Record<PanelId, number> = { finish: 350, regions: 280, light: 250, options: 270 };
+const PANEL_HEIGHTS: Record<PanelId, number> = { finish: 350, regions: 280, light: 224, options: 270 };
 
 /** The canvas and, under or beside it, the tools or one panel. */
 export function EditorWorkspace({ design }: { design: Design }): ReactElement {

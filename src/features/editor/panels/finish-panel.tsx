@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.page,
     paddingVertical: SPACING.xs,
     borderTopWidth: StyleSheet.hairlineWidth,
   },

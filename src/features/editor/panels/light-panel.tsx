@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/button';
 import { Chip } from '../../../components/chip';
+import { ChipRow } from '../../../components/chip-row';
 import { Text } from '../../../components/text';
 import { SPACING } from '../../../components/theme';
 import { EMPTY_CONTENT } from '../../../core/design/defaults';
@@ -11,6 +12,8 @@ import { useEditor, useEditorState } from '../editor-context';
 import { ContentSlider } from './content-slider';
 import { Panel, type PanelProps } from './panel';
 import { useAuxiliaryTool } from './use-auxiliary-tool';
+
+const LIGHT_OPTIONS = LIGHT_PREVIEWS.map((value) => ({ value, label: LIGHT_PREVIEW_LABELS[value] }));
 
 interface LightPanelProps extends PanelProps {
   lightPreview: LightPreview;
@@ -29,16 +32,12 @@ export function LightPanel({ lightPreview, onLightPreviewChange, onClose }: Ligh
         <Text variant="caption" color="secondaryText">
           Other light is approximate, and isn’t saved or shared.
         </Text>
-        <View role="radiogroup" aria-label="Light preview" style={styles.chips}>
-          {LIGHT_PREVIEWS.map((preview) => (
-            <Chip
-              key={preview}
-              label={LIGHT_PREVIEW_LABELS[preview]}
-              isSelected={preview === lightPreview}
-              onPress={() => onLightPreviewChange(preview)}
-            />
-          ))}
-        </View>
+        <ChipRow
+          label="Light preview"
+          options={LIGHT_OPTIONS}
+          value={lightPreview}
+          onChange={onLightPreviewChange}
+        />
         <View style={styles.row}>
           <Text variant="caption" color="secondaryText" style={styles.fill}>
             {whitePoint
@@ -78,8 +77,7 @@ export function LightPanel({ lightPreview, onLightPreviewChange, onClose }: Ligh
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg, gap: SPACING.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  content: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.lg, gap: SPACING.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.lg },
   fill: { flex: 1 },
   textButton: { paddingHorizontal: 0 },

@@ -36,5 +36,5 @@ export function Panel({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg },
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.page, paddingRight: SPACING.xs },
 });

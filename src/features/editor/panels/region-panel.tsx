@@ -95,7 +95,7 @@ export function RegionPanel({ onClose }: PanelProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hint: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  hint: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.sm },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

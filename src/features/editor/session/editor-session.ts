@@ -1,7 +1,5 @@
 import type { Design } from '../../../core/design/types';
-import { runInDisposalScope } from '../../../rendering/disposal-scope';
-import { renderDesign } from '../../../rendering/draw-design';
-import { encodeJpeg } from '../../../rendering/image-codec';
+import { encodeThumbnail } from '../../../rendering/encode-thumbnail';
 import { sampleImageColor } from '../../../rendering/import/sample-image-color';
 import type { SceneLoader } from '../../../rendering/scene-loader';
 import { createPhotoSelector } from '../../../rendering/selection/photo-selector';
@@ -11,10 +9,6 @@ import { startDraftAutosave } from './draft-autosave';
 import { MaskFiles } from './mask-files';
 import { ToolController } from './tool-controller';
 import { createToolHost } from './tool-host';
-
-/** Pixels. Fills a Home tile on a 3x phone. */
-const THUMBNAIL_EDGE = 720;
-const THUMBNAIL_QUALITY = 80;
 
 export interface SessionDependencies {
   editor: EditorStore;
@@ -65,10 +59,7 @@ export function createEditorSession(
       await tools.waitUntilIdle();
       const content = editor.state.getState().history.present;
       await maskFiles.writePendingMasks();
-      const scene = await loader.loadScene(content);
-      const thumbnailBytes = runInDisposalScope((track) =>
-        encodeJpeg(track(renderDesign(scene, THUMBNAIL_EDGE)), THUMBNAIL_QUALITY),
-      );
+      const thumbnailBytes = encodeThumbnail(await loader.loadScene(content));
       editor.markSaved({
         ...(await library.saveDesign({ ...design, name, content }, thumbnailBytes)),
         content,
