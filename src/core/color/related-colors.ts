@@ -35,14 +35,37 @@ export function listLightnessSteps(hex: string): string[] {
   ];
 }
 
-/** Muted colors for a feature wall or a door: both neighboring hues, the opposite one and its two neighbors. */
+/** The accents that decorators use. Rotating a hue by a fixed angle would also give lime and magenta. */
+const ACCENT_TONES = [
+  { hue: 18, chroma: 0.068, deepLightness: 0.48, paleLightness: 0.8 }, // rose
+  { hue: 44, chroma: 0.092, deepLightness: 0.58, paleLightness: 0.7 }, // terracotta
+  { hue: 82, chroma: 0.095, deepLightness: 0.69, paleLightness: 0.79 }, // ochre
+  { hue: 118, chroma: 0.052, deepLightness: 0.52, paleLightness: 0.78 }, // olive
+  { hue: 160, chroma: 0.04, deepLightness: 0.43, paleLightness: 0.76 }, // forest
+  { hue: 210, chroma: 0.045, deepLightness: 0.5, paleLightness: 0.8 }, // teal
+  { hue: 255, chroma: 0.048, deepLightness: 0.39, paleLightness: 0.74 }, // navy
+];
+
+function computeHueDistance(firstHue: number, secondHue: number): number {
+  return Math.abs(((firstHue - secondHue + 540) % 360) - 180);
+}
+
+/** Five muted colors for a feature wall or a door, from the most contrasting hue: deep beside a light wall, else pale. */
 export function suggestAccentColors(hex: string): string[] {
-  const { lightness, chroma, hue } = convertHexToOklch(hex);
-  const accentLightness = lightness > 0.6 ? Math.min(0.56, lightness - 0.2) : Math.max(0.68, lightness + 0.2);
-  const accentChroma = clampValue(chroma, 0.055, 0.08);
-  return [180, 140, -110, 50, -50].map((hueOffset) =>
-    convertOklchToHex({ lightness: accentLightness, chroma: accentChroma, hue: hue + hueOffset }),
-  );
+  const color = convertHexToOklch(hex);
+  return [...ACCENT_TONES]
+    .sort(
+      (first, second) => computeHueDistance(second.hue, color.hue) - computeHueDistance(first.hue, color.hue),
+    )
+    .slice(0, 5)
+    .map(({ hue, chroma, deepLightness, paleLightness }) =>
+      convertOklchToHex({
+        lightness: color.lightness > 0.6 ? deepLightness : paleLightness,
+        // A grayer wall gets grayer accents.
+        chroma: chroma * clampValue(0.75 + 4 * color.chroma, 0.75, 1.05),
+        hue,
+      }),
+    );
 }
 
 /** Colors for woodwork and ceilings that share the wall's undertone: a white, an off-white and a near-black. */
@@ -61,8 +84,7 @@ export function suggestTrimColors(hex: string): string[] {
 export function suggestColorsFromPhoto(photoShades: readonly string[]): string[] {
   const shades = photoShades.map(convertHexToOklch).sort((first, second) => second.chroma - first.chroma);
   const distinctShades = shades.filter(
-    ({ hue }, index) =>
-      !shades.slice(0, index).some((other) => Math.abs(((other.hue - hue + 540) % 360) - 180) < 25),
+    ({ hue }, index) => !shades.slice(0, index).some((other) => computeHueDistance(other.hue, hue) < 25),
   );
   const suggestions = distinctShades
     .slice(0, 3)

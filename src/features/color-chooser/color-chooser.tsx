@@ -6,6 +6,7 @@ import { IconButton } from '../../components/button';
 import { Chip } from '../../components/chip';
 import { SPACING } from '../../components/theme';
 import { useLayoutSize } from '../../components/use-layout-size';
+import type { PaintIdentity } from '../../core/color/paint-color';
 import type { PaintColor } from '../../core/color/types';
 import { CatalogFilters } from '../catalogs/catalog-filters';
 import { CatalogGrid } from '../catalogs/catalog-grid';
@@ -19,7 +20,7 @@ import { type ColorEntry, useColorEntry } from './use-color-entry';
 
 const VIEWS = ['Swatches', 'Catalog', 'Related', 'Picker'] as const;
 
-export type ColorChooserHandle = Pick<ColorEntry, 'commitColor' | 'hasTypedIdentity'>;
+export type ColorChooserHandle = Pick<ColorEntry, 'commitColor' | 'typedIdentity'>;
 
 interface ColorChooserProps {
   ref?: Ref<ColorChooserHandle>;
@@ -28,9 +29,9 @@ interface ColorChooserProps {
   photoShades?: readonly string[];
   /** Icon buttons beside the hex field. */
   actions?: ReactNode;
-  initialView?: (typeof VIEWS)[number];
-  /** Shows the brand, name and code fields from the start and hides Add to palette. */
-  isPaletteColor?: boolean;
+  /** Shown in the brand, name and code fields from the start, and kept when the hex value changes. */
+  initialIdentity?: PaintIdentity;
+  canAddToPalette?: boolean;
   /** Called once for each complete choice. */
   onChange: (color: PaintColor) => void;
   /** Called during a picker drag, which ends with `onChange`. */
@@ -43,16 +44,16 @@ export function ColorChooser({
   color,
   photoShades,
   actions,
-  initialView = 'Swatches',
-  isPaletteColor = false,
+  initialIdentity,
+  canAddToPalette = true,
   onChange,
   onPreview,
 }: ColorChooserProps): ReactElement {
-  const [view, setView] = useState(initialView);
+  const [view, setView] = useState<(typeof VIEWS)[number]>('Swatches');
   const [colorToSave, setColorToSave] = useState<PaintColor | null>(null);
   const [controlsSize, handleControlsLayout] = useLayoutSize();
   const listRef = useRef<FlatList<PaintColor>>(null);
-  const entry = useColorEntry(color, onChange);
+  const entry = useColorEntry(color, onChange, initialIdentity);
   const search = useCatalogSearch({ isEnabled: view === 'Catalog' });
   useImperativeHandle(ref, () => entry);
 
@@ -67,7 +68,7 @@ export function ColorChooser({
           color={color}
           entry={entry}
           actions={actions}
-          isInitiallyExpanded={isPaletteColor}
+          isInitiallyExpanded={initialIdentity !== undefined}
         />
         <View style={styles.navigation}>
           <View role="radiogroup" aria-label="Ways to choose" style={styles.views}>
@@ -75,7 +76,7 @@ export function ColorChooser({
               <Chip key={label} label={label} isSelected={label === view} onPress={() => setView(label)} />
             ))}
           </View>
-          {!isPaletteColor && (
+          {canAddToPalette && (
             <IconButton
               label="Add to palette"
               icon={BookmarkPlus}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/text';
 import { TextField } from '../../components/text-field';
 import { SPACING } from '../../components/theme';
+import { createPaintColor } from '../../core/color/paint-color';
 import type { PaintColor } from '../../core/color/types';
 import { WALL_COLORS } from '../../core/color/wall-colors';
 import { HuePicker } from './hue-picker';
@@ -19,12 +20,13 @@ interface PickerViewProps {
 }
 
 export function PickerView({ color, entry, onPreview, onChange }: PickerViewProps): ReactElement {
+  const identity = entry.typedIdentity ?? {};
   return (
     <View style={styles.view}>
       <HuePicker
         hex={(color ?? WALL_COLORS[0]).hex}
-        onPreview={(hex) => onPreview({ hex })}
-        onChange={(hex) => onChange({ hex })}
+        onPreview={(hex) => onPreview(createPaintColor(hex, identity))}
+        onChange={(hex) => onChange(createPaintColor(hex, identity))}
       />
       <View style={styles.row}>
         {CHANNEL_LABELS.map((label, channelIndex) => (

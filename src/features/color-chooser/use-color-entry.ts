@@ -5,20 +5,21 @@ import { createPaintColor, isSamePaint, type PaintIdentity } from '../../core/co
 import type { PaintColor } from '../../core/color/types';
 
 interface EntryDraft {
-  /** The draft is discarded when the chosen color differs from this one. */
+  /** The draft is reset when the chosen color differs from this one. */
   readonly baseColor: PaintColor | null;
   /** At most one of `hexText` and `channelTexts` is set: the one that was edited last. */
   readonly hexText?: string;
   readonly channelTexts?: readonly string[];
-  readonly identity?: PaintIdentity;
+  readonly typedIdentity?: PaintIdentity;
   readonly error?: string;
 }
 
 export interface ColorEntry {
   readonly hexText: string;
-  readonly identity: PaintIdentity;
   readonly channelTexts: readonly string[];
-  readonly hasTypedIdentity: boolean;
+  readonly identity: PaintIdentity;
+  /** A typed identity follows a change of the hex value. One that came with a swatch does not. */
+  readonly typedIdentity?: PaintIdentity;
   readonly hexError?: string;
   readonly channelError?: string;
   setHexText(hexText: string): void;
@@ -28,14 +29,23 @@ export interface ColorEntry {
   commitColor(): PaintColor | null;
 }
 
-/** The text of the hex, RGB, brand, name and code fields. A new hex keeps a typed identity and drops an inherited one. */
-export function useColorEntry(color: PaintColor | null, onChange: (color: PaintColor) => void): ColorEntry {
-  const [draft, setDraft] = useState<EntryDraft>({ baseColor: color });
-  if (!isSamePaint(draft.baseColor, color)) setDraft({ baseColor: color });
+/** The text of the hex, RGB, brand, name and code fields. */
+export function useColorEntry(
+  color: PaintColor | null,
+  onChange: (color: PaintColor) => void,
+  initialIdentity?: PaintIdentity,
+): ColorEntry {
+  const [draft, setDraft] = useState<EntryDraft>({ baseColor: color, typedIdentity: initialIdentity });
+  const { typedIdentity } = draft;
+  if (!isSamePaint(draft.baseColor, color)) {
+    const hasTypedIdentity =
+      color && typedIdentity && isSamePaint(color, createPaintColor(color.hex, typedIdentity));
+    setDraft({ baseColor: color, typedIdentity: hasTypedIdentity ? typedIdentity : undefined });
+  }
 
   const hexText = draft.hexText ?? color?.hex ?? '';
   const result = draft.channelTexts ? parseRgbColor(draft.channelTexts) : parseHexColor(hexText);
-  const identity = draft.identity ?? (result.isValid && result.hex === color?.hex ? color : {});
+  const identity = typedIdentity ?? (result.isValid && result.hex === color?.hex ? color : {});
 
   function commitColor(): PaintColor | null {
     if (!result.isValid) {
@@ -43,21 +53,21 @@ export function useColorEntry(color: PaintColor | null, onChange: (color: PaintC
       return null;
     }
     const newColor = createPaintColor(result.hex, identity);
-    setDraft({ baseColor: newColor, identity: draft.identity });
+    setDraft({ baseColor: newColor, typedIdentity });
     if (draft.hexText !== undefined || !isSamePaint(newColor, color)) onChange(newColor);
     return newColor;
   }
 
   return {
     hexText,
-    identity,
     channelTexts: draft.channelTexts ?? (color ? convertHexToRgb(color.hex).map(String) : ['', '', '']),
-    hasTypedIdentity: draft.identity !== undefined,
+    identity,
+    typedIdentity,
     hexError: draft.channelTexts ? undefined : draft.error,
     channelError: draft.channelTexts && draft.error,
-    setHexText: (text) => setDraft({ baseColor: color, identity: draft.identity, hexText: text }),
-    setChannelTexts: (channelTexts) => setDraft({ baseColor: color, identity: draft.identity, channelTexts }),
-    setIdentity: (newIdentity) => setDraft({ ...draft, identity: newIdentity }),
+    setHexText: (text) => setDraft({ baseColor: color, typedIdentity, hexText: text }),
+    setChannelTexts: (channelTexts) => setDraft({ baseColor: color, typedIdentity, channelTexts }),
+    setIdentity: (newIdentity) => setDraft({ ...draft, typedIdentity: newIdentity }),
     commitColor,
   };
 }

@@ -4,12 +4,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, startTransition, useMemo, useOptimistic } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
-import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
 
 import type { SheetAction } from '../../components/action-sheet';
-import { playSelectionHaptic } from '../../components/haptics';
 import { MenuButton } from '../../components/menu-button';
+import { ReorderHandle, ReorderList } from '../../components/reorder-list';
 import { SPACING, useThemeColors } from '../../components/theme';
 import { showErrorNotice, useAsyncAction } from '../../components/use-async-action';
 import { describeColor } from '../../core/color/describe-color';
@@ -17,10 +15,6 @@ import { movePaletteColor } from '../../core/library/palette-colors';
 import type { Palette, PaletteColor } from '../../core/library/types';
 import { useLibrary } from '../../storage/library-context';
 import { PaintRow } from '../catalogs/paint-row';
-
-const LONG_PRESS_MILLISECONDS = 350;
-/** The pan must start after the row's long press, because its activation cancels the press. */
-const PAN_DELAY_MILLISECONDS = LONG_PRESS_MILLISECONDS + 20;
 
 interface PaletteColorRowProps {
   color: PaletteColor;
@@ -30,18 +24,18 @@ interface PaletteColorRowProps {
 
 function PaletteColorRow({ color, actions, onPress }: PaletteColorRowProps): ReactElement {
   const { background } = useThemeColors();
-  const startDrag = useReorderableDrag();
+  const name = describeColor(color);
   return (
     <View style={[styles.row, { backgroundColor: background }]}>
       <PaintRow
         color={color}
-        delayLongPress={LONG_PRESS_MILLISECONDS}
-        trailing={<MenuButton title={describeColor(color)} actions={actions} />}
+        trailing={
+          <>
+            <MenuButton title={name} actions={actions} />
+            <ReorderHandle label={`Drag ${name}`} />
+          </>
+        }
         onPress={onPress}
-        onLongPress={() => {
-          playSelectionHaptic();
-          startDrag();
-        }}
       />
     </View>
   );
@@ -58,7 +52,6 @@ export function PaletteColorList({
   // The list needs the new order as the drag ends, before the write does.
   const [colors, showColors] = useOptimistic(palette.colors);
   const listData = useMemo(() => [...colors], [colors]);
-  const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MILLISECONDS), []);
   const removal = useAsyncAction(
     (hex: string) => library.removePaletteColor(palette.id, hex),
     'Couldn’t delete the color.',
@@ -86,11 +79,9 @@ export function PaletteColorList({
   }
 
   return (
-    <ReorderableList
+    <ReorderList
       data={listData}
       keyExtractor={({ hex }) => hex}
-      // @ts-expect-error The list takes a builder gesture, whose type Gesture Handler 3 renamed to LegacyPanGesture.
-      panGesture={panGesture}
       renderItem={({ item, index }) => (
         <PaletteColorRow color={item} actions={listActions(item, index)} onPress={() => onEdit(item)} />
       )}
@@ -99,4 +90,4 @@ export function PaletteColorList({
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: SPACING.page } });
+const styles = StyleSheet.create({ row: { paddingLeft: SPACING.page, paddingRight: SPACING.sm } });

@@ -14,7 +14,7 @@ import { SwatchStrip } from './swatch-strip';
 interface PaletteColorSheetProps {
   title: string;
   confirmLabel: string;
-  initialColor: PaintColor | null;
+  initialColor?: PaintColor;
   /** Resolves to whether the color was accepted, which closes the sheet. */
   onConfirm: (color: PaintColor) => Promise<boolean>;
   onClose: () => void;
@@ -27,7 +27,7 @@ export function PaletteColorSheet({
   onConfirm,
   onClose,
 }: PaletteColorSheetProps): ReactElement {
-  const [color, setColor] = useState(initialColor);
+  const [color, setColor] = useState(initialColor ?? null);
   const chooserRef = useRef<ColorChooserHandle>(null);
 
   const confirmation = useAsyncAction(async () => {
@@ -38,8 +38,9 @@ export function PaletteColorSheet({
   }, 'Couldn’t save the color.');
 
   async function requestClose(): Promise<void> {
+    const typedIdentity = chooserRef.current?.typedIdentity ?? initialColor;
     const canClose =
-      !chooserRef.current?.hasTypedIdentity ||
+      typedIdentity === initialColor ||
       (await requestConfirmation({ title: 'Discard what you typed?', confirmLabel: 'Discard' }));
     if (canClose) onClose();
   }
@@ -55,8 +56,8 @@ export function PaletteColorSheet({
       <ColorChooser
         ref={chooserRef}
         color={color}
-        initialView="Picker"
-        isPaletteColor
+        initialIdentity={initialColor}
+        canAddToPalette={false}
         onChange={setColor}
         onPreview={setColor}
       />

@@ -58,16 +58,9 @@ export function PaletteScreen(): ReactElement {
           />
         ) : (
           <>
-            <View style={styles.summary}>
-              <Text variant="caption" color="secondaryText">
-                {formatCount(colorCount, 'color')}
-              </Text>
-              {colorCount > 1 && (
-                <Text variant="caption" color="secondaryText">
-                  Hold and drag to reorder
-                </Text>
-              )}
-            </View>
+            <Text variant="caption" color="secondaryText" style={styles.count}>
+              {formatCount(colorCount, 'color')}
+            </Text>
             <PaletteColorList palette={palette} onEdit={setEditedColor} />
           </>
         )}
@@ -93,7 +86,7 @@ export function PaletteScreen(): ReactElement {
         <PaletteColorSheet
           title="Add color"
           confirmLabel="Add to palette"
-          initialColor={null}
+
           onConfirm={async (color) => (await addToPalette(paletteId, [color], 'manual')) > 0}
           onClose={() => setIsAdding(false)}
         />
@@ -115,14 +108,7 @@ export function PaletteScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-    paddingHorizontal: SPACING.page,
-    paddingVertical: SPACING.sm,
-  },
+  count: { paddingHorizontal: SPACING.page, paddingVertical: SPACING.sm },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
