@@ -1,17 +1,15 @@
 import { differenceCie76 } from 'culori';
 import fc from 'fast-check';
+import { createRgbaImage } from '../../../../test/rgba-image-fixture';
 import { createImagePoint } from '../../geometry/types';
 import { rasterizeBarriers } from '../barriers';
 import { createQuickSelector, DEFAULT_TOLERANCE, MAX_TOLERANCE } from './quick-selector';
 
 const computeDistance = differenceCie76();
 
-function createImage(width, height, getColor) {
-  const pixels = new Uint8Array(width * height * 4).fill(255);
-  for (let index = 0; index < width * height; index++) {
-    pixels.set(Uint8ClampedArray.from(getColor(index % width, Math.floor(index / width))), index * 4);
-  }
-  return { width, height, pixels };
+/** Jest compares a string much faster than a typed array. */
+function serializeSelection(selection) {
+  return { ...selection, coverage: selection.coverage.join() };
 }
 
 /** The specification, implemented directly on culori. */
@@ -62,7 +60,7 @@ const imageArbitrary = fc
     noise: fc.noBias(fc.uint8Array({ minLength: 499, maxLength: 499 })),
   })
   .map(({ width, height, baseColor, slope, amplitude, noise }) =>
-    createImage(width, height, (x, y) =>
+    createRgbaImage(width, height, (x, y) =>
       baseColor.map(
         (value, channel) =>
           value + slope * (x - y) + amplitude * (noise[((y * width + x) * 3 + channel) % 499] / 255 - 0.5),
@@ -73,20 +71,23 @@ const pointArbitrary = fc.record({ x: fc.nat(44), y: fc.nat(30) });
 const tapArbitrary = fc.record({
   point: fc.oneof(pointArbitrary, fc.constant({ x: 9, y: 6 })),
   barriers: fc.array(fc.record({ start: pointArbitrary, end: pointArbitrary }), { maxLength: 3 }),
+  preparationStepCount: fc.nat(30),
   tolerances: fc.array(fc.nat(MAX_TOLERANCE), { minLength: 1, maxLength: 6 }),
 });
 
-test('equals the reference fill for any sequence of seeds, barriers and tolerances', () => {
+test('equals the reference fill for any sequence of preparation steps, seeds, barriers and tolerances', () => {
   fc.assert(
     fc.property(imageArbitrary, fc.array(tapArbitrary, { minLength: 1, maxLength: 3 }), (image, taps) => {
       const selector = createQuickSelector(image);
-      for (const { point, barriers, tolerances } of taps) {
+      const preparation = selector.prepare();
+      for (const { point, barriers, preparationStepCount, tolerances } of taps) {
+        for (let step = 0; step < preparationStepCount; step++) preparation.next();
         const seed = createImagePoint(point.x % image.width, point.y % image.height);
         const sequence = [...tolerances, tolerances[0]];
         // All results are compared after the last call, which must not have changed the earlier ones.
-        expect(sequence.map((tolerance) => selector.select(seed, tolerance, barriers))).toEqual(
-          sequence.map((tolerance) => fillReference(image, seed, tolerance, barriers)),
-        );
+        const selections = sequence.map((tolerance) => selector.select(seed, tolerance, barriers));
+        const expected = sequence.map((tolerance) => fillReference(image, seed, tolerance, barriers));
+        expect(selections.map(serializeSelection)).toEqual(expected.map(serializeSelection));
       }
     }),
     { numRuns: 150 },
@@ -94,13 +95,13 @@ test('equals the reference fill for any sequence of seeds, barriers and toleranc
 });
 
 test('does not connect pixels that touch only diagonally', () => {
-  const checkerboard = createImage(16, 8, (x, y) => ((x + y) % 2 ? [0, 0, 0] : [255, 255, 255]));
+  const checkerboard = createRgbaImage(16, 8, (x, y) => ((x + y) % 2 ? [0, 0, 0] : [255, 255, 255]));
   const selection = createQuickSelector(checkerboard).select(createImagePoint(7, 3), MAX_TOLERANCE, []);
   expect(selection.filledCount).toBe(1);
 });
 
 test('scales seeds and barriers from image coordinates, and clamps a seed on the far edge', () => {
-  const workingCopy = createImage(20, 10, () => [200, 190, 180]);
+  const workingCopy = createRgbaImage(20, 10, () => [200, 190, 180]);
   const selector = createQuickSelector(workingCopy, { width: 40, height: 20 });
   const barrier = { start: createImagePoint(10, 0), end: createImagePoint(10, 20) };
   const { bounds } = selector.select(createImagePoint(40, 20), DEFAULT_TOLERANCE, [barrier]);
@@ -108,7 +109,7 @@ test('scales seeds and barriers from image coordinates, and clamps a seed on the
 });
 
 test('reads pixels from a view at an unaligned offset', () => {
-  const image = createImage(10, 5, (x) => (x < 4 ? [200, 190, 180] : [20, 30, 90]));
+  const image = createRgbaImage(10, 5, (x) => (x < 4 ? [200, 190, 180] : [20, 30, 90]));
   const pixels = Uint8Array.of(0, ...image.pixels).subarray(1);
   const selector = createQuickSelector({ ...image, pixels });
   expect(selector.select(createImagePoint(0, 0), DEFAULT_TOLERANCE, []).filledCount).toBe(20);

@@ -1,16 +1,27 @@
 import { clampValue } from '../../clamp';
 import type { SelectionBarrier } from '../../design/types';
-import type { ImagePoint, Point, RgbaImage, Size } from '../../geometry/types';
+import type { ImagePoint, Rectangle, RgbaImage, Size } from '../../geometry/types';
 import { rasterizeBarriers } from '../barriers';
-import { createCoverageRenderer, type QuickSelection } from './coverage-renderer';
-import { createTileClassifier } from './tile-classifier';
-import { createEmptyFill, growFill, type TileFill } from './tile-fill';
-import { createTileGrid, getPixelBit, getTileIndex } from './tile-grid';
+import { createIndexedImage } from './indexed-image';
+import { createSpanFill, setFillTolerance, type SpanFill } from './span-fill';
 
 export const DEFAULT_TOLERANCE = 30;
 export const MAX_TOLERANCE = 100;
 
+export interface QuickSelection {
+  /** One byte for each pixel of the working copy, row-major: 255 if selected, else 0. The caller owns it. */
+  readonly coverage: Uint8Array;
+  /** The smallest rectangle around the selection, in working-copy pixels. */
+  readonly bounds: Rectangle;
+  readonly filledCount: number;
+}
+
 export interface QuickSelector {
+  /**
+   * Converts the photo's colors to Lab ahead of the first tap, yielding after each row. Optional: `select`
+   * may run before, between or after its steps, with the same result.
+   */
+  prepare(): Generator<void, void>;
   /**
    * Selects the pixels that are 4-connected to `seed` and within a ΔE76 of `tolerance` ÷ 2 of its color.
    * `tolerance` is rounded to an integer. Pixels on `barriers` are never selected, so a seed on one selects
@@ -19,51 +30,40 @@ export interface QuickSelector {
   select(seed: ImagePoint, tolerance: number, barriers: readonly SelectionBarrier[]): QuickSelection;
 }
 
-type SeedSelector = (tolerance: number) => QuickSelection;
-
-function createSeedSelector(image: RgbaImage, seed: Point, blockedIndices: readonly number[]): SeedSelector {
-  const { width, height } = image;
-  const grid = createTileGrid(image);
-  const alignedBytes = image.pixels.byteOffset % 4 === 0 ? image.pixels : new Uint8Array(image.pixels);
-  const pixels = new Int32Array(alignedBytes.buffer, alignedBytes.byteOffset, width * height);
-  const blockedMasks = new Int32Array(grid.tileCount);
-  for (const index of blockedIndices) {
-    const x = index % width;
-    const y = (index - x) / width;
-    blockedMasks[getTileIndex(grid.stride, x, y)] |= getPixelBit(x, y);
-  }
-  const classifier = createTileClassifier(grid, pixels, pixels[seed.y * width + seed.x], blockedMasks);
-  const emptyFill = createEmptyFill(grid, seed);
-  const renderCoverage = createCoverageRenderer(grid, emptyFill);
-  const fillByTolerance: (TileFill | undefined)[] = [];
-
-  return function selectAtTolerance(tolerance) {
-    let baseTolerance = tolerance;
-    while (baseTolerance > 0 && !fillByTolerance[baseTolerance]) baseTolerance--;
-    const baseFill = fillByTolerance[baseTolerance] ?? emptyFill;
-    return renderCoverage((fillByTolerance[tolerance] ??= growFill(grid, classifier, baseFill, tolerance)));
-  };
-}
-
 function convertToPixelIndex(coordinate: number, imageLength: number, pixelCount: number): number {
   return clampValue(Math.floor((coordinate * pixelCount) / imageLength), 0, pixelCount - 1);
 }
 
-/** `workingCopy` spans `imageSize`, the coordinate space of seeds and barriers. Needs no preparation. */
+/** `workingCopy` spans `imageSize`, the coordinate space of seeds and barriers. */
 export function createQuickSelector(workingCopy: RgbaImage, imageSize: Size = workingCopy): QuickSelector {
-  let cached: { readonly key: string; readonly selectAtTolerance: SeedSelector } | undefined;
+  const image = createIndexedImage(workingCopy);
+  let cached:
+    { readonly key: string; readonly fill: SpanFill; readonly barrierIndices: number[] } | undefined;
   return {
+    *prepare() {
+      for (let row = 0; row < image.height; row++) yield image.indexRow(row);
+    },
     select(seed, tolerance, barriers) {
       const seedPixel = {
-        x: convertToPixelIndex(seed.x, imageSize.width, workingCopy.width),
-        y: convertToPixelIndex(seed.y, imageSize.height, workingCopy.height),
+        x: convertToPixelIndex(seed.x, imageSize.width, image.width),
+        y: convertToPixelIndex(seed.y, imageSize.height, image.height),
       };
       const key = JSON.stringify([seedPixel, barriers]);
       if (cached?.key !== key) {
-        const blockedIndices = rasterizeBarriers(barriers, workingCopy, imageSize);
-        cached = { key, selectAtTolerance: createSeedSelector(workingCopy, seedPixel, blockedIndices) };
+        const barrierIndices = rasterizeBarriers(barriers, image, imageSize);
+        cached = { key, fill: createSpanFill(image, seedPixel, barrierIndices), barrierIndices };
       }
-      return cached.selectAtTolerance(Math.round(tolerance));
+      const { left, top, right, bottom, filledCount } = setFillTolerance(
+        cached.fill,
+        clampValue(Math.round(tolerance), 0, MAX_TOLERANCE),
+      );
+      const coverage = cached.fill.closed.slice();
+      for (const index of cached.barrierIndices) coverage[index] = 0;
+      return {
+        coverage,
+        bounds: { x: left, y: top, width: right - left, height: bottom - top },
+        filledCount,
+      };
     },
   };
 }
