@@ -16,8 +16,11 @@ export function listLightnessSteps(hex: string): string[] {
   const [minCount, maxCount] = [position > 0.03 ? 1 : 0, position < 0.97 ? STEP_COUNT - 1 : STEP_COUNT];
   const lighterCount = clampValue(Math.round(position * STEP_COUNT), minCount, maxCount);
 
+  // Pale paints are compared in finer steps, and turn muddy unless they gain chroma as they darken.
+  const [maxStepSize, darkChromaRatio] = color.lightness > 0.84 ? [0.045, 2] : [0.075, 0.75];
+
   function listSteps(count: number, endLightness: number, endChromaRatio: number): string[] {
-    const stepFraction = Math.min(1 / count, 0.075 / Math.abs(endLightness - color.lightness));
+    const stepFraction = Math.min(1 / count, maxStepSize / Math.abs(endLightness - color.lightness));
     return Array.from({ length: count }, (_, index) => {
       const fraction = (index + 1) * stepFraction;
       return convertOklchToHex({
@@ -31,13 +34,13 @@ export function listLightnessSteps(hex: string): string[] {
   return [
     ...listSteps(lighterCount, LIGHTEST_PAINT, 0.25).reverse(),
     hex,
-    ...listSteps(STEP_COUNT - lighterCount, DARKEST_PAINT, 0.7),
+    ...listSteps(STEP_COUNT - lighterCount, DARKEST_PAINT, darkChromaRatio),
   ];
 }
 
 /** The accents that decorators use. Rotating a hue by a fixed angle would also give lime and magenta. */
 const ACCENT_TONES = [
-  { hue: 18, chroma: 0.068, deepLightness: 0.48, paleLightness: 0.8 }, // rose
+  { hue: 18, chroma: 0.058, deepLightness: 0.48, paleLightness: 0.8 }, // rose
   { hue: 44, chroma: 0.092, deepLightness: 0.58, paleLightness: 0.7 }, // terracotta
   { hue: 82, chroma: 0.095, deepLightness: 0.69, paleLightness: 0.79 }, // ochre
   { hue: 118, chroma: 0.052, deepLightness: 0.52, paleLightness: 0.78 }, // olive
@@ -80,19 +83,17 @@ export function suggestTrimColors(hex: string): string[] {
   );
 }
 
-/** Wall colors for the three most colorful of `photoShades`: three tones of each hue and one of the opposite hue. */
+/** Up to seven wall colors: a pale and a deep tone of the three most colorful hues of `photoShades`, and a contrast. */
 export function suggestColorsFromPhoto(photoShades: readonly string[]): string[] {
   const shades = photoShades.map(convertHexToOklch).sort((first, second) => second.chroma - first.chroma);
   const distinctShades = shades.filter(
     ({ hue }, index) => !shades.slice(0, index).some((other) => computeHueDistance(other.hue, hue) < 25),
   );
-  const suggestions = distinctShades
-    .slice(0, 3)
-    .flatMap(({ chroma, hue }) => [
-      { lightness: 0.88, chroma: Math.min(chroma, 0.028), hue },
-      { lightness: 0.72, chroma: Math.min(chroma, 0.05), hue },
-      { lightness: 0.48, chroma: Math.min(chroma, 0.065), hue },
-      ...(chroma < NEUTRAL_CHROMA ? [] : [{ lightness: 0.78, chroma: 0.032, hue: hue + 180 }]),
-    ]);
+  const suggestions = distinctShades.slice(0, 3).flatMap(({ chroma, hue }) => [
+    { lightness: 0.86, chroma: Math.min(chroma, 0.028), hue },
+    { lightness: 0.54, chroma: Math.min(chroma, 0.062), hue },
+  ]);
+  if (shades[0]?.chroma >= NEUTRAL_CHROMA)
+    suggestions.push({ lightness: 0.74, chroma: 0.036, hue: shades[0].hue + 180 });
   return [...new Set(suggestions.map(convertOklchToHex))];
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { playSelectionHaptic } from '../../components/haptics';
@@ -18,7 +18,11 @@ interface CatalogColorTileProps {
   onSelect: (color: PaintColor) => void;
 }
 
-export function CatalogColorTile({ color, isSelected, onSelect }: CatalogColorTileProps): ReactElement {
+export const CatalogColorTile = memo(function CatalogColorTile({
+  color,
+  isSelected,
+  onSelect,
+}: CatalogColorTileProps): ReactElement {
   const themeColors = useThemeColors();
   const name = describeColor(color);
   const detail = [color.name && color.code, `LRV\u00a0${estimateLightReflectance(color.hex)}`]
@@ -48,7 +52,7 @@ export function CatalogColorTile({ color, isSelected, onSelect }: CatalogColorTi
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { width: `${100 / CATALOG_COLUMN_COUNT}%`, paddingBottom: SPACING.sm },

@@ -10,6 +10,8 @@ interface CatalogGridProps {
   ref?: Ref<FlatList<PaintColor>>;
   /** Scrolls with the grid. */
   header: ReactElement;
+  /** Keeps the scroll position while a search shortens the grid. */
+  minContentHeight?: number;
   colors: readonly PaintColor[];
   selectedColor: PaintColor | null;
   onSelect: (color: PaintColor) => void;
@@ -19,6 +21,7 @@ interface CatalogGridProps {
 export function CatalogGrid({
   ref,
   header,
+  minContentHeight,
   colors,
   selectedColor,
   onSelect,
@@ -38,7 +41,7 @@ export function CatalogGrid({
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       columnWrapperStyle={styles.row}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { minHeight: minContentHeight }]}
       style={styles.list}
     />
   );

@@ -4,7 +4,7 @@ import { type FlatList, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/button';
 import { Chip } from '../../components/chip';
-import { SPACING } from '../../components/theme';
+import { MIN_TARGET_SIZE, SPACING } from '../../components/theme';
 import { useLayoutSize } from '../../components/use-layout-size';
 import type { PaintIdentity } from '../../core/color/paint-color';
 import type { PaintColor } from '../../core/color/types';
@@ -19,6 +19,10 @@ import { SwatchesView } from './swatches-view';
 import { type ColorEntry, useColorEntry } from './use-color-entry';
 
 const VIEWS = ['Swatches', 'Catalog', 'Related', 'Picker'] as const;
+type ChooserView = (typeof VIEWS)[number];
+
+/** Points. In a lower panel, opening a view scrolls the hex field out of the way. */
+const MIN_TALL_PANEL_HEIGHT = 340;
 
 export type ColorChooserHandle = Pick<ColorEntry, 'commitColor' | 'typedIdentity'>;
 
@@ -49,16 +53,28 @@ export function ColorChooser({
   onChange,
   onPreview,
 }: ColorChooserProps): ReactElement {
-  const [view, setView] = useState<(typeof VIEWS)[number]>('Swatches');
+  const [view, setView] = useState<ChooserView>('Swatches');
   const [colorToSave, setColorToSave] = useState<PaintColor | null>(null);
   const [controlsSize, handleControlsLayout] = useLayoutSize();
+  const [panelSize, handlePanelLayout] = useLayoutSize();
   const listRef = useRef<FlatList<PaintColor>>(null);
   const entry = useColorEntry(color, onChange, initialIdentity);
   const search = useCatalogSearch({ isEnabled: view === 'Catalog' });
   useImperativeHandle(ref, () => entry);
 
+  const panelHeight = panelSize?.height ?? 0;
+  const viewOffset = (controlsSize?.height ?? 0) + SPACING.sm;
+
+  function openView(newView: ChooserView): void {
+    setView(newView);
+    if (panelHeight < MIN_TALL_PANEL_HEIGHT) {
+      const offset = newView === 'Swatches' ? 0 : viewOffset - MIN_TARGET_SIZE;
+      requestAnimationFrame(() => listRef.current?.scrollToOffset({ offset }));
+    }
+  }
+
   function scrollToSearchField(): void {
-    listRef.current?.scrollToOffset({ offset: (controlsSize?.height ?? 0) + SPACING.sm });
+    listRef.current?.scrollToOffset({ offset: viewOffset, animated: false });
   }
 
   const header = (
@@ -73,7 +89,7 @@ export function ColorChooser({
         <View style={styles.navigation}>
           <View role="radiogroup" aria-label="Ways to choose" style={styles.views}>
             {VIEWS.map((label) => (
-              <Chip key={label} label={label} isSelected={label === view} onPress={() => setView(label)} />
+              <Chip key={label} label={label} isSelected={label === view} onPress={() => openView(label)} />
             ))}
           </View>
           {canAddToPalette && (
@@ -96,10 +112,11 @@ export function ColorChooser({
   );
 
   return (
-    <>
+    <View onLayout={handlePanelLayout} style={styles.panel}>
       <CatalogGrid
         ref={listRef}
         header={header}
+        minContentHeight={view === 'Catalog' ? viewOffset + panelHeight : undefined}
         colors={search.results}
         selectedColor={color}
         onSelect={onChange}
@@ -111,12 +128,13 @@ export function ColorChooser({
           onClose={() => setColorToSave(null)}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  panel: { flex: 1 },
   controls: { gap: SPACING.xs },
-  navigation: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACING.md },
+  navigation: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACING.lg },
   views: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
 });

@@ -70,7 +70,9 @@ export function ColorEntryFields({
           </Text>
           <View style={styles.caption}>
             <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.captionText}>
-              {color ? (color.code ?? `LRV about ${estimateLightReflectance(color.hex)}`) : 'Paint details'}
+              {color
+                ? ((color.name && color.code) ?? `LRV about ${estimateLightReflectance(color.hex)}`)
+                : 'Paint details'}
             </Text>
             <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="secondaryText" size={14} />
           </View>
@@ -96,7 +98,7 @@ export function ColorEntryFields({
 const styles = StyleSheet.create({
   fields: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'flex-end' },
-  actions: { flexDirection: 'row', marginRight: -SPACING.md },
+  actions: { flexDirection: 'row', gap: SPACING.xs },
   summary: { flex: 1, justifyContent: 'center', paddingLeft: SPACING.md },
   caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   captionText: { flexShrink: 1 },

@@ -54,8 +54,8 @@ export function SwatchesView({ color, photoShades, onChange }: SwatchesViewProps
           )}
         </SwatchSection>
       )}
-      <SwatchSection title="Wall colors" colors={WALL_COLORS} {...selection} />
       <SwatchSection title="Suggested from your photo" colors={photoSuggestions} {...selection} />
+      <SwatchSection title="Wall colors" colors={WALL_COLORS} {...selection} />
     </View>
   );
 }
