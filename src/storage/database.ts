@@ -65,10 +65,10 @@ export async function openDatabase(documents: FileStore, createId: () => string)
     // A deletion removes its files at once, so it cannot be rolled back.
     const newEntries = changes
       .filter(({ row }) => row !== null)
-      .map(({ tableId, id, filePaths = [] }) => ({
+      .map((change) => ({
         committedAt,
-        fileSizes: files.getUnflushedSizes(filePaths),
-        rollback: { tableId, id, row: tables.findRow(tableId, id) } as RowChange,
+        fileSizes: files.getUnflushedSizes(change.filePaths ?? []),
+        rollback: tables.invertChange(change),
       }));
     return [...retainedEntries, ...newEntries];
   }

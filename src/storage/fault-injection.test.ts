@@ -49,6 +49,7 @@ const SCENARIOS: Record<string, (library: TestLibrary) => Promise<unknown>> = {
   rename: (library) => library.renameDesign('kitchen', 'Galley'),
   duplicate: (library) => library.duplicateDesign('kitchen'),
   delete: (library) => library.deleteDesign('hall'),
+  'palette edit': (library) => library.removePaletteColor(library.palettes.getItems()[0].id, '#4A7C59'),
   'texture creation': (library) => createTextureFinish(library, 'Pine'),
   'texture deletion': (library) => library.deleteTexture(library.userTextures.getItems()[0].id),
   'catalog import': (library) => library.importCatalog('Brite', [{ hex: '#FFEEDD', code: 'B-1' }]),
@@ -181,6 +182,12 @@ describe.each(Object.keys(SCENARIOS))('%s', (scenarioName) => {
         const expectedState = isFulfilled ? newState : oldState;
         expect([fault, await readLibraryState(library)]).toEqual([fault, expectedState]);
         await expectStateAfterRestart(fault, library.files, [expectedState]);
+        // A later commit serializes the live store, and would persist any part of a rejected change.
+        await library.addRecentColor({ hex: '#FFFFFF' });
+        expect([fault, await readLibraryState(await restartLibrary(library))]).toEqual([
+          fault,
+          expectedState,
+        ]);
       }
     }
   });

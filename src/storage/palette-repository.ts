@@ -43,8 +43,8 @@ export function createPaletteRepository({
 }: Database): PaletteRepository {
   const recentColors = tables.createLiveList('recentColors', 'useIndex', (_hex, row) => row.color);
 
-  function commitPalette(id: string, cells: Partial<Row<'palettes'>>): Promise<void> {
-    const row = { ...tables.getRow('palettes', id), ...cells, updatedAt: getTimestamp() };
+  function commitPalette(id: string, fields: Partial<Row<'palettes'>>): Promise<void> {
+    const row = { ...tables.getRow('palettes', id), ...fields, updatedAt: getTimestamp() };
     return commit([{ tableId: 'palettes', id, row }]);
   }
 

@@ -7,11 +7,11 @@ import { TEXTURE_CATEGORIES } from '../core/texture/categories';
 import type { DataFileType } from './data-file';
 import { idSchema, paintColorSchema, timestampSchema } from './field-schemas';
 
-/** TinyBase silently drops a string cell that starts with one of its two reserved characters. */
+/** A code point takes up to two UTF-16 code units. */
 const nameSchema = z
   .string()
-  .max(2 * MAX_DESIGN_NAME_LENGTH)
-  .regex(/^[^\uFFFC\uFFFD]/);
+  .min(1)
+  .max(2 * MAX_DESIGN_NAME_LENGTH);
 
 export const ROW_SCHEMAS = {
   designs: z.object({

@@ -5,9 +5,9 @@ const MAX_FILE_NAME_LENGTH = 60;
 
 /** Returns `text` trimmed and otherwise as typed. `maxLength` counts code points. */
 export function validateName(text: string, maxLength: number): string {
-  // TinyBase reserves strings that start with U+FFFC or U+FFFD. iOS dictation can insert the first.
-  const name = text.replace(/^[\s\uFFFC\uFFFD]+/, '').trimEnd();
-  if (/^[\s\u200B-\u200F\u2060]*$/.test(name)) throw new LibraryError('blank-name');
+  const name = text.trim();
+  // Zero-width characters, and the U+FFFC that iOS dictation leaves, show nothing.
+  if (/^[\s\u200B-\u200F\u2060\uFFFC]*$/.test(name)) throw new LibraryError('blank-name');
   if (Array.from(name).length > maxLength) throw new LibraryError('long-name');
   return name;
 }

@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../components/theme';
+import { SPACING } from '../../components/theme';
 import { ProgressDialog } from './progress-dialog';
 import { SettingsSection, ValueRow } from './settings-section';
 import { StorageSection } from './storage-section';
@@ -60,8 +60,9 @@ export function SettingsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xl,
     paddingHorizontal: SPACING.page,
     paddingTop: SPACING.sm,
   },

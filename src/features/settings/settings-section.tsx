@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/text';
 import { SPACING, useThemeColors } from '../../components/theme';
 
+/** Gives one column on a phone and two on a landscape tablet. */
+const MIN_COLUMN_WIDTH = 440;
+
 export function SettingsSection({ title, children }: { title: string; children: ReactNode }): ReactElement {
   const colors = useThemeColors();
   return (
@@ -37,7 +40,14 @@ export function ValueRow({
 }
 
 const styles = StyleSheet.create({
-  section: { paddingVertical: SPACING.page, gap: SPACING.sm, borderTopWidth: StyleSheet.hairlineWidth },
+  section: {
+    flexBasis: MIN_COLUMN_WIDTH,
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingVertical: SPACING.page,
+    gap: SPACING.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
   row: { flexDirection: 'row', gap: SPACING.lg },
   label: { flex: 1 },
 });
