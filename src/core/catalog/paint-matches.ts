@@ -5,7 +5,7 @@ import type { CatalogSegment } from './catalog-index';
 /** CIEDE2000. Beyond it, a paint is no substitute for the color. */
 const MAX_SUBSTITUTE_DISTANCE = 10;
 
-export type PaintMatch = Pick<ColorMatch<PaintColor>, 'color' | 'distance'>;
+type PaintMatch = Pick<ColorMatch<PaintColor>, 'color' | 'distance'>;
 
 /** The `count` colors nearest to `hex` by CIEDE2000, nearest first. */
 export function findNearestColors(

@@ -5,7 +5,7 @@ import type { ColorFamily } from '../../core/color/color-family';
 import type { PaintColor } from '../../core/color/types';
 import { type CatalogScope, type IndexedCatalog, useIndexedCatalogs } from './use-indexed-catalogs';
 
-export interface CatalogFilter {
+interface CatalogFilter {
   readonly query: string;
   readonly family: ColorFamily | null;
   readonly catalogId: string | null;
