@@ -2,17 +2,26 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 
+import { ChipRow } from '../../components/chip-row';
 import { playSelectionHaptic } from '../../components/haptics';
 import { Icon } from '../../components/icon';
 import { Text } from '../../components/text';
 import { RADIUS, SPACING, useThemeColors } from '../../components/theme';
 import { Touchable } from '../../components/touchable';
-import type { TextureCategory } from '../../core/texture/categories';
-import { ScrollingCategoryChips } from './category-chips';
+import {
+  MATERIAL_CATEGORIES,
+  TEXTURE_CATEGORY_LABELS,
+  type TextureCategory,
+} from '../../core/texture/categories';
 import { TextureThumbnail } from './texture-thumbnail';
 import { useCreateTexture } from './use-create-texture';
 import { isUserTexture, useCategoryTextures, useTexture, useTextureCreationListener } from './use-textures';
 
+/** The row shows only a few chips at once, so My textures leads. */
+const CATEGORY_OPTIONS = (['custom', ...MATERIAL_CATEGORIES] as const).map((value) => ({
+  value,
+  label: TEXTURE_CATEGORY_LABELS[value],
+}));
 const TILE_WIDTH = 76;
 const PICTURE_WIDTH = 68;
 const PICTURE_ASPECT_RATIO = 1.1;
@@ -85,7 +94,9 @@ export function TextureBrowser({ selectedTextureId, onSelect }: TextureBrowserPr
 
   return (
     <View style={styles.browser}>
-      <ScrollingCategoryChips
+      <ChipRow
+        label="Category"
+        options={CATEGORY_OPTIONS}
         value={category}
         onChange={(newCategory) => setChoice({ category: newCategory, textureId: selectedTextureId })}
       />
@@ -95,6 +106,8 @@ export function TextureBrowser({ selectedTextureId, onSelect }: TextureBrowserPr
         horizontal
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={revealSelectedTile}
+        style={styles.scroller}
+        contentContainerStyle={styles.tiles}
       >
         <View role="radiogroup" aria-label="Texture" style={styles.row}>
           {textures.map(({ id, name }) => (
@@ -125,7 +138,9 @@ export function TextureBrowser({ selectedTextureId, onSelect }: TextureBrowserPr
 }
 
 const styles = StyleSheet.create({
-  browser: { gap: SPACING.xs },
+  browser: { gap: SPACING.xs, paddingHorizontal: SPACING.page },
+  scroller: { marginHorizontal: -SPACING.page },
+  tiles: { paddingHorizontal: SPACING.page - (TILE_WIDTH - PICTURE_WIDTH) / 2 },
   row: { flexDirection: 'row' },
   tile: { width: TILE_WIDTH },
   ring: { padding: 2, borderWidth: 2, borderRadius: RADIUS.control },

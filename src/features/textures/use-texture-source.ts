@@ -1,12 +1,11 @@
 import { useMemo } from 'react';
 
 import { usePlatform } from '../../platform/platform-context';
+import type { SceneSource } from '../../rendering/scene-loader';
 import { useLibrary } from '../../storage/library-context';
 import { findTexture, isUserTexture } from './use-textures';
 
-export interface TextureSource {
-  /** Resolves to the encoded tile and its physical width, or to null for an unknown `textureId`. */
-  readTexture: (textureId: string) => Promise<{ bytes: Uint8Array; widthMeters: number } | null>;
+interface TextureSource extends Pick<SceneSource, 'readTexture'> {
   hasTexture: (textureId: string) => boolean;
 }
 

@@ -1,0 +1,1 @@
+export { TexturesScreen as default } from '../../features/textures/textures-screen';

@@ -1,0 +1,1 @@
+export { CreateTextureScreen as default } from '../features/textures/create-texture-screen';
