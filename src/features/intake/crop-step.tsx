@@ -27,7 +27,7 @@ interface CropStepProps {
 
 export function CropStep({ photo, shape, confirmLabel, onComplete }: CropStepProps): ReactElement {
   const [editedCrop, setEditedCrop] = useState<PhotoCrop | null>(null);
-  const crop = editedCrop ?? createInitialCrop(photo.previewSize, shape);
+  const crop = editedCrop ?? createInitialCrop(photo.size, shape);
   // Covers a second tap during the transition to the next screen, and Back during the rendering.
   const isClosedRef = useRef(false);
   useEffect(() => {
@@ -53,7 +53,7 @@ export function CropStep({ photo, shape, confirmLabel, onComplete }: CropStepPro
       renderPhoto={(viewportSize) => (
         <CropView
           photoUri={photo.previewUri}
-          photoSize={photo.previewSize}
+          photoSize={photo.size}
           viewportSize={viewportSize}
           crop={crop}
           onChange={setEditedCrop}

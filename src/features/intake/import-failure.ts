@@ -4,7 +4,7 @@ import { MAX_INPUT_MEGABYTES, MAX_INPUT_MEGAPIXELS } from '../../core/image-form
 export const IMPORT_FAILURE_TITLE = "Can't open this image.";
 
 export const GALLERY_FAILURE_REASON =
-  "The gallery didn't provide it. If access to your photos is turned off, take a photo instead.";
+  "The gallery couldn't read it. If access to your photos is turned off, take a photo instead.";
 
 const FAILURE_REASONS: Record<ImageImportFailure, string> = {
   empty: 'The file is empty.',

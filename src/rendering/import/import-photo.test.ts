@@ -121,7 +121,7 @@ it('makes a square crop exactly square without enlarging it', async () => {
     await createQuadrantImage({ width: 333, height: 101 }).png().toBuffer(),
   );
   const photo = await openPhoto(platform, SOURCE_URI, 256);
-  const image = await photo.renderCrop(createInitialCrop(photo.previewSize, 'square'));
+  const image = await photo.renderCrop(createInitialCrop(photo.size, 'square'));
   await photo.close();
   expect([image.width, image.height]).toEqual([101, 101]);
 });

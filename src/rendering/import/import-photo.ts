@@ -19,7 +19,8 @@ import { transcodePhoto } from './transcode-photo';
 export interface OpenedPhoto {
   /** An upright, reduced copy for an image view. */
   readonly previewUri: string;
-  readonly previewSize: Size;
+  /** The upright size of the original. */
+  readonly size: Size;
   /** Resolves to opaque sRGB pixels. A crop is cut from the original, so it loses no resolution to the preview. */
   renderCrop(crop: PhotoCrop): Promise<RgbaImage>;
   /** Deletes the preview and the source file. */
@@ -48,17 +49,18 @@ async function readSrgbPixels(platform: Platform, uri: string, quarterTurnCount:
  */
 export async function openPhoto(platform: Platform, uri: string, maxEdge: number): Promise<OpenedPhoto> {
   try {
-    const { format } = await inspectUri(platform, uri);
+    const { format, ...storedSize } = await inspectUri(platform, uri);
     const preview = await transcodePhoto(uri, { format, decodeEdge: maxEdge });
-    const previewSize = { width: preview.width, height: preview.height };
+    const isTransposed = (storedSize.width - storedSize.height) * (preview.width - preview.height) < 0;
+    const size = rotateSize(storedSize, isTransposed ? 1 : 0);
     return {
       previewUri: preview.uri,
-      previewSize,
+      size,
       async renderCrop(crop) {
         if (isWholePhoto(crop)) return readSrgbPixels(platform, preview.uri, crop.quarterTurnCount);
         const cropped = await transcodePhoto(uri, {
           format,
-          decodeEdge: computeDecodeEdge(crop, previewSize, maxEdge),
+          decodeEdge: computeDecodeEdge(crop, size, maxEdge),
           getCropBounds: (decodedSize) => computeCropBounds(crop, decodedSize, maxEdge),
         });
         try {
@@ -81,7 +83,7 @@ export async function openPhoto(platform: Platform, uri: string, maxEdge: number
 export async function importPhoto(platform: Platform, uri: string, maxEdge: number): Promise<RgbaImage> {
   const photo = await openPhoto(platform, uri, maxEdge);
   try {
-    return await photo.renderCrop(createInitialCrop(photo.previewSize, 'free'));
+    return await photo.renderCrop(createInitialCrop(photo.size, 'free'));
   } finally {
     await photo.close();
   }
