@@ -16,7 +16,12 @@ const MEDIAN_STEP_COUNT = 3;
 /** CIEDE2000. Closer clusters always merge. */
 const IDENTICAL_DISTANCE = 2.5;
 /** CIEDE2000. Closer clusters merge if no gap separates them, as in the shading of one surface. */
-const SHADING_DISTANCE = 7;
+const SHADING_DISTANCE = 5.5;
+
+/** CIEDE2000, except between near-neutrals, where it magnifies a camera's color noise beyond ΔE76. */
+function computeShadeDistance(first: Cluster, second: Cluster): number {
+  return Math.min(computeDeltaE2000(first, second), computeDeltaE76(first, second));
+}
 
 /** The two halves of an even gradient lie √3 times the sum of their root-mean-square radii apart. */
 function areContiguous(first: Cluster, second: Cluster): boolean {
@@ -31,7 +36,7 @@ function mergeClusters(clusters: readonly Cluster[]): readonly Cluster[] {
     .flatMap((first, index) =>
       clusters
         .slice(index + 1)
-        .map((second) => ({ first, second, distance: computeDeltaE2000(first, second) })),
+        .map((second) => ({ first, second, distance: computeShadeDistance(first, second) })),
     )
     .filter(
       ({ first, second, distance }) =>

@@ -6,8 +6,8 @@ export interface WeightedLab extends Lab {
   weight: number;
 }
 
-/** Keeps the standard error of a shade's share below 0.8 percentage points. */
-const MAX_SAMPLE_COUNT = 4096;
+/** Limits the standard error of a shade's share to 1.1 percentage points. */
+const MAX_SAMPLE_COUNT = 2048;
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 /** Samples `image` evenly, and returns the mean color of each occupied cell of a 32×32×32 sRGB grid. */

@@ -11,8 +11,8 @@ export interface Cluster extends WeightedLab {
 }
 
 const MAX_ITERATION_COUNT = 8;
-/** ΔE76, below a just-noticeable difference. Iteration ends when no center moves farther. */
-const CONVERGENCE_DISTANCE = 1.5;
+/** ΔE76, one just-noticeable difference. Iteration ends when no center moves farther. */
+const CONVERGENCE_DISTANCE = 2.3;
 
 export function createCluster(members: readonly WeightedLab[]): Cluster {
   let weight = 0;
@@ -115,6 +115,7 @@ export function moveCenters(
     }));
 }
 
+/** Deterministic weighted k-means. `colors` must be distinct and not empty. */
 export function runKMeans(colors: readonly WeightedLab[], maxClusterCount: number): Cluster[] {
   let centers: readonly Lab[] = splitClusters(colors, maxClusterCount);
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {

@@ -1,5 +1,6 @@
 import type { Point } from '../../geometry/types';
 import { LEVEL_COUNT, type ColorLevels, type IndexedImage } from './indexed-image';
+import { addSpansToExtent, type SpanExtent } from './span-extent';
 
 /**
  * A 4-connected scanline flood fill that can resume at a higher tolerance and roll back to a lower one.
@@ -23,17 +24,12 @@ interface Checkpoint {
   readonly spans: Int32Array;
   /** For each color level, the link to the first pixel of its frontier list. */
   readonly frontierHeads: Int32Array;
-  readonly filledCount: number;
-  readonly left: number;
-  readonly top: number;
-  /** Exclusive, like `bottom`. */
-  readonly right: number;
-  readonly bottom: number;
+  readonly extent: SpanExtent;
 }
 
 const END_OF_LIST = -1;
-/** Tolerance units. A falling tolerance leaves a checkpoint at a multiple of this, for the next to resume. */
-const CHECKPOINT_INTERVAL = 8;
+/** A falling tolerance leaves a checkpoint at the next lower multiple of each, for later ones to resume. */
+const CHECKPOINT_INTERVALS = [16, 8, 4];
 
 /** Returns a fill without pixels, whose frontier is the pixel (`x`, `y`). */
 export function createSpanFill(
@@ -48,17 +44,8 @@ export function createSpanFill(
   const frontierHeads = new Int32Array(LEVEL_COUNT).fill(END_OF_LIST);
   frontierLinks[seedIndex] = END_OF_LIST;
   frontierHeads[1] = seedIndex + 1;
-  const spans = new Int32Array(0);
-  const checkpoint = {
-    tolerance: -1,
-    spans,
-    frontierHeads,
-    filledCount: 0,
-    left: x,
-    top: y,
-    right: x,
-    bottom: y,
-  };
+  const extent = { filledCount: 0, left: x, top: y, right: x, bottom: y };
+  const checkpoint = { tolerance: -1, spans: new Int32Array(0), frontierHeads, extent };
   return { ...image.createColorLevels(seedIndex), image, closed, frontierLinks, checkpoints: [checkpoint] };
 }
 
@@ -71,14 +58,13 @@ function doubleCapacity(values: Int32Array): Int32Array {
 
 /** Continues `fill` to `tolerance`, which must be above that of its first checkpoint. */
 function growFill(fill: SpanFill, tolerance: number): void {
-  // One function without closures, so that Hermes keeps every variable in a register.
+  // No closures or helper calls: Hermes keeps every variable in a register, which saves about 10 %.
   const { closed, frontierLinks, levelByColorIndex, computeLevel } = fill;
   const { width, colorIndices } = fill.image;
   const [base] = fill.checkpoints;
   const pixelCount = closed.length;
   const maxLevel = tolerance + 1;
   const frontierHeads = base.frontierHeads.slice();
-  let { filledCount, left, top, right, bottom } = base;
   let spans: Int32Array = new Int32Array(64);
   let spansLength = 0;
   /** A stack of ranges within one row: a start index and a length, negated if the scan moves upward. */
@@ -118,8 +104,7 @@ function growFill(fill: SpanFill, tolerance: number): void {
           if (index === rangeEnd) break;
 
           // Extend it in both directions to the span from `start` to `index`, exclusive.
-          const row = (index / width) | 0;
-          const rowStart = row * width;
+          const rowStart = ((index / width) | 0) * width;
           const rowEnd = rowStart + width;
           let start = index;
           while (
@@ -149,11 +134,6 @@ function growFill(fill: SpanFill, tolerance: number): void {
           if (spans[spansLength] === undefined) spans = doubleCapacity(spans);
           spans[spansLength++] = start;
           spans[spansLength++] = index;
-          filledCount += length;
-          if (start - rowStart < left) left = start - rowStart;
-          if (index - rowStart > right) right = index - rowStart;
-          if (row < top) top = row;
-          if (row >= bottom) bottom = row + 1;
 
           const rowStep = direction * width;
           if (ranges[rangesLength + 5] === undefined) ranges = doubleCapacity(ranges);
@@ -174,16 +154,9 @@ function growFill(fill: SpanFill, tolerance: number): void {
       }
     }
   }
-  fill.checkpoints.unshift({
-    tolerance,
-    spans: spans.subarray(0, spansLength),
-    frontierHeads,
-    filledCount,
-    left,
-    top,
-    right,
-    bottom,
-  });
+  spans = spans.subarray(0, spansLength);
+  const extent = addSpansToExtent(base.extent, spans, width);
+  fill.checkpoints.unshift({ tolerance, spans, frontierHeads, extent });
 }
 
 /** Discards the first checkpoint of `fill`, and returns its buffers to the next one. */
@@ -208,13 +181,15 @@ function rollBackFill({ closed, frontierLinks, checkpoints }: SpanFill): void {
 }
 
 /** Brings `fill` to the integer `tolerance`. */
-export function setFillTolerance(fill: SpanFill, tolerance: number): Checkpoint {
+export function setFillTolerance(fill: SpanFill, tolerance: number): SpanExtent {
   const { checkpoints } = fill;
   if (checkpoints[0].tolerance > tolerance) {
     while (checkpoints[0].tolerance > tolerance) rollBackFill(fill);
-    const intermediateTolerance = tolerance - (tolerance % CHECKPOINT_INTERVAL);
-    if (checkpoints[0].tolerance < intermediateTolerance) growFill(fill, intermediateTolerance);
+    for (const interval of CHECKPOINT_INTERVALS) {
+      const lowerTolerance = tolerance - (tolerance % interval);
+      if (checkpoints[0].tolerance < lowerTolerance) growFill(fill, lowerTolerance);
+    }
   }
   if (checkpoints[0].tolerance < tolerance) growFill(fill, tolerance);
-  return checkpoints[0];
+  return checkpoints[0].extent;
 }
