@@ -1,7 +1,8 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { ActionSheet } from '../../components/action-sheet';
 import { requestConfirmation, requestName } from '../../components/dialogs';
@@ -9,6 +10,7 @@ import { useAsyncAction } from '../../components/use-async-action';
 import { MAX_DESIGN_NAME_LENGTH } from '../../core/design/defaults';
 import type { DesignSummary } from '../../core/library/types';
 import { useLibrary } from '../../storage/library-context';
+import { SavedDesignShareSheet } from '../export/saved-design-share-sheet';
 
 interface DesignMenuProps {
   design: DesignSummary;
@@ -17,6 +19,11 @@ interface DesignMenuProps {
 
 export function DesignMenu({ design, onClose }: DesignMenuProps): ReactElement {
   const library = useLibrary();
+  // ActionSheet closes before it runs an action, and Share needs this component to stay mounted.
+  const [openSheet, setOpenSheet] = useState<'actions' | 'share' | null>('actions');
+  useEffect(() => {
+    if (openSheet === null) onClose();
+  }, [onClose, openSheet]);
 
   const rename = useAsyncAction(async () => {
     const name = await requestName({
@@ -42,13 +49,15 @@ export function DesignMenu({ design, onClose }: DesignMenuProps): ReactElement {
     if (isConfirmed) await library.deleteDesign(design.id);
   }, 'Couldn’t delete the design.');
 
+  if (openSheet === 'share') return <SavedDesignShareSheet summary={design} onClose={onClose} />;
   return (
     <ActionSheet
       title={design.name}
-      onClose={onClose}
+      onClose={() => setOpenSheet(null)}
       actions={[
         { label: 'Rename', icon: Pencil, onPress: rename.run },
         { label: 'Duplicate', icon: Copy, onPress: duplicate.run },
+        { label: 'Share', icon: Share, onPress: () => setOpenSheet('share') },
         { label: 'Delete', icon: Trash, isDestructive: true, onPress: deletion.run },
       ]}
     />

@@ -6,6 +6,7 @@ import { Button, IconButton } from '../../components/button';
 import { Screen } from '../../components/screen';
 import { SPACING } from '../../components/theme';
 import type { Design } from '../../core/design/types';
+import { ShareButton } from '../export/share-button';
 import { useEditorState } from './editor-context';
 import { hasUnsavedChanges } from './editor-store';
 import { EditorWorkspace } from './editor-workspace';
@@ -36,6 +37,7 @@ function Editor({ design }: { design: Design }): ReactElement {
             onPress={() => tools.undoEdit()}
           />
           <IconButton label="Redo" icon={Redo} disabled={!canRedo} onPress={() => tools.redoEdit()} />
+          <ShareButton designName={design.name} />
           <Button
             label="Save"
             variant={needsSave ? 'accent' : 'plain'}

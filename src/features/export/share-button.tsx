@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
+import { type ReactElement, useState } from 'react';
+
+import { IconButton } from '../../components/button';
+import { useEditor } from '../editor/editor-context';
+import { useSession } from '../editor/session/session-context';
+import { ShareSheet } from './share-sheet';
+
+/** Shares the open design, including its unsaved changes. */
+export function ShareButton({ designName }: { designName: string }): ReactElement {
+  const editor = useEditor();
+  const { loader, tools } = useSession();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton label="Share" icon={Share} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <ShareSheet
+          designName={designName}
+          createImage={async (renderScene) => {
+            await tools.waitUntilIdle();
+            return renderScene(await loader.loadScene(editor.state.getState().history.present));
+          }}
+          onOpenPainterSheet={() => router.navigate('/painter-sheet')}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

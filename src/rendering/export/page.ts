@@ -1,0 +1,41 @@
+import { ClipOp, Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+
+import type { Rectangle, Size } from '../../core/geometry/types';
+import { runInDisposalScope } from '../disposal-scope';
+import { drawDesign } from '../draw-design';
+import { encodeJpeg } from '../image-codec';
+import type { Scene } from '../scene';
+import { renderImage } from '../shared-surface';
+
+const EXPORT_QUALITY = 90;
+
+/** Exports are printed matter: they do not follow the dark theme. */
+export const PRINT_COLORS = {
+  paper: '#FFFFFF',
+  text: '#1A1A1A',
+  secondaryText: '#5E5E5E',
+  hairline: '#D0D0D0',
+  accent: '#7A2530',
+} as const;
+
+/** Runs `draw` on white paper. The caller disposes the result. */
+export function renderPage(size: Size, draw: (canvas: SkCanvas) => void): SkImage {
+  return renderImage(size, (canvas) => {
+    canvas.clear(Skia.Color(PRINT_COLORS.paper));
+    draw(canvas);
+  });
+}
+
+export function drawDesignInFrame(canvas: SkCanvas, scene: Scene, frame: Rectangle): void {
+  canvas.save();
+  canvas.clipRect(frame, ClipOp.Intersect, false);
+  canvas.translate(frame.x, frame.y);
+  canvas.scale(frame.width / scene.width, frame.height / scene.height);
+  drawDesign(canvas, scene);
+  canvas.restore();
+}
+
+/** Returns a JPEG without metadata, and disposes `image`. */
+export function encodeExport(image: SkImage): Uint8Array {
+  return runInDisposalScope((track) => encodeJpeg(track(image), EXPORT_QUALITY));
+}
