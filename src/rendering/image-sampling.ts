@@ -18,6 +18,12 @@ export function getImageSize(image: SkImage): Size {
   return { width: image.width(), height: image.height() };
 }
 
+/** The width of one output pixel in the current coordinates of `canvas`. */
+export function getPixelSize(canvas: SkCanvas): number {
+  const [scaleX, , , skewY] = runInDisposalScope((track) => track(canvas.getTotalMatrix()).get());
+  return 1 / Math.hypot(scaleX, skewY);
+}
+
 /** Stretches `image` to fill `destination`, with mipmaps so that a reduction does not alias. */
 export function drawScaledImage(
   canvas: SkCanvas,
@@ -26,16 +32,23 @@ export function drawScaledImage(
   paint?: SkPaint,
 ): void {
   const source = createRectangleAtOrigin(getImageSize(image));
-  const mipmapMode = destination.width < source.width ? MipmapMode.Linear : MipmapMode.None;
+  const mipmapMode =
+    destination.width < source.width * getPixelSize(canvas) ? MipmapMode.Linear : MipmapMode.None;
   canvas.drawImageRectOptions(image, source, destination, FilterMode.Linear, mipmapMode, paint ?? null);
 }
 
 /** A bilinear shader that stretches `image` to fill `bounds`. The caller disposes the result. */
-export function createImageShader(image: SkImage, bounds: Rectangle, tileMode = TileMode.Clamp): SkShader {
+export function createImageShader(
+  image: SkImage,
+  bounds: Rectangle,
+  tileMode = TileMode.Clamp,
+  hasMipmaps = false,
+): SkShader {
   const [scaleX, scaleY] = [bounds.width / image.width(), bounds.height / image.height()];
   return runInDisposalScope((track) => {
     const matrix = track(Skia.Matrix([scaleX, 0, bounds.x, 0, scaleY, bounds.y, 0, 0, 1]));
-    return image.makeShaderOptions(tileMode, tileMode, FilterMode.Linear, MipmapMode.None, matrix);
+    const mipmapMode = hasMipmaps ? MipmapMode.Linear : MipmapMode.None;
+    return image.makeShaderOptions(tileMode, tileMode, FilterMode.Linear, mipmapMode, matrix);
   });
 }
 

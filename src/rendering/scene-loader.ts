@@ -1,14 +1,17 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { Mutex } from 'async-mutex';
 
-import { convertHexToRgb } from '../core/color/hex';
 import type { DesignContent, DesignMetadata, RegionMask } from '../core/design/types';
 import type { ImagePoint } from '../core/geometry/types';
 import type { LightPreview } from '../core/paint/light-preview';
-import { decodeImage } from './image-codec';
+import { createTextureAtlas, getMaxTileEdge, type TextureAtlas } from './finishes/texture-atlas';
+import { decodeImage, ImageDecodeError } from './image-codec';
+import { getImageSize } from './image-sampling';
 import { MaskCache } from './mask-cache';
 import { decodeMask, sampleCoverage, type RasterMask } from './raster-mask';
-import type { Scene, SceneLayer } from './scene';
+import type { Scene } from './scene';
+import { SceneBuilder, type LoadedRegion } from './scene-builder';
+import { SceneMemo } from './scene-memo';
 
 /** A React tree can still show a mask after newer ones have been requested. */
 const RETAINED_MASK_COUNT = 4;
@@ -47,7 +50,10 @@ export interface SceneLoader {
   dispose(): void;
 }
 
-export async function createSceneLoader(source: SceneSource, design: DesignMetadata): Promise<SceneLoader> {
+export async function createSceneLoader(
+  source: SceneSource,
+  design: Pick<DesignMetadata, 'id' | 'baseImagePath'>,
+): Promise<SceneLoader> {
   async function decodeDesignFile<Result>(
     path: string,
     decode: (bytes: Uint8Array) => Result,
@@ -60,9 +66,11 @@ export async function createSceneLoader(source: SceneSource, design: DesignMetad
   }
 
   const photo = await decodeDesignFile(design.baseImagePath, decodeImage);
-  const maskCache = new MaskCache(design, ({ maskPath, bounds }) =>
+  const maskCache = new MaskCache(getImageSize(photo), ({ maskPath, bounds }) =>
     decodeDesignFile(maskPath, (bytes) => decodeMask(bytes, bounds)),
   );
+  const sceneBuilder = new SceneBuilder(photo);
+  const atlases = new SceneMemo<TextureAtlas | null>((atlas) => atlas?.image.dispose());
   const mutex = new Mutex();
   let sceneMasks: RasterMask[] = [];
   let returnedMasks: RasterMask[] = [];
@@ -82,19 +90,49 @@ export async function createSceneLoader(source: SceneSource, design: DesignMetad
     });
   }
 
+  async function loadAtlas(textureId: string, maxTileEdge: number): Promise<TextureAtlas | null> {
+    const key = `${maxTileEdge}:${textureId}`;
+    const texture = atlases.has(key) ? null : await source.readTexture(textureId);
+    return atlases.getOrCreate(key, () => {
+      try {
+        return texture && createTextureAtlas(texture.bytes, texture.widthMeters, maxTileEdge);
+      } catch (error) {
+        // A corrupt texture renders as no finish, as a missing one does.
+        if (error instanceof ImageDecodeError) return null;
+        throw error;
+      }
+    });
+  }
+
+  async function loadRegions({ regions }: DesignContent): Promise<LoadedRegion[]> {
+    const textureIds = new Set(
+      regions.flatMap(({ finish }) => (finish.type === 'texture' ? finish.textureId : [])),
+    );
+    const loadedRegions: LoadedRegion[] = [];
+    for (const region of regions) {
+      const { finish } = region;
+      if (!region.visible || finish.type === 'none') continue;
+      const mask = await maskCache.loadMask(region.mask);
+      if (!mask) continue;
+      if (finish.type === 'color') {
+        loadedRegions.push({ region, mask, finish });
+      } else {
+        const atlas = await loadAtlas(finish.textureId, getMaxTileEdge(textureIds.size));
+        if (atlas) loadedRegions.push({ region, mask, finish: { ...finish, atlas } });
+      }
+    }
+    return loadedRegions;
+  }
+
   return {
     photo,
-    loadScene: (content) =>
+    loadScene: (content, { lightPreview = 'photographed' } = {}) =>
       runExclusive(async () => {
-        const layers: SceneLayer[] = [];
-        for (const { visible, finish, mask: regionMask } of content.regions) {
-          if (!visible || finish.type !== 'color') continue;
-          const mask = await maskCache.loadMask(regionMask);
-          const weight = 1 - (1 - finish.opacity / 100) ** 2;
-          if (mask) layers.push({ mask, color: convertHexToRgb(finish.color.hex), weight });
-        }
-        sceneMasks = layers.map(({ mask }) => mask);
-        return { width: design.width, height: design.height, photo, layers };
+        const regions = await loadRegions(content);
+        const scene = sceneBuilder.buildScene(regions, content.lighting, lightPreview);
+        sceneMasks = regions.map(({ mask }) => mask);
+        atlases.evictUnused();
+        return scene;
       }),
     registerMask: (maskPath, mask) => (isDisposed ? mask.image.dispose() : maskCache.pinFile(maskPath, mask)),
     releaseMask: (maskPath) => maskCache.unpinFile(maskPath),
@@ -113,8 +151,7 @@ export async function createSceneLoader(source: SceneSource, design: DesignMetad
       if (isDisposed) return;
       isDisposed = true;
       void mutex.runExclusive(() => {
-        maskCache.dispose();
-        photo.dispose();
+        for (const resource of [maskCache, atlases, sceneBuilder, photo]) resource.dispose();
       });
     },
   };

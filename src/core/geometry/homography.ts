@@ -1,7 +1,8 @@
+import type { Matrix3 } from './matrix3';
 import type { Point, Quadrilateral } from './types';
 
-/** A row-major 3x3 matrix that acts on column vectors (x, y, 1). */
-export type Homography = readonly [number, number, number, number, number, number, number, number, number];
+/** A projective map of the plane, acting on (x, y, 1). */
+export type Homography = Matrix3;
 
 /** Maps (0, 0), (1, 0), (1, 1) and (0, 1) to `corners` (Heckbert 1989, section 2.2.3). */
 export function createHomography([topLeft, topRight, bottomRight, bottomLeft]: Quadrilateral): Homography {
@@ -22,21 +23,6 @@ export function createHomography([topLeft, topRight, bottomRight, bottomLeft]: Q
     depthPerX,
     depthPerY,
     1,
-  ];
-}
-
-export function invertHomography([a, b, c, d, e, f, g, h, i]: Homography): Homography {
-  const determinant = a * (e * i - f * h) - b * (d * i - f * g) + c * (d * h - e * g);
-  return [
-    (e * i - f * h) / determinant,
-    (c * h - b * i) / determinant,
-    (b * f - c * e) / determinant,
-    (f * g - d * i) / determinant,
-    (a * i - c * g) / determinant,
-    (c * d - a * f) / determinant,
-    (d * h - e * g) / determinant,
-    (b * g - a * h) / determinant,
-    (a * e - b * d) / determinant,
   ];
 }
 

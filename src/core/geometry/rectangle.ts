@@ -50,3 +50,7 @@ export function limitSize({ width, height }: Size, maxEdge: number): Size {
   const scale = Math.min(1, Math.floor(maxEdge) / Math.max(width, height));
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
+
+export function scaleRectangle({ x, y, width, height }: Rectangle, factor: number): Rectangle {
+  return { x: x * factor, y: y * factor, width: width * factor, height: height * factor };
+}

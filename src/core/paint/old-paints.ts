@@ -1,0 +1,142 @@
+import { CELL_EDGE, getNearbyCells, getPixelColor, type Cell, type CellGrid } from './cell-grid';
+import { convertLinearToLog, getMedianColor, type LinearColor } from './linear-color';
+import { measurePaintDistance, TEXTURE_LIMITS } from './paint-distance';
+import type { PhotoAnalysis } from './photo-analysis';
+import { createSurface, type Surface } from './surfaces';
+
+/** The paint shader keeps one old paint in each RGB channel of its presence map. */
+export const MAX_OLD_PAINT_COUNT = 3;
+/** A further paint covers at least this share of the mask, and this many cells. */
+const MIN_PAINT_SHARE = 0.03;
+const MIN_PAINT_CELL_COUNT = 12;
+/** Above the limit of 1, because flattening a shadow looks worse than keeping a faint old color. */
+const MIN_PAINT_DISTANCE = 1.25;
+/** Linear. Below it, sheen and noise change the hue of a wall as much as another paint would. */
+const MIN_DISTINCT_LEVEL = 0.08;
+/** A mask with less than this share on its largest surface is trim or clutter, and is measured by itself. */
+const MIN_SURFACE_SHARE = 0.15;
+/** In cells: two paints are adjacent across a chair rail or a corner board of this width. */
+const ADJACENCY_RADIUS = 3;
+
+/** A cell under a mask, with the color of its covered part. */
+export interface MaskedCell extends Cell {
+  /** From 0 to 1. */
+  readonly coverage: number;
+}
+
+export interface OldPaint {
+  readonly surface: Surface;
+  /** The part of `surface` under the mask. */
+  readonly cells: readonly MaskedCell[];
+}
+
+/** `coverage` has one byte for each pixel of `grid.image`. */
+export function findMaskedCells({ cells, image }: CellGrid, coverage: Uint8Array): MaskedCell[] {
+  const { width, height } = image;
+  const maskedCells: MaskedCell[] = [];
+  for (const cell of cells) {
+    const endX = Math.min(width, (cell.column + 1) * CELL_EDGE);
+    const endY = Math.min(height, (cell.row + 1) * CELL_EDGE);
+    let coverageSum = 0;
+    let peakCoverage = 0;
+    let peakIndex = 0;
+    for (let y = cell.row * CELL_EDGE; y < endY; y++) {
+      for (let index = y * width + cell.column * CELL_EDGE; index < y * width + endX; index++) {
+        coverageSum += coverage[index];
+        if (coverage[index] <= peakCoverage) continue;
+        peakCoverage = coverage[index];
+        peakIndex = index;
+      }
+    }
+    const meanCoverage = coverageSum / (255 * CELL_EDGE * CELL_EDGE);
+    if (meanCoverage >= 0.75) {
+      maskedCells.push({ ...cell, coverage: meanCoverage });
+    } else if (meanCoverage > 0) {
+      const color = getPixelColor(image, peakIndex);
+      // A partly covered pixel mixes in the color of its surroundings, so it counts for less.
+      const purity = (peakCoverage / 255) ** 4;
+      maskedCells.push({
+        ...cell,
+        color,
+        logColor: convertLinearToLog(color),
+        coverage: meanCoverage * purity,
+      });
+    }
+  }
+  return maskedCells;
+}
+
+export function sumCoverage(cells: readonly MaskedCell[]): number {
+  return cells.reduce((sum, { coverage }) => sum + coverage, 0);
+}
+
+/** Treats `maskedCells`, which is not empty, as one paint whatever the photo's surfaces are. */
+export function createSinglePaint(grid: CellGrid, maskedCells: readonly MaskedCell[]): OldPaint {
+  const minCoverage = sumCoverage(maskedCells) / maskedCells.length / 2;
+  const cells = maskedCells.filter(({ coverage }) => coverage >= minCoverage);
+  return { surface: createSurface(grid, cells), cells };
+}
+
+/** The colors of two paints where they meet, and so share their light. Null when they do not meet. */
+export function measureBorderColors(
+  grid: CellGrid,
+  first: OldPaint,
+  second: OldPaint,
+): [LinearColor, LinearColor] | null {
+  const firstIndices = new Set(
+    first.cells.filter(({ coverage }) => coverage >= 0.75).map(({ index }) => index),
+  );
+  const firstColors: LinearColor[] = [];
+  const secondColors: LinearColor[] = [];
+  for (const cell of second.cells) {
+    for (const neighbor of getNearbyCells(grid, cell, ADJACENCY_RADIUS)) {
+      if (!firstIndices.has(neighbor.index)) continue;
+      firstColors.push(neighbor.color);
+      secondColors.push(cell.color);
+    }
+  }
+  return firstColors.length > 0 ? [getMedianColor(firstColors), getMedianColor(secondColors)] : null;
+}
+
+function arePaintsDistinct({ grid, shadeLimits }: PhotoAnalysis, first: OldPaint, second: OldPaint): boolean {
+  const areColorsDistinct = ([firstColor, secondColor]: LinearColor[]): boolean =>
+    measurePaintDistance(convertLinearToLog(firstColor), convertLinearToLog(secondColor), shadeLimits) >
+    MIN_PAINT_DISTANCE;
+  const medianColors = [first, second].map(({ cells }) => getMedianColor(cells.map(({ color }) => color)));
+  return (
+    medianColors.some((color) => Math.max(...color) >= MIN_DISTINCT_LEVEL) &&
+    areColorsDistinct(medianColors) &&
+    areColorsDistinct(measureBorderColors(grid, first, second) ?? medianColors)
+  );
+}
+
+/** The paints under a mask, the most extensive first. `maskedCells` is not empty. */
+export function findOldPaints(analysis: PhotoAnalysis, maskedCells: readonly MaskedCell[]): OldPaint[] {
+  const { grid, surfaceByCell } = analysis;
+  const cellsBySurface = new Map<Surface, MaskedCell[]>();
+  for (const cell of maskedCells) {
+    const surface = surfaceByCell[cell.index];
+    const { logColor } = grid.cells[cell.index];
+    const isOnSurface =
+      cell.logColor === logColor || measurePaintDistance(cell.logColor, logColor, TEXTURE_LIMITS) <= 1;
+    if (!surface || !isOnSurface) continue;
+    if (!cellsBySurface.has(surface)) cellsBySurface.set(surface, []);
+    cellsBySurface.get(surface)!.push(cell);
+  }
+  const candidates = Array.from(cellsBySurface, ([surface, cells]) => ({
+    surface,
+    cells,
+    area: sumCoverage(cells),
+  }));
+  const [largest, ...others] = candidates.sort((first, second) => second.area - first.area);
+  const maskArea = sumCoverage(maskedCells);
+  if (!largest || largest.area < MIN_SURFACE_SHARE * maskArea) return [createSinglePaint(grid, maskedCells)];
+
+  const paints: OldPaint[] = [largest];
+  const minArea = Math.max(MIN_PAINT_CELL_COUNT, MIN_PAINT_SHARE * maskArea);
+  for (const candidate of others) {
+    if (candidate.area < minArea || paints.length === MAX_OLD_PAINT_COUNT) break;
+    if (paints.every((paint) => arePaintsDistinct(analysis, paint, candidate))) paints.push(candidate);
+  }
+  return paints;
+}

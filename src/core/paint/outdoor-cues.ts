@@ -1,0 +1,41 @@
+import { clampValue } from '../clamp';
+import type { Cell, CellGrid } from './cell-grid';
+import { getLuminance } from './linear-color';
+
+/** Shares of the photo. House plants stay below the first. */
+const VEGETATION_SHARES = { indoor: 0.05, outdoor: 0.12 };
+/** The least log difference between adjacent cells of foliage. A green wall is smoother. */
+const MIN_FOLIAGE_STEP = 0.2;
+
+function isSkyBlue({ color, logColor }: Cell): boolean {
+  return logColor.warmth < -0.5 && color[2] > 1.25 * color[1] && getLuminance(color) > 0.13;
+}
+
+/** True when bright blue fills much of the top row and, unlike a blue wall, does not continue downward. */
+export function hasClearSky({ cells, width, height }: CellGrid): boolean {
+  const getRow = (row: number): Cell[] => cells.slice(row * width, (row + 1) * width);
+  const skyCount = getRow(0).filter(isSkyBlue).length;
+  const lowBlueCount = getRow(Math.floor(0.6 * height)).filter(
+    ({ logColor }) => logColor.warmth < -0.8,
+  ).length;
+  return skyCount >= width / 4 && lowBlueCount < skyCount / 2;
+}
+
+function isLeafGreen({ color, logColor }: Cell): boolean {
+  return logColor.magenta < -0.3 && logColor.warmth > 0 && color[1] > color[0];
+}
+
+/** From 0 for a room to 1 for a facade, judged by sky, lawn and foliage. */
+export function estimateOutdoorLikelihood(grid: CellGrid): number {
+  if (hasClearSky(grid)) return 1;
+  const { cells, height } = grid;
+  let vegetationCount = 0;
+  for (const { index, row, logColor } of cells.filter(isLeafGreen)) {
+    const levelStep = logColor.level - cells[Math.max(0, index - 1)].logColor.level;
+    if (row > 0.8 * height || Math.abs(levelStep) > MIN_FOLIAGE_STEP) vegetationCount++;
+    // Smooth green in the upper part of the photo is a painted wall.
+    else if (row < 0.4 * height) vegetationCount--;
+  }
+  const { indoor, outdoor } = VEGETATION_SHARES;
+  return clampValue((vegetationCount / cells.length - indoor) / (outdoor - indoor), 0, 1);
+}
