@@ -8,7 +8,7 @@ export interface DataFileType<Data> {
   readonly schema: z.ZodType<Data>;
 }
 
-export type DecodeResult<Data> =
+type DecodeResult<Data> =
   | { readonly status: 'valid'; readonly data: Data }
   | { readonly status: 'damaged' | 'newer-format'; readonly data: null };
 

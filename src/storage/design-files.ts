@@ -18,7 +18,7 @@ export function getDesignDirectory(designId: string): string {
   return `designs/${designId}`;
 }
 
-export function getRevisionFileNames(revisionId: string): { design: string; thumbnail: string } {
+function getRevisionFileNames(revisionId: string): { design: string; thumbnail: string } {
   return { design: `design-${revisionId}.json`, thumbnail: `thumbnail-${revisionId}.jpg` };
 }
 

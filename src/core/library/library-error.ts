@@ -12,7 +12,7 @@ const MESSAGE_BY_CODE = {
   'read-only': 'Your data was saved by a newer version of this app. Update the app to use it.',
 } as const;
 
-export type LibraryErrorCode = keyof typeof MESSAGE_BY_CODE;
+type LibraryErrorCode = keyof typeof MESSAGE_BY_CODE;
 
 export class LibraryError extends UserFacingError {
   override readonly name = 'LibraryError';
