@@ -3,6 +3,7 @@ import {
   computeDecodeEdge,
   createInitialCrop,
   isWholePhoto,
+  rotateSize,
   type PhotoCrop,
 } from '../../core/capture/crop';
 import { createRectangleAtOrigin } from '../../core/geometry/rectangle';
