@@ -1,5 +1,5 @@
 import { differenceCie76, differenceCiede2000 } from 'culori';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { convertRgbToLab } from './lab';
 import { computeDeltaE2000, computeDeltaE76 } from './lab-difference';
 

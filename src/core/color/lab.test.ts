@@ -1,5 +1,5 @@
 import { lab65, wcagLuminance } from 'culori';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { convertRgbToHex } from './hex';
 import {
   computeLuminance,

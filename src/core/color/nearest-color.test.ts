@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { convertRgbToHex } from './hex';
 import { convertHexToLab } from './lab';
 import { computeDeltaE2000 } from './lab-difference';

@@ -1,5 +1,5 @@
 import { differenceCie76 } from 'culori';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createRgbaImage } from '../../../../test/rgba-image-fixture';
 import { createImagePoint } from '../../geometry/types';
 import { rasterizeBarriers } from '../barriers';
