@@ -7,6 +7,7 @@ import { useHardwareBack } from '../../components/use-hardware-back';
 import { useLayoutSize } from '../../components/use-layout-size';
 import type { Design } from '../../core/design/types';
 import type { LightPreview } from '../../core/paint/light-preview';
+import { OptionsPanel } from '../compare/options-panel';
 import { CanvasCaption } from './canvas/canvas-caption';
 import { DesignCanvas } from './canvas/design-canvas';
 import { useEditorState } from './editor-context';
@@ -74,6 +75,9 @@ export function EditorWorkspace({ design }: { design: Design }): ReactElement {
             onLightPreviewChange={setLightPreview}
             onClose={closePanel}
           />
+        )}
+        {panelId === 'options' && (
+          <OptionsPanel onOpenFinishPanel={() => setPanelId('finish')} onClose={closePanel} />
         )}
         {panelId === null && (
           <>

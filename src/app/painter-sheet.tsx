@@ -1,0 +1,1 @@
+export { PainterSheetScreen as default } from '../features/export/painter-sheet/painter-sheet-screen';

@@ -1,0 +1,52 @@
+import { createPaintColor, isSamePaint, type PaintIdentity } from '../color/paint-color';
+import { type ContentRecipe, updateRegions } from '../design/regions';
+import type { PainterBrief, PaintSpecification, WallMeasurement } from '../design/types';
+import { createFinishSchedule, DEFAULT_SPECIFICATION } from './finish-schedule';
+
+export const BLANK_MEASUREMENT: WallMeasurement = {
+  widthMeters: 0,
+  heightMeters: 0,
+  doorCount: 0,
+  windowCount: 0,
+};
+
+export function updateBrief(changes: Partial<PainterBrief>): ContentRecipe {
+  return ({ painterBrief }) => Object.assign(painterBrief, changes);
+}
+
+export function updateSpecification(hex: string, changes: Partial<PaintSpecification>): ContentRecipe {
+  return ({ painterBrief: { specificationByHex } }) => {
+    specificationByHex[hex] ??= { ...DEFAULT_SPECIFICATION };
+    Object.assign(specificationByHex[hex], changes);
+  };
+}
+
+export function updateMeasurement(regionId: string, changes: Partial<WallMeasurement>): ContentRecipe {
+  return updateRegions([regionId], (region) => {
+    const measurement = Object.assign(region.measurement ?? { ...BLANK_MEASUREMENT }, changes);
+    region.measurement = Object.values(measurement).some(Boolean) ? measurement : null;
+  });
+}
+
+/** Changes the name, brand or code of the paint on a region, in every region and variant that has the paint. */
+export function updatePaintIdentity(regionId: string, changes: PaintIdentity): ContentRecipe {
+  return ({ regions, variants }) => {
+    const entry = createFinishSchedule(regions).find((candidate) =>
+      candidate.regions.some(({ id }) => id === regionId),
+    );
+    if (entry?.material.type !== 'color') return;
+    const color = createPaintColor(entry.material.color.hex, { ...entry.material.color, ...changes });
+    const previousColors = entry.regions.flatMap(({ finish }) =>
+      finish.type === 'color' ? finish.color : [],
+    );
+    const finishes = [
+      ...regions.map(({ finish }) => finish),
+      ...variants.flatMap(({ finishByRegionId }) => Object.values(finishByRegionId)),
+    ];
+    for (const finish of finishes) {
+      if (finish.type !== 'color' || isSamePaint(finish.color, color)) continue;
+      if (previousColors.some((previousColor) => isSamePaint(finish.color, previousColor)))
+        finish.color = color;
+    }
+  };
+}

@@ -1,0 +1,85 @@
+import { MAX_IMAGE_EDGE } from '../design/defaults';
+import type { Rectangle, Size } from '../geometry/types';
+
+// Lengths are page units. Text has a fixed size in them, so a wider page has relatively smaller text.
+const MIN_PAGE_WIDTH = 900;
+const PAGE_WIDTH_GROWTH = 1.06;
+const MIN_COLUMN_WIDTH = 600;
+const COLUMN_GAP = 40;
+const MARGIN = 52;
+const SECTION_GAP = 28;
+/** Height over width. A phone shows the whole page at the width of its screen. */
+const MAX_ASPECT_RATIO = 16 / 9;
+/** A fraction of the maximum page height. */
+const MIN_PICTURE_HEIGHT_RATIO = 0.3;
+
+/** Each function returns the height of a block at `width`. */
+export interface SheetMeasurements {
+  readonly measureHeader: (width: number) => number;
+  readonly measureEntries: (width: number) => readonly number[];
+  readonly measureFooter: (width: number) => number;
+}
+
+export interface SheetLayout {
+  readonly pixelSize: Size;
+  /** Pixels per page unit. */
+  readonly scale: number;
+  readonly header: Rectangle;
+  readonly picture: Rectangle;
+  readonly entries: readonly Rectangle[];
+  readonly footer: Rectangle;
+}
+
+/** Places the entries row by row, from y = 0. */
+function layOutEntries(
+  contentWidth: number,
+  { measureEntries }: SheetMeasurements,
+): { frames: Rectangle[]; height: number } {
+  const columnCount = Math.max(1, Math.floor((contentWidth + COLUMN_GAP) / (MIN_COLUMN_WIDTH + COLUMN_GAP)));
+  const width = (contentWidth - (columnCount - 1) * COLUMN_GAP) / columnCount;
+  const heights = measureEntries(width);
+  const frames: Rectangle[] = [];
+  let y = 0;
+  while (frames.length < heights.length) {
+    const rowHeights = heights.slice(frames.length, frames.length + columnCount);
+    for (const [column, height] of rowHeights.entries()) {
+      frames.push({ x: MARGIN + column * (width + COLUMN_GAP), y, width, height });
+    }
+    y += Math.max(...rowHeights);
+  }
+  return { frames, height: y };
+}
+
+/** Finds the largest text at which every block fits on one page. No text is truncated. */
+export function layOutSheet(photo: Size, measurements: SheetMeasurements): SheetLayout {
+  for (let pageWidth = MIN_PAGE_WIDTH; ; pageWidth *= PAGE_WIDTH_GROWTH) {
+    const width = pageWidth - 2 * MARGIN;
+    const headerHeight = measurements.measureHeader(width);
+    const footerHeight = measurements.measureFooter(width);
+    const entries = layOutEntries(width, measurements);
+    const usedHeight = 2 * MARGIN + 2 * SECTION_GAP + headerHeight + entries.height + footerHeight;
+    const maxPageHeight = pageWidth * MAX_ASPECT_RATIO;
+    const fullPictureHeight = (width * photo.height) / photo.width;
+    const pictureHeight = Math.min(fullPictureHeight, maxPageHeight - usedHeight);
+    if (pictureHeight < Math.min(fullPictureHeight, maxPageHeight * MIN_PICTURE_HEIGHT_RATIO)) continue;
+
+    const pageHeight = usedHeight + pictureHeight;
+    const scale = MAX_IMAGE_EDGE / Math.max(pageWidth, pageHeight);
+    const pictureWidth = (pictureHeight * photo.width) / photo.height;
+    const pictureTop = MARGIN + headerHeight + SECTION_GAP;
+    const entriesTop = pictureTop + pictureHeight + SECTION_GAP;
+    return {
+      pixelSize: { width: Math.round(pageWidth * scale), height: Math.round(pageHeight * scale) },
+      scale,
+      header: { x: MARGIN, y: MARGIN, width, height: headerHeight },
+      picture: {
+        x: (pageWidth - pictureWidth) / 2,
+        y: pictureTop,
+        width: pictureWidth,
+        height: pictureHeight,
+      },
+      entries: entries.frames.map((frame) => ({ ...frame, y: entriesTop + frame.y })),
+      footer: { x: MARGIN, y: entriesTop + entries.height, width, height: footerHeight },
+    };
+  }
+}

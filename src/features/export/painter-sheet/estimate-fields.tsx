@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChipRow } from '../../../components/chip-row';
+import { SPACING } from '../../../components/theme';
+import { EMPTY_CONTENT } from '../../../core/design/defaults';
+import type { PainterBrief } from '../../../core/design/types';
+import { updateBrief } from '../../../core/handover/brief-edits';
+import { parseAmount } from '../../../core/handover/parse-quantity';
+import { getCoverage } from '../../../core/handover/quantity';
+import { formatAmount, UNITS } from '../../../core/handover/units';
+import { useEditor } from '../../editor/editor-context';
+import { DraftField, type FormProps } from './draft-field';
+
+const LOCATION_OPTIONS = [
+  { value: 'interior', label: 'Inside' },
+  { value: 'exterior', label: 'Outside' },
+] as const;
+const UNIT_OPTIONS = [
+  { value: 'metric', label: 'Meters and liters' },
+  { value: 'us', label: 'Feet and gallons' },
+] as const;
+const AMOUNT_FIELDS = [
+  { key: 'coverageSquareMetersPerLiter', label: 'Coverage', dimension: 'coverage', flex: 4 },
+  { key: 'doorSquareMeters', label: 'Door', dimension: 'area', flex: 3 },
+  { key: 'windowSquareMeters', label: 'Window', dimension: 'area', flex: 3 },
+] as const;
+
+/** The assumptions behind every quantity. A cleared field returns to its default. */
+export function EstimateFields({ drafts, brief, format }: FormProps): ReactElement {
+  const editor = useEditor();
+
+  // Pending text was typed under the previous units and location, so it is stored first.
+  function changeBrief(changes: Partial<PainterBrief>): void {
+    drafts.commitDrafts();
+    editor.updateContent(updateBrief(changes));
+  }
+
+  return (
+    <>
+      <View>
+        <ChipRow
+          label="Units"
+          options={UNIT_OPTIONS}
+          value={format.unitSystem}
+          onChange={(unitSystem) => changeBrief({ unitSystem })}
+        />
+        <ChipRow
+          label="Location"
+          options={LOCATION_OPTIONS}
+          value={brief.location}
+          onChange={(location) => changeBrief({ location })}
+        />
+      </View>
+      <View style={styles.row}>
+        {AMOUNT_FIELDS.map(({ key, label, dimension, flex }) => (
+          <DraftField
+            key={key}
+            drafts={drafts}
+            fieldId={key}
+            label={`${label} (${UNITS[format.unitSystem][dimension].symbol})`}
+            keyboardType="decimal-pad"
+            storedText={formatAmount(brief[key] ?? getCoverage(brief), dimension, format)}
+            createRecipe={(text) =>
+              updateBrief({
+                [key]: text ? parseAmount(text, dimension, format) : EMPTY_CONTENT.painterBrief[key],
+              })
+            }
+            style={{ flex }}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: SPACING.sm } });

@@ -1,0 +1,121 @@
+import { Canvas, Group, Image, type SkImage } from '@shopify/react-native-skia';
+import { type ReactElement, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { Button } from '../../../components/button';
+import { EmptyState } from '../../../components/empty-state';
+import { Progress } from '../../../components/progress';
+import { Sheet } from '../../../components/sheet';
+import { SPACING, useThemeColors } from '../../../components/theme';
+import { Touchable } from '../../../components/touchable';
+import { useLayoutSize } from '../../../components/use-layout-size';
+import { useSkiaResource } from '../../../components/use-skia-resource';
+import { useViewport } from '../../../components/use-viewport';
+import { createRectangleAtOrigin } from '../../../core/geometry/rectangle';
+import type { Size } from '../../../core/geometry/types';
+import { FITTED_CAMERA } from '../../../core/geometry/viewport';
+import { getImageSize } from '../../../rendering/image-sampling';
+import { MIPMAP_SAMPLING } from '../mipmap-sampling';
+
+interface SheetPreviewProps {
+  /** Memoized. */
+  createImage: () => Promise<SkImage>;
+  style: StyleProp<ViewStyle>;
+}
+
+function ZoomablePage({ image, viewportSize }: { image: SkImage; viewportSize: Size }): ReactElement {
+  const camera = useSharedValue(FITTED_CAMERA);
+  const imageSize = getImageSize(image);
+  const { gesture, groupTransform } = useViewport({ camera, imageSize, viewportSize });
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="img"
+        aria-label="Enlarged sheet"
+        collapsable={false}
+        style={StyleSheet.absoluteFill}
+      >
+        <Canvas colorSpace="srgb" style={styles.fill}>
+          <Group transform={groupTransform}>
+            <Image image={image} rect={createRectangleAtOrigin(imageSize)} sampling={MIPMAP_SAMPLING} />
+          </Group>
+        </Canvas>
+      </View>
+    </GestureDetector>
+  );
+}
+
+function PreviewContent({
+  createImage,
+  onRetry,
+}: Pick<SheetPreviewProps, 'createImage'> & { onRetry: () => void }): ReactElement {
+  const colors = useThemeColors();
+  const { resource: image, error, isStale } = useSkiaResource(createImage);
+  const [size, handleLayout] = useLayoutSize();
+  const [enlargedSize, handleEnlargedLayout] = useLayoutSize();
+  const [isEnlarged, setIsEnlarged] = useState(false);
+
+  if (error) {
+    return (
+      <EmptyState title="Can’t draw the sheet" message="Your design and its details are unchanged.">
+        <Button label="Try again" onPress={onRetry} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <Touchable
+        aria-label="Enlarge the sheet"
+        aria-busy={isStale}
+        onLayout={handleLayout}
+        onPress={() => setIsEnlarged(true)}
+        style={styles.page}
+      >
+        <View style={styles.canvasFrame}>
+          <Canvas colorSpace="srgb" style={styles.fill}>
+            {size && (
+              <Image
+                image={image}
+                rect={createRectangleAtOrigin(size)}
+                fit="contain"
+                sampling={MIPMAP_SAMPLING}
+              />
+            )}
+          </Canvas>
+        </View>
+      </Touchable>
+      {isStale && <Progress label="Drawing the sheet" />}
+      {isEnlarged && image && (
+        <Sheet isTall title="Preview" onClose={() => setIsEnlarged(false)}>
+          <View onLayout={handleEnlargedLayout} style={[styles.fill, { backgroundColor: colors.canvas }]}>
+            {enlargedSize && <ZoomablePage image={image} viewportSize={enlargedSize} />}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** The page as it will be shared. A tap opens it for zooming. */
+export function SheetPreview({ createImage, style }: SheetPreviewProps): ReactElement {
+  const colors = useThemeColors();
+  const [attemptCount, setAttemptCount] = useState(0);
+  return (
+    <View style={[{ backgroundColor: colors.canvas }, style]}>
+      <PreviewContent
+        key={attemptCount}
+        createImage={createImage}
+        onRetry={() => setAttemptCount(attemptCount + 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  page: { flex: 1, margin: SPACING.lg },
+  canvasFrame: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});
