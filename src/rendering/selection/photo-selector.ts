@@ -1,15 +1,28 @@
 import type { SkImage } from '@shopify/react-native-skia';
+import { LRUCache } from 'lru-cache';
 
-import type { SelectionBarrier, SelectionRequest, StrokeShape } from '../../core/design/types';
-import { createRectangleAtOrigin } from '../../core/geometry/rectangle';
-import { createQuickSelector } from '../../core/selection/quick/quick-selector';
+import { MAX_IMAGE_EDGE } from '../../core/design/defaults';
+import type { SelectionBarrier, SelectionRequest, SelectionSeed, StrokeShape } from '../../core/design/types';
+import { createRectangleAtOrigin, limitSize } from '../../core/geometry/rectangle';
+import type { ImagePoint, Rectangle } from '../../core/geometry/types';
+import { createQuickSelector, type QuickSelector } from '../../core/selection/quick/quick-selector';
+import { WORKING_MAX_EDGE } from '../../core/selection/smart/analyze-photo';
+import { prepareSmartSelector, type SmartSelector } from '../../core/selection/smart/smart-selector';
+import { runInSlices } from '../../core/selection/smart/time-slicing';
+import { createImageFromRgba } from '../image-codec';
 import { getImageSize, readRgbaImage } from '../image-sampling';
 import { createRasterMask, type RasterMask } from '../raster-mask';
 import { rasterizeMask } from '../rasterize-mask';
-import { featherQuickMask } from './quick-mask';
+import { intersectMasks } from './intersect-masks';
+import { renderQuickMask } from './quick-mask';
+import { refineOutlines } from './refine-outlines';
 
-/** Pixels. */
+/** Pixels on the long edge of Quick select's working copy. */
 const QUICK_SELECT_MAX_EDGE = 1024;
+/** Pixels on the long edge of a Smart select preview. */
+const PREVIEW_MAX_EDGE = 512;
+/** The `selectionThreshold` of "Stay inside edges". It is low, because the brush repairs what a tap got wrong. */
+const INSIDE_EDGES_THRESHOLD = 35;
 
 export interface SelectionResult {
   /** The caller disposes its image. */
@@ -18,12 +31,15 @@ export interface SelectionResult {
   readonly coverageRatio: number;
 }
 
+/** Results depend only on the arguments. They are null when nothing is selected, and after `dispose`. */
 export interface PhotoSelector {
+  /** Waits for the preparation. With `isPreview`, the mask may have a lower resolution than its bounds. */
   select(
     request: SelectionRequest,
     barriers: readonly SelectionBarrier[],
     options?: { readonly isPreview?: boolean },
   ): Promise<SelectionResult | null>;
+  /** The part of `stroke` that lies on the same surface as its center line. */
   selectInsideEdges(
     stroke: StrokeShape,
     barriers: readonly SelectionBarrier[],
@@ -31,34 +47,103 @@ export interface PhotoSelector {
   dispose(): void;
 }
 
+/** Starts preparing in time slices. Everything runs on the JavaScript thread; `photo` must outlive the result. */
 export function createPhotoSelector(photo: SkImage): PhotoSelector {
-  const photoSize = getImageSize(photo);
-  const workingCopy = readRgbaImage(photo, QUICK_SELECT_MAX_EDGE);
-  const quickSelector = createQuickSelector(workingCopy, photoSize);
+  const photoBounds = createRectangleAtOrigin(getImageSize(photo));
+  const workingCopy = readRgbaImage(photo, WORKING_MAX_EDGE);
+  const workingImage = createImageFromRgba(workingCopy);
+  let quickSelector: QuickSelector | undefined;
   let isDisposed = false;
+
+  // Barriers shape the superpixels, so each set needs its own preparation. The second entry serves Undo.
+  const preparationByBarriers = new LRUCache<
+    string,
+    Promise<SmartSelector | null>,
+    readonly SelectionBarrier[]
+  >({
+    max: 2,
+    memoMethod: (_key, _staleValue, { context: barriers }) =>
+      runInSlices(prepareSmartSelector(workingCopy, photoBounds, barriers), () => isDisposed),
+  });
+
+  function getSmartSelector(barriers: readonly SelectionBarrier[]): Promise<SmartSelector | null> {
+    return preparationByBarriers.memo(JSON.stringify(barriers), { context: barriers });
+  }
+
+  function getQuickSelector(): QuickSelector {
+    return (quickSelector ??= createQuickSelector(readRgbaImage(photo, QUICK_SELECT_MAX_EDGE), photoBounds));
+  }
+
+  function selectQuick(
+    seed: ImagePoint,
+    tolerance: number,
+    barriers: readonly SelectionBarrier[],
+    isPreview: boolean,
+  ): SelectionResult | null {
+    const fill = getQuickSelector().select(seed, tolerance, barriers);
+    if (fill.filledCount === 0) return null;
+    const workingSize = limitSize(photoBounds, QUICK_SELECT_MAX_EDGE);
+    return {
+      mask: isPreview
+        ? createRasterMask(fill.coverage, workingSize, photoBounds)
+        : renderQuickMask(fill, workingSize, photoBounds),
+      coverageRatio: fill.filledCount / fill.coverage.length,
+    };
+  }
+
+  async function selectSmart(
+    seeds: readonly SelectionSeed[],
+    selectionThreshold: number,
+    barriers: readonly SelectionBarrier[],
+    clip: Rectangle,
+    maxEdge: number,
+  ): Promise<SelectionResult | null> {
+    const smartSelector = await getSmartSelector(barriers);
+    if (!smartSelector || isDisposed) return null;
+    const { outlines, coverageRatio } = smartSelector.select(seeds, selectionThreshold);
+    const mask = refineOutlines({ photo, workingImage, outlines, barriers }, clip, maxEdge);
+    return mask && { mask, coverageRatio };
+  }
+
+  void getSmartSelector([]).then(() =>
+    isDisposed ? null : runInSlices(getQuickSelector().prepare(), () => isDisposed),
+  );
+
   return {
-    async select(request, barriers) {
+    async select(request, barriers, { isPreview = false } = {}) {
       if (isDisposed) return null;
-      const seeds = request.tool === 'smart' ? request.seeds : [{ operation: 'add', points: [request.seed] }];
-      const tolerance = request.tool === 'smart' ? request.selectionThreshold / 2 : request.tolerance;
-      const coverage = new Uint8Array(workingCopy.width * workingCopy.height);
-      for (const { operation, points } of seeds) {
-        quickSelector.select(points[0], tolerance, barriers).coverage.forEach((value, index) => {
-          if (value) coverage[index] = operation === 'add' ? 255 : 0;
-        });
-      }
-      const coverageRatio = coverage.reduce((sum, value) => sum + value, 0) / 255 / coverage.length;
-      if (coverageRatio === 0) return null;
-      const fill = createRasterMask(coverage, workingCopy, createRectangleAtOrigin(photoSize));
-      const mask = featherQuickMask(fill, createRectangleAtOrigin(workingCopy), photoSize);
-      fill.image.dispose();
-      return { mask, coverageRatio };
+      if (request.tool === 'quick') return selectQuick(request.seed, request.tolerance, barriers, isPreview);
+      return selectSmart(
+        request.seeds,
+        request.selectionThreshold,
+        barriers,
+        photoBounds,
+        isPreview ? PREVIEW_MAX_EDGE : MAX_IMAGE_EDGE,
+      );
     },
-    async selectInsideEdges(stroke) {
-      const mask = rasterizeMask(null, [{ operation: 'add', shape: stroke }], photoSize, new Map());
-      return mask && { mask, coverageRatio: 0 };
+    async selectInsideEdges(stroke, barriers) {
+      const strokeMask = rasterizeMask(null, [{ operation: 'add', shape: stroke }], photoBounds, new Map());
+      if (!strokeMask) return null;
+      const seeds = [{ operation: 'add', points: stroke.points }] as const;
+      let surface: SelectionResult | null = null;
+      try {
+        surface = await selectSmart(
+          seeds,
+          INSIDE_EDGES_THRESHOLD,
+          barriers,
+          strokeMask.bounds,
+          MAX_IMAGE_EDGE,
+        );
+        if (!surface) return null;
+        const { mask, coveredArea } = intersectMasks(surface.mask, strokeMask);
+        return { mask, coverageRatio: coveredArea / (photoBounds.width * photoBounds.height) };
+      } finally {
+        surface?.mask.image.dispose();
+        strokeMask.image.dispose();
+      }
     },
     dispose() {
+      if (!isDisposed) workingImage.dispose();
       isDisposed = true;
     },
   };

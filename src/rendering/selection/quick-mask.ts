@@ -5,6 +5,7 @@ import {
   roundRectangleOutward,
 } from '../../core/geometry/rectangle';
 import type { Rectangle, Size } from '../../core/geometry/types';
+import type { QuickSelection } from '../../core/selection/quick/quick-selector';
 import { runInDisposalScope } from '../disposal-scope';
 import { createImageShader } from '../image-sampling';
 import { createRasterMask, renderCoverage, type RasterMask } from '../raster-mask';
@@ -20,28 +21,27 @@ half4 main(float2 position) {
   return half4(sum / 4.0);
 }`);
 
-/**
- * Scales `fill`, a mask that spans the photo, up to the photo's resolution and feathers it by 1 px.
- * `filledBounds` is in pixels of `fill.image`. The caller disposes the result's image.
- */
-export function featherQuickMask(fill: RasterMask, filledBounds: Rectangle, photoSize: Size): RasterMask {
-  const scaleX = photoSize.width / fill.image.width();
-  const scaleY = photoSize.height / fill.image.height();
-  const { x, y, width, height } = filledBounds;
+/** Scales a fill of the working copy up to the photo and feathers it by 1 px. The caller disposes the result's image. */
+export function renderQuickMask(fill: QuickSelection, workingSize: Size, photoSize: Size): RasterMask {
+  const photoBounds = createRectangleAtOrigin(photoSize);
+  const scaleX = photoSize.width / workingSize.width;
+  const scaleY = photoSize.height / workingSize.height;
+  const { x, y, width, height } = fill.bounds;
   const corners = [
     { x: x * scaleX, y: y * scaleY },
     { x: (x + width) * scaleX, y: (y + height) * scaleY },
   ];
   const featheredBounds = roundRectangleOutward(getBoundingRectangle(corners, Math.max(scaleX, scaleY)));
-  const bounds = intersectRectangles(featheredBounds, createRectangleAtOrigin(photoSize))!;
-  const coverage = runInDisposalScope((track) =>
-    renderCoverage(bounds, (canvas) => {
+  const bounds = intersectRectangles(featheredBounds, photoBounds)!;
+  const coverage = runInDisposalScope((track) => {
+    const fillImage = track(createRasterMask(fill.coverage, workingSize, photoBounds).image);
+    return renderCoverage(bounds, (canvas) => {
       canvas.translate(-bounds.x, -bounds.y);
       fillWithShader(
         canvas,
-        track(createFeatherShader({}, [track(createImageShader(fill.image, fill.bounds))])),
+        track(createFeatherShader({}, [track(createImageShader(fillImage, photoBounds))])),
       );
-    }),
-  );
+    });
+  });
   return createRasterMask(coverage, bounds, bounds);
 }

@@ -1,0 +1,71 @@
+import type { RgbaImage } from '../../geometry/types';
+import { scoreBoundary } from './boundary-model';
+import { findCornerCandidates, type CornerCandidate } from './corners';
+import { detectLines } from './detect-lines';
+import { measureLayouts, type SegmentLayout } from './layout';
+import { rasterizeLines, type Line, type LineMap } from './lines';
+import { convertToLogColor } from './log-color-image';
+import { measureRegions } from './measure-regions';
+import { mergeRegions } from './merge-regions';
+import { createPatches, type Patch } from './patches';
+import { findRoot, type Boundary } from './region-graph';
+import { removeStripes } from './stripes';
+import { computeSuperpixels, type Superpixels } from './superpixels';
+import { processInChunks, type SlicedTask } from './time-slicing';
+import fittedWeights from './weights.json';
+
+// Measured with `npm run evaluate:selection`.
+/** Pixels on the long edge of the working copy. Every length in this directory is in its pixels. */
+export const WORKING_MAX_EDGE = 384;
+const FIRST_PASS_LOG_ODDS = -4.25;
+/** Boundaries with lower log odds lie inside a segment. */
+const SEGMENT_LOG_ODDS = -1.5;
+/** Boundaries with lower log odds lie inside a surface. */
+const SURFACE_LOG_ODDS = 0;
+
+/** Three nested partitions of the working copy: about 2000 superpixels, 400 segments and 100 surfaces. */
+export interface PhotoAnalysis extends Superpixels, LineMap {
+  /** Indexed by label. */
+  readonly superpixels: readonly Patch[];
+  readonly segments: readonly Patch[];
+  readonly segmentByLabel: readonly Patch[];
+  /** For each segment. */
+  readonly surfaceIds: readonly number[];
+  /** For each segment. */
+  readonly layouts: readonly SegmentLayout[];
+  readonly cornerCandidates: readonly CornerCandidate[];
+}
+
+export function* analyzePhoto(
+  workingCopy: RgbaImage,
+  barriers: readonly Line[],
+  score = (boundary: Boundary): number => scoreBoundary(boundary, fittedWeights.boundary),
+): SlicedTask<PhotoAnalysis> {
+  const image = yield* convertToLogColor(workingCopy);
+  const stripeFlags = yield* removeStripes(image);
+  const detectedLines = yield* detectLines(image);
+  const lineMap = rasterizeLines([...detectedLines, ...barriers], image);
+  const labelMap = yield* computeSuperpixels(image, lineMap);
+  const graph = yield* measureRegions({ ...image, ...lineMap, ...labelMap, stripeFlags });
+  yield* processInChunks(graph.boundaries.length, 4, (start, end) => {
+    for (const boundary of graph.boundaries.slice(start, end)) boundary.logOdds = score(boundary);
+  });
+  const superpixels = createPatches(graph);
+
+  const segmentGraph = yield* mergeRegions(graph, FIRST_PASS_LOG_ODDS, SEGMENT_LOG_ODDS, score);
+  const segments = createPatches(segmentGraph);
+  const segmentByRegion = new Map(segmentGraph.regions.map((region, index) => [region, segments[index]]));
+  const segmentByLabel = graph.regions.map((region) => segmentByRegion.get(findRoot(region))!);
+
+  yield* mergeRegions(segmentGraph, SEGMENT_LOG_ODDS, SURFACE_LOG_ODDS, score);
+  return {
+    ...labelMap,
+    ...lineMap,
+    superpixels,
+    segments,
+    segmentByLabel,
+    surfaceIds: segmentGraph.regions.map((region) => findRoot(region).label),
+    layouts: measureLayouts(labelMap, segments, segmentByLabel),
+    cornerCandidates: findCornerCandidates(image, detectedLines),
+  };
+}

@@ -1,0 +1,103 @@
+import type { Point } from '../../geometry/types';
+import type { RegionGraph } from './region-graph';
+
+/** An immutable summary of a region: its centroid and its mean color in log units. */
+export interface Patch extends Point {
+  /** Its index among the patches of the same graph. */
+  readonly index: number;
+  readonly firstPixel: number;
+  readonly area: number;
+  readonly luminance: number;
+  readonly redBlue: number;
+  readonly greenMagenta: number;
+  /** The logarithm of the mean luminance gradient. */
+  readonly texture: number;
+  readonly stripeShare: number;
+  readonly links: PatchLink[];
+}
+
+export interface PatchLink {
+  readonly neighbor: Patch;
+  /** The negative logarithm of the probability that both are one surface. Infinite across a barrier. */
+  readonly cost: number;
+  /** Cracks. */
+  readonly length: number;
+  /** Cracks on straight horizontal lines: positive if `neighbor` is above, negative if it is below. */
+  readonly upperLineLength: number;
+}
+
+/** Returns one patch for each of `regions`, in the same order. */
+export function createPatches({ regions, boundaries }: RegionGraph): Patch[] {
+  const patches = regions.map((region, index): Patch => ({
+    index,
+    firstPixel: region.firstPixel,
+    area: region.area,
+    x: region.xSum / region.area,
+    y: region.ySum / region.area,
+    luminance: region.luminanceSum / region.area,
+    redBlue: region.redBlueSum / region.area,
+    greenMagenta: region.greenMagentaSum / region.area,
+    texture: Math.log(0.004 + (region.xTextureSum + region.yTextureSum) / region.area),
+    stripeShare: region.stripeSum / region.area,
+    links: [],
+  }));
+  const patchByLabel = new Map(regions.map(({ label }, index) => [label, patches[index]]));
+  for (const boundary of boundaries) {
+    const first = patchByLabel.get(boundary.first.label)!;
+    const second = patchByLabel.get(boundary.second.label)!;
+    const { length, horizontalLineLength } = boundary;
+    const cost = boundary.barrierLength > 0 ? Infinity : Math.log1p(Math.exp(boundary.logOdds));
+    const upperLineLength = boundary.signedNormalYSum > 0 ? horizontalLineLength : -horizontalLineLength;
+    first.links.push({ neighbor: second, cost, length, upperLineLength });
+    second.links.push({ neighbor: first, cost, length, upperLineLength: -upperLineLength });
+  }
+  return patches;
+}
+
+/** Log units. Luminance counts little, because shading changes it. */
+export function computeColorDistance(first: Patch, second: Patch): number {
+  const redBlue = first.redBlue - second.redBlue;
+  const greenMagenta = 1.5 * (first.greenMagenta - second.greenMagenta);
+  return (
+    Math.sqrt(redBlue * redBlue + greenMagenta * greenMagenta) +
+    0.15 * Math.abs(first.luminance - second.luminance)
+  );
+}
+
+export interface ShortestPaths {
+  /** For each patch, the lowest sum of link costs from a source; at most `maxCost`. */
+  readonly costs: Float64Array;
+  /** For each patch, the source of that path. */
+  readonly origins: Patch[];
+}
+
+/** Queue-based Bellman-Ford, which beats a heap on these small planar graphs. */
+export function findShortestPaths(
+  patchCount: number,
+  sources: readonly Patch[],
+  maxCost: number,
+  canEnter?: (patch: Patch) => boolean,
+): ShortestPaths {
+  const costs = new Float64Array(patchCount).fill(maxCost);
+  const origins = new Array<Patch>(patchCount).fill(sources[0]);
+  const queuedFlags = new Uint8Array(patchCount);
+  const queue = [...sources];
+  for (const source of sources) {
+    costs[source.index] = 0;
+    origins[source.index] = source;
+  }
+  for (let head = 0; head < queue.length; head++) {
+    const { index, links } = queue[head];
+    const pathCost = costs[index];
+    queuedFlags[index] = 0;
+    for (let linkIndex = 0; linkIndex < links.length; linkIndex++) {
+      const { neighbor, cost } = links[linkIndex];
+      if (pathCost + cost >= costs[neighbor.index] || canEnter?.(neighbor) === false) continue;
+      costs[neighbor.index] = pathCost + cost;
+      origins[neighbor.index] = origins[index];
+      if (!queuedFlags[neighbor.index]) queue.push(neighbor);
+      queuedFlags[neighbor.index] = 1;
+    }
+  }
+  return { costs, origins };
+}
