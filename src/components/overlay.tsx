@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement, type ReactNode, useId, useLayoutEffect } from 'react';
+import { Fragment, type ReactElement, type ReactNode, useId, useLayoutEffect, useRef, useState } from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -13,6 +13,8 @@ import { create } from 'zustand';
 
 import { useThemeColors } from './theme';
 import { useHardwareBack } from './use-hardware-back';
+
+const DOUBLE_TAP_MILLISECONDS = 300;
 
 const useOverlayElements = create<ReadonlyMap<string, ReactNode>>(() => new Map());
 
@@ -48,6 +50,21 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+/** Ignores the end of the long press, or the second tap of the double tap, that opened its overlay. */
+function Scrim({ onPress }: { onPress: () => void }): ReactElement {
+  const [mountTime] = useState(Date.now);
+  const isDeliberateRef = useRef(false);
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      onPressIn={() => (isDeliberateRef.current = Date.now() - mountTime > DOUBLE_TAP_MILLISECONDS)}
+      onPress={() => isDeliberateRef.current && onPress()}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
 function OverlayFrame({ label, alignment, style, onClose, children }: OverlayProps): ReactElement {
   const colors = useThemeColors();
   useHardwareBack(true, onClose);
@@ -55,7 +72,7 @@ function OverlayFrame({ label, alignment, style, onClose, children }: OverlayPro
     <Animated.View entering={FadeIn.duration(140)} style={[styles.fill, { backgroundColor: colors.scrim }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <SafeAreaView edges={['top', 'left', 'right']} style={[styles.frame, { justifyContent: alignment }]}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Scrim onPress={onClose} />
           <View
             role="dialog"
             aria-modal

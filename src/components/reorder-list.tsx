@@ -16,7 +16,7 @@ export function ReorderList<Item>(props: ReorderableListProps<Item>): ReactEleme
   // The offset lets the handle's press begin before the pan takes the touch.
   const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-4, 4]));
   // @ts-expect-error The list needs a builder gesture, but in Gesture Handler 3 its type name means a hook gesture.
-  return <ReorderableList panGesture={panGesture} {...props} />;
+  return <ReorderableList testID="reorder-list" panGesture={panGesture} {...props} />;
 }
 
 /** Hidden from screen readers, which cannot drag: offer Move up and Move down as well. */
@@ -24,6 +24,7 @@ export function ReorderHandle({ label }: { label: string }): ReactElement {
   const startDrag = useReorderableDrag();
   return (
     <Touchable
+      testID="reorder-handle"
       aria-hidden
       tabIndex={-1}
       aria-label={label}

@@ -1,6 +1,5 @@
 import {
   clampToImage,
-  computeDistance,
   estimateFilledArea,
   findNearestPointIndex,
   interpolatePoints,

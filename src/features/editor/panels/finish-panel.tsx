@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/button';
@@ -8,6 +8,7 @@ import { useIsKeyboardVisible } from '../../../components/use-is-keyboard-visibl
 import { removeFinish, setOpacity } from '../../../core/design/finishes';
 import { deleteRegions } from '../../../core/design/regions';
 import type { Region } from '../../../core/design/types';
+import type { ColorChooserHandle } from '../../color-chooser/color-chooser';
 import { useEditor, useEditorState } from '../editor-context';
 import { ColorTab } from './color-tab';
 import { ContentSlider } from './content-slider';
@@ -26,14 +27,21 @@ export function FinishPanel({ region: { finish }, onClose }: PanelProps & { regi
   const regionIds = useEditorState((state) => state.selectedRegionIds);
   const isKeyboardVisible = useIsKeyboardVisible();
   const [tab, setTab] = useState(finish.type === 'texture' ? 'texture' : 'color');
+  const chooserRef = useRef<ColorChooserHandle>(null);
+
+  // A field that is unmounted while it has focus gets no blur event, which would lose its text.
+  function closePanel(): void {
+    chooserRef.current?.commitColor();
+    onClose();
+  }
 
   return (
     <Panel
       heading={<SegmentedControl label="Finish" options={TABS} value={tab} onChange={setTab} />}
-      onClose={onClose}
+      onClose={closePanel}
     >
       {tab === 'color' ? (
-        <ColorTab color={finish.type === 'color' ? finish.color : null} />
+        <ColorTab ref={chooserRef} color={finish.type === 'color' ? finish.color : null} />
       ) : (
         <TextureTab finish={finish.type === 'texture' ? finish : null} />
       )}
