@@ -1,7 +1,7 @@
 import { drawNormal, drawUniform, euclideanModulo } from './math';
 
 /** The random traits of one brick, stone, board or tile. */
-export interface Piece {
+interface Piece {
   /** Uniform, 0 to 1. */
   readonly tone: number;
   /** Uniform, 0 to 1. */

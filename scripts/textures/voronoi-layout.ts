@@ -1,7 +1,7 @@
 import { createPiece, type Layout } from './layouts';
 import { drawUniform, euclideanModulo } from './math';
 
-export interface Site {
+interface Site {
   readonly x: number;
   readonly y: number;
   readonly radius: number;

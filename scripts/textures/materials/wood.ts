@@ -136,7 +136,7 @@ export const BARN_BOARDS: Material = (tileSize) => {
   const sampleGrain = createWoodGrain(tileSize, 5, 0.5);
   const sampleWeathering = createNoise(tileSize, 70, { aspectRatio: 5, persistence: 0.82 });
   const sampleCracks = createNoise(tileSize, 40, { aspectRatio: 30, persistence: 0.4 });
-  const palette = parseColors('#5f5145', '#7c6753', '#8b7964', '#857c71', '#9a9185');
+  const palette = parseColors('#7f7062', '#88735e', '#91806b', '#8a8176', '#978e83');
   const [silverColor, knotColor] = parseColors('#aca79f', '#33291f');
   return (texel, x, y) => {
     const position = locateBoard(x, y);

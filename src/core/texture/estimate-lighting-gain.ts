@@ -31,7 +31,7 @@ function evaluateBasis(unitX: number, unitY: number): number[] {
 
 /**
  * Returns a small map of the RGB factors that cancel a light gradient, mixed light or vignetting in `image`.
- * The fit is a low-order polynomial in the logarithm, so it leaves the pattern's own light and dark areas alone.
+ * The fit is a low-order polynomial in the logarithm, so only motifs nearly as large as the image disturb it.
  */
 export function estimateLightingGain({ pixels, width, height }: RgbaImage): RgbaImage {
   const sampleCount = SAMPLES_PER_SIDE ** 2;

@@ -55,7 +55,7 @@ test.each(['brick-red', 'stone-fieldstone', 'wood-oak-plank', 'plaster-limewash'
   },
 );
 
-test('the blend removes a light gradient and leaves the photo unchanged', async () => {
+test('the blend removes a light gradient without mutating its input', async () => {
   const photo = await createUnevenPhoto('plaster-stucco');
   expect(measureUnevenness(createSeamlessTile(photo))).toBeLessThan(1.03);
   expect(measureUnevenness(photo)).toBeGreaterThan(1.5);

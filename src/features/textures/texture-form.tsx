@@ -25,7 +25,7 @@ import { TiledPreview } from './tiled-preview';
 
 /** What a phone's main camera frames from a step away. The editor's Scale slider covers a quarter to four times this. */
 const ASSUMED_PHOTO_WIDTH_METERS = 1;
-const PREVIEW_COLUMN_COUNT = 2.5;
+const PREVIEW_WIDTH_IN_PHOTOS = 2;
 const SIDE_PANEL_WIDTH = 360;
 /** Every user texture is in My textures, so the form names the absence of a material. */
 const CATEGORY_LABELS = { ...TEXTURE_CATEGORY_LABELS, custom: 'Other' };
@@ -81,7 +81,11 @@ export function TextureForm({ photo }: { photo: RgbaImage }): ReactElement {
       }
     >
       <View style={[styles.fill, width > height && styles.row]}>
-        <TiledPreview loadTile={loadTile} columnCount={PREVIEW_COLUMN_COUNT} style={styles.fill} />
+        <TiledPreview
+          loadTile={loadTile}
+          getColumnCount={(tileWidth) => (PREVIEW_WIDTH_IN_PHOTOS * photo.width) / tileWidth}
+          style={styles.fill}
+        />
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"

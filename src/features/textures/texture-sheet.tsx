@@ -25,7 +25,7 @@ export function TextureSheet({ texture, onClose }: { texture: Texture; onClose: 
     <Sheet title={texture.name} onClose={onClose}>
       <TiledPreview
         loadTile={loadTile}
-        columnCount={PREVIEW_WIDTH_METERS / texture.widthMeters}
+        getColumnCount={() => PREVIEW_WIDTH_METERS / texture.widthMeters}
         style={[styles.preview, { height: height / 2 }]}
       />
       <Text variant="caption" color="secondaryText">

@@ -13,12 +13,12 @@ const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 interface TiledPreviewProps {
   /** Memoized. Returns a non-texture image, which the preview disposes. */
   loadTile: () => Promise<SkImage>;
-  /** The number of tiles across the preview. */
-  columnCount: number;
+  /** Returns the number of tiles across the preview. `tileWidth` is in pixels. */
+  getColumnCount: (tileWidth: number) => number;
   style: StyleProp<ViewStyle>;
 }
 
-export function TiledPreview({ loadTile, columnCount, style }: TiledPreviewProps): ReactElement {
+export function TiledPreview({ loadTile, getColumnCount, style }: TiledPreviewProps): ReactElement {
   const colors = useThemeColors();
   const [size, handleLayout] = useLayoutSize();
   const { resource: tile, error, isStale } = useSkiaResource(loadTile);
@@ -44,7 +44,7 @@ export function TiledPreview({ loadTile, columnCount, style }: TiledPreviewProps
                   tx="repeat"
                   ty="repeat"
                   sampling={SAMPLING}
-                  transform={[{ scale: size.width / columnCount / tile.width() }]}
+                  transform={[{ scale: size.width / getColumnCount(tile.width()) / tile.width() }]}
                 />
               </Fill>
             </Canvas>
