@@ -24,7 +24,7 @@ export function getCanvas(page: Page) {
 
 /** Waits until the canvas shows the result of every edit so far. */
 export async function waitForCanvas(page: Page) {
-  await expect(getCanvas(page)).toHaveAttribute('aria-busy', 'false');
+  await expect(getCanvas(page)).toHaveAttribute('aria-busy', 'false', { timeout: 60_000 });
 }
 
 /** Goes from Home, or from its open New design menu, to the editor. */

@@ -1,12 +1,12 @@
 import { castDraft } from 'immer';
 
 import type { SelectionBarrier } from '../design/types';
-import { clampToImage, computeSegmentDistance } from '../geometry/polyline';
+import { computeSegmentDistance } from '../geometry/polyline';
 import type { ImagePoint } from '../geometry/types';
 import { HANDLE_HIT_RADIUS, type PointerInput } from './pointer';
 import { getActiveRequest, recomputeSelection } from './selection-adjustment';
 import type { Tool, ToolGuide, ToolHost } from './types';
-import { startVertexDrag, VertexDrag } from './vertex-editor';
+import { snapToImage, startVertexDrag, VertexDrag } from './vertex-editor';
 
 function getEndpoints(barriers: readonly SelectionBarrier[]): ImagePoint[] {
   return barriers.flatMap(({ start, end }) => [start, end]);
@@ -27,7 +27,7 @@ export class BarrierTool implements Tool {
     const { barriers } = host.getContent();
     if (input.phase === 'down') {
       const endpoints = getEndpoints(barriers);
-      const point = clampToImage(input.point, host.imageSize);
+      const point = snapToImage(input.point, host.imageSize, input.scale);
       this.drag =
         startVertexDrag(endpoints, [], input, host.imageSize) ??
         new VertexDrag([...endpoints, point, point], endpoints.length + 1, input, host.imageSize);

@@ -1,4 +1,4 @@
-import { clampToImage, computeDistance } from '../geometry/polyline';
+import { computeDistance } from '../geometry/polyline';
 import type { ImagePoint } from '../geometry/types';
 import { commitShape, getMarkingMode } from './marking';
 import { HANDLE_HIT_RADIUS, type PointerInput } from './pointer';
@@ -7,6 +7,7 @@ import {
   findPolygonError,
   getMidpoints,
   MIN_VERTEX_COUNT,
+  snapToImage,
   startVertexDrag,
   VertexDrag,
 } from './vertex-editor';
@@ -73,7 +74,12 @@ export class PolygonTool implements Tool {
     }
     return (
       startVertexDrag(points, getMidpoints(points, false), input, imageSize, DRAFT_HIT_RADIUS) ??
-      new VertexDrag([...points, clampToImage(input.point, imageSize)], points.length, input, imageSize)
+      new VertexDrag(
+        [...points, snapToImage(input.point, imageSize, input.scale)],
+        points.length,
+        input,
+        imageSize,
+      )
     );
   }
 }

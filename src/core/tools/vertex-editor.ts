@@ -1,15 +1,23 @@
-import {
-  clampToImage,
-  estimateFilledArea,
-  findNearestPointIndex,
-  interpolatePoints,
-} from '../geometry/polyline';
-import type { ImagePoint, Size } from '../geometry/types';
+import { estimateFilledArea, findNearestPointIndex, interpolatePoints } from '../geometry/polyline';
+import { createImagePoint, type ImagePoint, type Point, type Size } from '../geometry/types';
 import { HANDLE_HIT_RADIUS, type PointerInput, PointerPath } from './pointer';
 
 export const MIN_VERTEX_COUNT = 3;
 /** Square image pixels. */
 const MIN_POLYGON_AREA = 0.25;
+
+/** Viewport units. A finger cannot comfortably reach the very edge of the canvas. */
+const BORDER_SNAP_DISTANCE = 8;
+
+/** Keeps `point` inside the image, and moves it onto a border that is near at `scale`. */
+export function snapToImage({ x, y }: Point, { width, height }: Size, scale: number): ImagePoint {
+  const snapDistance = Math.min(BORDER_SNAP_DISTANCE / scale, width / 8, height / 8);
+  function snapCoordinate(coordinate: number, length: number): number {
+    if (coordinate < snapDistance) return 0;
+    return coordinate > length - snapDistance ? length : coordinate;
+  }
+  return createImagePoint(snapCoordinate(x, width), snapCoordinate(y, height));
+}
 
 /** Returns the notice that refuses `points` as a polygon, or null when they are valid. */
 export function findPolygonError(points: readonly ImagePoint[]): string | null {
@@ -57,7 +65,7 @@ export class VertexDrag {
       y: this.origin.y + input.point.y - start.y,
     };
     this.points = this.points.map((point, index) =>
-      index === this.index ? clampToImage(position, this.imageSize) : point,
+      index === this.index ? snapToImage(position, this.imageSize, input.scale) : point,
     );
   }
 }

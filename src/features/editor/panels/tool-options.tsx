@@ -215,6 +215,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
     minHeight: MIN_TARGET_SIZE,

@@ -42,7 +42,7 @@ test.each(['smart', 'quick'] as const)(
     driver.tools.setTool(toolId);
     await driver.tapAt(ROOM.litWall);
     driver.tools.setAuxiliaryTool('barrier');
-    await driver.dragThrough(createPoints([-10, 300], [610, 300]));
+    await driver.dragThrough(createPoints([5, 300], [595, 300]));
     expect(await getCoveredSurfaces()).toEqual([true, false, false, false]);
     expect(driver.getUndoStepCount()).toBe(2);
     await driver.tapAt({ x: 200, y: 305 });
