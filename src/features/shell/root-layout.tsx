@@ -12,6 +12,8 @@ import { FailureScreen } from './failure-screen';
 
 /** Keeps file cleanup out of the launch. */
 const GARBAGE_COLLECTION_DELAY_MILLISECONDS = 3000;
+/** Here a swipe belongs to the picture, so it must not navigate back on iOS. */
+const CANVAS_ROUTES = ['editor', 'intake', 'color-capture', 'create-texture', 'compare'];
 
 function RenderFailure({ resetErrorBoundary }: FallbackProps): ReactElement {
   return (
@@ -54,9 +56,9 @@ export function RootLayout(): ReactElement {
           }}
         >
           <Stack.Screen name="(tabs)" />
-          {/* A swipe on the canvas is a stroke. */}
-          <Stack.Screen name="editor" options={{ gestureEnabled: false }} />
-          <Stack.Screen name="intake" options={{ gestureEnabled: false }} />
+          {CANVAS_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} options={{ gestureEnabled: false }} />
+          ))}
         </Stack>
         <DialogHost />
       </OverlayHost>
