@@ -3,7 +3,9 @@ import type { Rectangle, Size } from '../geometry/types';
 
 // Lengths are page units. Text has a fixed size in them, so a wider page has relatively smaller text.
 const MIN_PAGE_WIDTH = 900;
-const PAGE_WIDTH_GROWTH = 1.06;
+/** From this width on, the picture shrinks before the text does. */
+const COMPACT_PAGE_WIDTH = 1120;
+const PAGE_WIDTH_GROWTH = 1.05;
 const MIN_COLUMN_WIDTH = 600;
 const COLUMN_GAP = 40;
 const MARGIN = 52;
@@ -12,6 +14,8 @@ const SECTION_GAP = 28;
 const MAX_ASPECT_RATIO = 16 / 9;
 /** A fraction of the maximum page height. */
 const MIN_PICTURE_HEIGHT_RATIO = 0.3;
+/** A picture that is just narrower than the text looks misaligned. */
+const MAX_INSET_PICTURE_RATIO = 0.85;
 
 /** Each function returns the height of a block at `width`. */
 export interface SheetMeasurements {
@@ -50,36 +54,39 @@ function layOutEntries(
   return { frames, height: y };
 }
 
-/** Finds the largest text at which every block fits on one page. No text is truncated. */
+/** Gives the picture the height that the text leaves, which can be negative. */
+function layOutPage(pageWidth: number, photo: Size, measurements: SheetMeasurements): SheetLayout {
+  const width = pageWidth - 2 * MARGIN;
+  const headerHeight = measurements.measureHeader(width);
+  const footerHeight = measurements.measureFooter(width);
+  const entries = layOutEntries(width, measurements);
+  const usedHeight = 2 * MARGIN + 2 * SECTION_GAP + headerHeight + entries.height + footerHeight;
+  const pictureHeight = Math.min(
+    (width * photo.height) / photo.width,
+    pageWidth * MAX_ASPECT_RATIO - usedHeight,
+  );
+  const pictureWidth = (pictureHeight * photo.width) / photo.height;
+  const pictureTop = MARGIN + headerHeight + SECTION_GAP;
+  const entriesTop = pictureTop + pictureHeight + SECTION_GAP;
+  const pageHeight = usedHeight + pictureHeight;
+  const scale = MAX_IMAGE_EDGE / Math.max(pageWidth, pageHeight);
+  return {
+    pixelSize: { width: Math.round(pageWidth * scale), height: Math.round(pageHeight * scale) },
+    scale,
+    header: { x: MARGIN, y: MARGIN, width, height: headerHeight },
+    picture: { x: (pageWidth - pictureWidth) / 2, y: pictureTop, width: pictureWidth, height: pictureHeight },
+    entries: entries.frames.map((frame) => ({ ...frame, y: entriesTop + frame.y })),
+    footer: { x: MARGIN, y: entriesTop + entries.height, width, height: footerHeight },
+  };
+}
+
+/** Finds the largest text that leaves the picture enough room. No text is truncated. */
 export function layOutSheet(photo: Size, measurements: SheetMeasurements): SheetLayout {
   for (let pageWidth = MIN_PAGE_WIDTH; ; pageWidth *= PAGE_WIDTH_GROWTH) {
-    const width = pageWidth - 2 * MARGIN;
-    const headerHeight = measurements.measureHeader(width);
-    const footerHeight = measurements.measureFooter(width);
-    const entries = layOutEntries(width, measurements);
-    const usedHeight = 2 * MARGIN + 2 * SECTION_GAP + headerHeight + entries.height + footerHeight;
-    const maxPageHeight = pageWidth * MAX_ASPECT_RATIO;
-    const fullPictureHeight = (width * photo.height) / photo.width;
-    const pictureHeight = Math.min(fullPictureHeight, maxPageHeight - usedHeight);
-    if (pictureHeight < Math.min(fullPictureHeight, maxPageHeight * MIN_PICTURE_HEIGHT_RATIO)) continue;
-
-    const pageHeight = usedHeight + pictureHeight;
-    const scale = MAX_IMAGE_EDGE / Math.max(pageWidth, pageHeight);
-    const pictureWidth = (pictureHeight * photo.width) / photo.height;
-    const pictureTop = MARGIN + headerHeight + SECTION_GAP;
-    const entriesTop = pictureTop + pictureHeight + SECTION_GAP;
-    return {
-      pixelSize: { width: Math.round(pageWidth * scale), height: Math.round(pageHeight * scale) },
-      scale,
-      header: { x: MARGIN, y: MARGIN, width, height: headerHeight },
-      picture: {
-        x: (pageWidth - pictureWidth) / 2,
-        y: pictureTop,
-        width: pictureWidth,
-        height: pictureHeight,
-      },
-      entries: entries.frames.map((frame) => ({ ...frame, y: entriesTop + frame.y })),
-      footer: { x: MARGIN, y: entriesTop + entries.height, width, height: footerHeight },
-    };
+    const layout = layOutPage(pageWidth, photo, measurements);
+    const spansMargins = Math.round(layout.picture.x) === MARGIN;
+    const isLargeEnough = layout.picture.height >= pageWidth * MAX_ASPECT_RATIO * MIN_PICTURE_HEIGHT_RATIO;
+    const isClearlyInset = layout.picture.width <= layout.header.width * MAX_INSET_PICTURE_RATIO;
+    if (spansMargins || (isLargeEnough && isClearlyInset && pageWidth >= COMPACT_PAGE_WIDTH)) return layout;
   }
 }

@@ -8,7 +8,7 @@ import { formatQuantity, type UnitFormat } from './units';
 const ENTRIES_PER_PAGE = 12;
 export const MAX_NOTE_LENGTH = 600;
 const MAX_NOTE_LINE_COUNT = 12;
-const SAMPLE_ADVICE = 'Screens and photos shift color. Test a real sample on the wall before you buy.';
+const SAMPLE_ADVICE = 'Screens shift color. Test a real sample on the wall before you buy.';
 
 export const SHEEN_LABELS: Readonly<Record<Sheen, string>> = {
   flat: 'Flat',
@@ -116,7 +116,7 @@ export function createSheetPages(
   const allEntries = createFinishSchedule(regions).map((entry) => describeEntry(entry, brief, options));
   const pageCount = Math.ceil(allEntries.length / ENTRIES_PER_PAGE);
   const coverage = formatQuantity(getCoverage(brief), 'coverage', options.format);
-  const quantityFootnote = `Quantities are estimates at ${coverage}, less doors and windows, plus ${WASTE_PERCENT}%.`;
+  const quantityFootnote = `Quantities are estimates at ${coverage}, without doors and windows, and with ${WASTE_PERCENT}% to spare.`;
   return Array.from({ length: pageCount }, (_, pageIndex) => {
     const entries = allEntries.slice(pageIndex * ENTRIES_PER_PAGE, (pageIndex + 1) * ENTRIES_PER_PAGE);
     return {

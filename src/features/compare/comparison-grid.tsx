@@ -1,15 +1,15 @@
-import { Canvas, Group, Image } from '@shopify/react-native-skia';
+import { Canvas, Group } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Progress } from '../../components/progress';
+import { ScaledImage } from '../../components/scaled-image';
 import { SPACING } from '../../components/theme';
 import { useViewport } from '../../components/use-viewport';
 import { createRectangleAtOrigin } from '../../core/geometry/rectangle';
 import type { Rectangle } from '../../core/geometry/types';
 import { layOutPictureGrid } from '../../core/handover/picture-grid';
-import { MIPMAP_SAMPLING } from '../export/mipmap-sampling';
 import { PictureCaption, useCaptionHeight } from './picture-caption';
 import { type ComparisonViewProps, useCandidateImages } from './use-candidate-images';
 
@@ -49,12 +49,7 @@ export function ComparisonGrid(props: ComparisonViewProps): ReactElement {
           <Group key={id} transform={[{ translateX: frames[index].x }, { translateY: frames[index].y }]}>
             <Group clip={createRectangleAtOrigin(frames[index])}>
               <Group transform={groupTransform}>
-                <Image
-                  image={imageById?.get(id) ?? null}
-                  rect={createRectangleAtOrigin(imageSize)}
-                  fit="fill"
-                  sampling={MIPMAP_SAMPLING}
-                />
+                <ScaledImage image={imageById?.get(id)} size={imageSize} />
               </Group>
             </Group>
           </Group>

@@ -1,14 +1,13 @@
-import { Canvas, Group, Image } from '@shopify/react-native-skia';
+import { Canvas, Group } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
 import { Progress } from '../../components/progress';
+import { ScaledImage } from '../../components/scaled-image';
 import { useViewport } from '../../components/use-viewport';
-import { createRectangleAtOrigin } from '../../core/geometry/rectangle';
 import { layOutPictureGrid } from '../../core/handover/picture-grid';
-import { MIPMAP_SAMPLING } from '../export/mipmap-sampling';
 import { DividerHandle, INITIAL_DIVIDER_PERCENT } from './divider-handle';
 import { PictureCaption, useCaptionHeight } from './picture-caption';
 import { type ComparisonViewProps, useCandidateImages } from './use-candidate-images';
@@ -29,12 +28,7 @@ export function DividedComparison(props: ComparisonViewProps): ReactElement {
 
   const [leftPicture, rightPicture] = candidates.map(({ id }) => (
     <Group key={id} transform={groupTransform}>
-      <Image
-        image={imageById?.get(id) ?? null}
-        rect={createRectangleAtOrigin(imageSize)}
-        fit="fill"
-        sampling={MIPMAP_SAMPLING}
-      />
+      <ScaledImage image={imageById?.get(id)} size={imageSize} />
     </Group>
   ));
   return (

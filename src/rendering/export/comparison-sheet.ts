@@ -61,7 +61,7 @@ function composePage(
     });
     const textHeights = captions.map((caption) => measureParagraphs(caption, grid.frames[0].width));
     const requiredCaptionHeight = Math.ceil(CAPTION_GAP + Math.max(...textHeights));
-    const requiredHeadingHeight = Math.ceil(measureParagraphs(heading, grid.width));
+    const requiredHeadingHeight = Math.ceil(CAPTION_GAP + measureParagraphs(heading, grid.width));
     if (requiredCaptionHeight > captionHeight || requiredHeadingHeight > headingHeight) {
       captionHeight = Math.max(captionHeight, requiredCaptionHeight);
       headingHeight = Math.max(headingHeight, requiredHeadingHeight);

@@ -17,6 +17,8 @@ const GRID_EDGE = 160;
 const MARKER_CLEARANCE = 12;
 /** Weights a cell near another marker, so that it is chosen only when the region has no other. */
 const CROWDED_CELL_WEIGHT = 0.1;
+/** Moves the marker of a plain rectangle from a corner to the center. */
+const CENTER_BIAS = 0.15;
 
 function scaleRectangle({ x, y, width, height }: Rectangle, scale: number): Rectangle {
   return { x: x * scale, y: y * scale, width: width * scale, height: height * scale };
@@ -46,9 +48,10 @@ class MarkerGrid {
       drawScaledImage(canvas, mask.image, bounds);
     });
     const weights = coverage.map((cellCoverage, index) => {
-      const gridIndex =
-        (cells.y + Math.floor(index / cells.width)) * this.size.width + cells.x + (index % cells.width);
-      const weight = cellCoverage * this.visibility[gridIndex];
+      const [column, row] = [index % cells.width, Math.floor(index / cells.width)];
+      const gridIndex = (cells.y + row) * this.size.width + cells.x + column;
+      const centerDistance = Math.hypot((column + 0.5) / cells.width - 0.5, (row + 0.5) / cells.height - 0.5);
+      const weight = cellCoverage * this.visibility[gridIndex] * (1 - CENTER_BIAS * centerDistance);
       this.visibility[gridIndex] *= 1 - cellCoverage / 255;
       return this.crowding[gridIndex] ? weight * CROWDED_CELL_WEIGHT : weight;
     });

@@ -11,7 +11,6 @@ import { showNotice } from '../../../components/notices';
 import { navigateBack, Screen } from '../../../components/screen';
 import { SPACING, useThemeColors } from '../../../components/theme';
 import { useAsyncAction } from '../../../components/use-async-action';
-import { useIsKeyboardVisible } from '../../../components/use-is-keyboard-visible';
 import type { Design, DesignContent } from '../../../core/design/types';
 import { hasVisibleFinish } from '../../../core/handover/finish-schedule';
 import { createSheetPages } from '../../../core/handover/sheet-pages';
@@ -44,7 +43,6 @@ function PainterSheet({ design: { name, content } }: { design: Design }): ReactE
   const { readTexture } = useTextureSource();
   const getTextureName = useTextureNames();
   const drafts = useFieldDrafts();
-  const isKeyboardVisible = useIsKeyboardVisible();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
 
@@ -99,25 +97,23 @@ function PainterSheet({ design: { name, content } }: { design: Design }): ReactE
             />
           </View>
         </ScrollView>
-        {!isKeyboardVisible && (
-          <View style={[styles.footer, { borderTopColor: colors.hairline }]}>
-            {pages.length > 1 && (
-              <ChipRow
-                label="Page"
-                options={pages.map((_, index) => ({ value: String(index), label: `Page ${index + 1}` }))}
-                value={String(pageIndex)}
-                onChange={(value) => setPageIndex(Number(value))}
-              />
-            )}
-            <Button
-              variant="primary"
-              label={`Share${pageSuffix}`}
-              icon={Share}
-              isBusy={sharing.isRunning}
-              onPress={() => sharing.run()}
+        <View style={[styles.footer, { borderTopColor: colors.hairline }]}>
+          {pages.length > 1 && (
+            <ChipRow
+              label="Page"
+              options={pages.map((_, index) => ({ value: String(index), label: `Page ${index + 1}` }))}
+              value={String(pageIndex)}
+              onChange={(value) => setPageIndex(Number(value))}
             />
-          </View>
-        )}
+          )}
+          <Button
+            variant="primary"
+            label={`Share${pageSuffix}`}
+            icon={Share}
+            isBusy={sharing.isRunning}
+            onPress={() => sharing.run()}
+          />
+        </View>
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import { Canvas, Group, Image, type SkImage } from '@shopify/react-native-skia';
+import { Canvas, Group, type SkImage } from '@shopify/react-native-skia';
 import { type ReactElement, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -7,17 +7,16 @@ import { useSharedValue } from 'react-native-reanimated';
 import { Button } from '../../../components/button';
 import { EmptyState } from '../../../components/empty-state';
 import { Progress } from '../../../components/progress';
+import { ScaledImage } from '../../../components/scaled-image';
 import { Sheet } from '../../../components/sheet';
 import { SPACING, useThemeColors } from '../../../components/theme';
 import { Touchable } from '../../../components/touchable';
 import { useLayoutSize } from '../../../components/use-layout-size';
 import { useSkiaResource } from '../../../components/use-skia-resource';
 import { useViewport } from '../../../components/use-viewport';
-import { createRectangleAtOrigin } from '../../../core/geometry/rectangle';
 import type { Size } from '../../../core/geometry/types';
-import { FITTED_CAMERA } from '../../../core/geometry/viewport';
+import { computeViewTransform, FITTED_CAMERA } from '../../../core/geometry/viewport';
 import { getImageSize } from '../../../rendering/image-sampling';
-import { MIPMAP_SAMPLING } from '../mipmap-sampling';
 
 interface SheetPreviewProps {
   /** Memoized. */
@@ -25,7 +24,22 @@ interface SheetPreviewProps {
   style: StyleProp<ViewStyle>;
 }
 
-function ZoomablePage({ image, viewportSize }: { image: SkImage; viewportSize: Size }): ReactElement {
+interface PageProps {
+  image: SkImage;
+  viewportSize: Size;
+}
+
+function FittedPage({ image, viewportSize }: PageProps): ReactElement {
+  const imageSize = getImageSize(image);
+  const { x, y, scale } = computeViewTransform(FITTED_CAMERA, imageSize, viewportSize);
+  return (
+    <Group transform={[{ translateX: x }, { translateY: y }, { scale }]}>
+      <ScaledImage image={image} size={imageSize} />
+    </Group>
+  );
+}
+
+function ZoomablePage({ image, viewportSize }: PageProps): ReactElement {
   const camera = useSharedValue(FITTED_CAMERA);
   const imageSize = getImageSize(image);
   const { gesture, groupTransform } = useViewport({ camera, imageSize, viewportSize });
@@ -40,7 +54,7 @@ function ZoomablePage({ image, viewportSize }: { image: SkImage; viewportSize: S
       >
         <Canvas colorSpace="srgb" style={styles.fill}>
           <Group transform={groupTransform}>
-            <Image image={image} rect={createRectangleAtOrigin(imageSize)} sampling={MIPMAP_SAMPLING} />
+            <ScaledImage image={image} size={imageSize} />
           </Group>
         </Canvas>
       </View>
@@ -76,14 +90,7 @@ function PreviewContent({
       >
         <View style={styles.canvasFrame}>
           <Canvas colorSpace="srgb" style={styles.fill}>
-            {size && (
-              <Image
-                image={image}
-                rect={createRectangleAtOrigin(size)}
-                fit="contain"
-                sampling={MIPMAP_SAMPLING}
-              />
-            )}
+            {image && size && <FittedPage image={image} viewportSize={size} />}
           </Canvas>
         </View>
       </Touchable>
