@@ -2,26 +2,12 @@ import { Skia, type SkCanvas, type SkColorFilter, type SkImage } from '@shopify/
 
 import { MAX_IMAGE_EDGE } from '../core/design/defaults';
 import type { Matrix3 } from '../core/geometry/matrix3';
-import { createRectangleAtOrigin, intersectRectangles, limitSize } from '../core/geometry/rectangle';
+import { createRectangleAtOrigin, limitSize } from '../core/geometry/rectangle';
 import { runInDisposalScope } from './disposal-scope';
-import { MAX_NEIGHBOR_COUNT, type NeighborMask } from './finishes/layer-shader';
-import { createPaintShader } from './finishes/paint-shader';
-import { createTextureShader } from './finishes/texture-shader';
-import { drawScaledImage, getPixelSize } from './image-sampling';
-import type { Scene, SceneLayer } from './scene';
+import { drawLayer } from './finishes/draw-layer';
+import { drawScaledImage } from './image-sampling';
+import type { Scene } from './scene';
 import { renderImage } from './shared-surface';
-
-/** The other layers whose bounds overlap those of `layers[layerIndex]` most. */
-function findNeighbors(layers: readonly SceneLayer[], layerIndex: number): NeighborMask[] {
-  return layers
-    .flatMap(({ mask }, index) => {
-      const overlap = intersectRectangles(mask.bounds, layers[layerIndex].mask.bounds);
-      if (!overlap || index === layerIndex) return [];
-      return { mask, isAbove: index > layerIndex, overlapExtent: overlap.width + overlap.height };
-    })
-    .sort((first, second) => second.overlapExtent - first.overlapExtent)
-    .slice(0, MAX_NEIGHBOR_COUNT);
-}
 
 /** Applies `matrix` in linear light. The caller disposes the result. */
 function createAdaptationFilter(matrix: Matrix3): SkColorFilter {
@@ -39,32 +25,11 @@ function createAdaptationFilter(matrix: Matrix3): SkColorFilter {
 /** Draws `scene` in image pixels from the origin of `canvas`, under its current transform. */
 export function drawDesign(canvas: SkCanvas, scene: Scene): void {
   const { photo, layers, adaptation } = scene;
-  const photoBounds = createRectangleAtOrigin(scene);
-  const pixelSize = Math.max(1, getPixelSize(canvas));
   runInDisposalScope((track) => {
     const paint = track(Skia.Paint());
-    // Masks carry their own anti-aliasing; that of their bounds would open a seam between regions.
-    paint.setAntiAlias(false);
     if (adaptation) paint.setColorFilter(track(createAdaptationFilter(adaptation)));
-    drawScaledImage(canvas, photo, photoBounds, paint);
-    layers.forEach(({ mask, shading, weight }, index) => {
-      const geometry = {
-        photo,
-        photoBounds,
-        mask,
-        neighbors: findNeighbors(layers, index),
-        weight,
-        pixelSize,
-      };
-      paint.setShader(
-        track(
-          shading.type === 'paint'
-            ? createPaintShader(geometry, shading)
-            : createTextureShader(geometry, shading),
-        ),
-      );
-      canvas.drawRect(mask.bounds, paint);
-    });
+    drawScaledImage(canvas, photo, createRectangleAtOrigin(scene), paint);
+    for (const layer of layers) drawLayer(canvas, paint, photo, layer);
   });
 }
 

@@ -31,10 +31,13 @@ export function drawScaledImage(
   destination: Rectangle,
   paint?: SkPaint,
 ): void {
-  const source = createRectangleAtOrigin(getImageSize(image));
-  const mipmapMode =
-    destination.width < source.width * getPixelSize(canvas) ? MipmapMode.Linear : MipmapMode.None;
-  canvas.drawImageRectOptions(image, source, destination, FilterMode.Linear, mipmapMode, paint ?? null);
+  // drawImageRectOptions ignores its mipmap mode, because it constrains samples to the source rectangle.
+  canvas.save();
+  canvas.translate(destination.x, destination.y);
+  canvas.scale(destination.width / image.width(), destination.height / image.height());
+  const mipmapMode = getPixelSize(canvas) > 1 ? MipmapMode.Linear : MipmapMode.None;
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, mipmapMode, paint ?? null);
+  canvas.restore();
 }
 
 /** A bilinear shader that stretches `image` to fill `bounds`. The caller disposes the result. */

@@ -2,7 +2,9 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { LRUCache } from 'lru-cache';
 
 import type { MaskEdit, MaskShape, RasterShape, RegionMask } from '../core/design/types';
+import { createRectangleAtOrigin, intersectRectangles } from '../core/geometry/rectangle';
 import type { Size } from '../core/geometry/types';
+import { getImageSize } from './image-sampling';
 import type { RasterMask } from './raster-mask';
 import { rasterizeMask } from './rasterize-mask';
 
@@ -56,7 +58,8 @@ export class MaskCache {
     for (const edit of edits) nodes.push(getChildNode(nodes[nodes.length - 1], edit));
     let appliedCount = nodes.length;
     while (appliedCount > 0 && !this.maskByKey.has(nodes[appliedCount - 1])) appliedCount--;
-    let mask = appliedCount > 0 ? this.findMask(nodes[appliedCount - 1]) : null;
+    let mask = appliedCount > 0 ? this.findMask(nodes[appliedCount - 1]) : await this.loadUnchangedBase(base);
+    if (mask) appliedCount ||= 1;
 
     // A drag replaces the last edit repeatedly, so a prefix with several children is cached too.
     const isLastEditReplaced = edits.length > 0 && nodes[nodes.length - 2].childCount > 1;
@@ -86,13 +89,30 @@ export class MaskCache {
     this.collect(new Set());
   }
 
+  /** The file of a raster shape that is neither moved nor scaled, which equals its rasterization. */
+  private async loadUnchangedBase(base: MaskShape): Promise<RasterMask | null> {
+    if (base.kind !== 'raster') return null;
+    const file = await this.loadFile(base);
+    const pixelBounds = {
+      x: Math.round(file.bounds.x),
+      y: Math.round(file.bounds.y),
+      ...getImageSize(file.image),
+    };
+    const visibleBounds = intersectRectangles(base.bounds, createRectangleAtOrigin(this.photoSize));
+    const isUnchanged = (['x', 'y', 'width', 'height'] as const).every((key) =>
+      [file.bounds, base.bounds, visibleBounds].every((bounds) => bounds?.[key] === pixelBounds[key]),
+    );
+    return isUnchanged ? file : null;
+  }
+
+  private async loadFile(shape: RasterShape): Promise<RasterMask> {
+    return this.findMask(shape.maskPath) ?? this.storeMask(shape.maskPath, await this.readMask(shape));
+  }
+
   private async loadFiles(edits: readonly MaskEdit[]): Promise<Map<string, SkImage>> {
     const imageByPath = new Map<string, SkImage>();
     for (const { shape } of edits) {
-      if (shape.kind !== 'raster') continue;
-      const mask =
-        this.findMask(shape.maskPath) ?? this.storeMask(shape.maskPath, await this.readMask(shape));
-      imageByPath.set(shape.maskPath, mask.image);
+      if (shape.kind === 'raster') imageByPath.set(shape.maskPath, (await this.loadFile(shape)).image);
     }
     return imageByPath;
   }

@@ -1,23 +1,26 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { ColorFinish, LightingCalibration, Region, TextureFinish } from '../core/design/types';
+import type { Matrix3 } from '../core/geometry/matrix3';
 import { getRegionPerspective } from '../core/geometry/perspective';
 import { convertHexToAlbedo, type WhiteSample } from '../core/paint/albedo';
 import { computeAdaptationMatrix, type LightPreview } from '../core/paint/light-preview';
 import { computeLightUniforms, convertOpacityToWeight } from '../core/paint/light-uniforms';
 import { createColor } from '../core/paint/linear-color';
 import { createTileMapping, createWallProjection } from '../core/paint/texture-mapping';
+import type { Layer } from './finishes/draw-layer';
+import { MAX_NEIGHBOR_COUNT, type NeighborMask } from './finishes/layer-shader';
 import { createLightMap, type LightMap } from './finishes/light-map';
-import type { PaintShading } from './finishes/paint-shader';
+import { createPaintShader, type PaintShading } from './finishes/paint-shader';
 import { createSmoothedPhoto } from './finishes/smoothed-photo';
 import type { TextureAtlas } from './finishes/texture-atlas';
-import type { TextureShading } from './finishes/texture-shader';
+import { createTextureShader, type TextureShading } from './finishes/texture-shader';
 import { getImageSize } from './image-sampling';
+import { countSharedCells } from './mask-mesh';
 import type { RasterMask } from './raster-mask';
 import type { Scene } from './scene';
 import { SceneMemo } from './scene-memo';
-import { WallAnalyzer, type AnalyzedWall } from './wall-analyzer';
-import type { Matrix3 } from '../core/geometry/matrix3';
+import { WallAnalyzer, type AnalyzedWall, type SampledMask } from './wall-analyzer';
 
 /** A visible region whose files are loaded. */
 export interface LoadedRegion {
@@ -31,11 +34,25 @@ function getWallKey({ region, finish }: LoadedRegion): string {
   return JSON.stringify([region.albedoHex, finish.type === 'color' ? finish.color.hex : finish.textureId]);
 }
 
+/** The other masks that share the most edge cells with `masks[maskIndex]`. */
+function findNeighbors(masks: readonly SampledMask[], maskIndex: number): NeighborMask[] {
+  return masks
+    .map(({ mask, mesh }, index) => ({
+      mask,
+      isAbove: index > maskIndex,
+      sharedCellCount: index === maskIndex ? 0 : countSharedCells(masks[maskIndex].mesh, mesh),
+    }))
+    .filter(({ sharedCellCount }) => sharedCellCount > 0)
+    .sort((first, second) => second.sharedCellCount - first.sharedCellCount)
+    .slice(0, MAX_NEIGHBOR_COUNT);
+}
+
 /** Turns loaded regions into shader inputs. It owns the images that it derives from the photo. */
 export class SceneBuilder {
   private readonly analyzer: WallAnalyzer;
   private readonly smoothedPhoto: SkImage;
   private readonly whiteSamples = new SceneMemo<WhiteSample>();
+  private readonly neighborLists = new SceneMemo<NeighborMask[][]>();
   private readonly adaptations = new SceneMemo<Matrix3>();
   private readonly lightMaps = new SceneMemo<LightMap>(({ image }) => image.dispose());
 
@@ -55,16 +72,20 @@ export class SceneBuilder {
     const whiteSample =
       whitePoint && this.whiteSamples.getOrCreate(whiteKey, () => analyzer.sampleWhite(whitePoint));
     const wallKeys = regions.map(getWallKey);
-    const layers = regions.map(({ region, mask, finish }, index) => {
-      const wallMasks = regions
-        .filter((_, otherIndex) => wallKeys[otherIndex] === wallKeys[index])
-        .map((other) => other.mask);
+    const masks = regions.map(({ mask }) => analyzer.sampleMask(mask));
+    const neighborLists = this.neighborLists.getOrCreate(masks.map(({ id }) => id).join(), () =>
+      masks.map((_, index) => findNeighbors(masks, index)),
+    );
+    const layers = regions.map(({ region, mask, finish }, index): Layer => {
+      const wallMasks = masks.filter((_, otherIndex) => wallKeys[otherIndex] === wallKeys[index]);
       const wall = analyzer.analyzeWall(wallMasks, region.albedoHex, whiteSample);
-      const shading =
-        finish.type === 'color'
-          ? this.createPaintShading(wall, finish.color.hex, brightness)
-          : this.createTextureShading(wall, region, finish, brightness);
-      return { mask, shading, weight: convertOpacityToWeight(finish.opacity) };
+      return {
+        mask,
+        mesh: masks[index].mesh,
+        neighbors: neighborLists[index],
+        weight: convertOpacityToWeight(finish.opacity),
+        createShader: this.prepareFinish(wall, regions[index], brightness),
+      };
     });
     const adaptation =
       lightPreview === 'photographed'
@@ -72,13 +93,26 @@ export class SceneBuilder {
         : this.adaptations.getOrCreate(lightPreview + whiteKey, () =>
             computeAdaptationMatrix(lightPreview, analyzer.analysis.grid, whiteSample),
           );
-    for (const memo of [analyzer.walls, this.whiteSamples, this.adaptations, this.lightMaps])
+    for (const memo of [analyzer, this.neighborLists, this.whiteSamples, this.adaptations, this.lightMaps])
       memo.evictUnused();
     return { ...getImageSize(photo), photo, layers, adaptation };
   }
 
   dispose(): void {
-    for (const resource of [this.analyzer.walls, this.lightMaps, this.smoothedPhoto]) resource.dispose();
+    for (const resource of [this.analyzer, this.lightMaps, this.smoothedPhoto]) resource.dispose();
+  }
+
+  private prepareFinish(
+    wall: AnalyzedWall,
+    { region, finish }: LoadedRegion,
+    brightness: number,
+  ): Layer['createShader'] {
+    if (finish.type === 'color') {
+      const shading = this.createPaintShading(wall, finish.color.hex, brightness);
+      return (geometry) => createPaintShader(geometry, shading);
+    }
+    const shading = this.createTextureShading(wall, region, finish, brightness);
+    return (geometry) => createTextureShader(geometry, shading);
   }
 
   private createPaintShading(
@@ -88,7 +122,7 @@ export class SceneBuilder {
   ): PaintShading {
     const albedo = convertHexToAlbedo(hex);
     const light = computeLightUniforms(model, albedo, brightness);
-    return { type: 'paint', albedo, light, smoothedPhoto: this.smoothedPhoto, paintMaps };
+    return { albedo, light, smoothedPhoto: this.smoothedPhoto, paintMaps };
   }
 
   private createTextureShading(
@@ -107,7 +141,6 @@ export class SceneBuilder {
       outdoorLikelihood,
     );
     return {
-      type: 'texture',
       atlas,
       tileMapping: createTileMapping(projection, atlas.physicalSize, finish),
       lightMap: this.lightMaps.getOrCreate(wall.key + atlas.meanHex, () =>

@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 
 import type { DesignContent, DesignMetadata, RegionMask } from '../core/design/types';
 import type { ImagePoint } from '../core/geometry/types';
+import { inspectImage } from '../core/image-format/inspect-image';
 import type { LightPreview } from '../core/paint/light-preview';
 import { createTextureAtlas, getMaxTileEdge, type TextureAtlas } from './finishes/texture-atlas';
 import { decodeImage, ImageDecodeError } from './image-codec';
@@ -59,7 +60,10 @@ export async function createSceneLoader(
     decode: (bytes: Uint8Array) => Result,
   ): Promise<Result> {
     try {
-      return decode(await source.readDesignFile(design.id, path));
+      const bytes = await source.readDesignFile(design.id, path);
+      // Skia decodes a truncated file without an error, so the file's structure is checked first.
+      inspectImage(bytes);
+      return decode(bytes);
     } catch (cause) {
       throw new DesignFileError(`Cannot load file ${path} of design ${design.id}`, { cause });
     }

@@ -1,32 +1,33 @@
-/** Caches values by key for as long as consecutive scenes use them. */
-export class SceneMemo<Value> {
-  private readonly valueByKey = new Map<string, Value>();
-  private readonly usedKeys = new Set<string>();
+/** Covers toggling Before/After, one undo, and alternating between compared options. */
+const MAX_UNUSED_SCENE_COUNT = 3;
+
+/** Caches values by key for as long as recent scenes use them. */
+export class SceneMemo<Value, Key = string> {
+  private readonly entryByKey = new Map<Key, { readonly value: Value; unusedSceneCount: number }>();
 
   constructor(private readonly disposeValue: (value: Value) => void = () => {}) {}
 
-  has(key: string): boolean {
-    return this.valueByKey.has(key);
+  has(key: Key): boolean {
+    return this.entryByKey.has(key);
   }
 
-  getOrCreate(key: string, createValue: () => Value): Value {
-    if (!this.valueByKey.has(key)) this.valueByKey.set(key, createValue());
-    this.usedKeys.add(key);
-    return this.valueByKey.get(key)!;
+  getOrCreate(key: Key, createValue: () => Value): Value {
+    const value = this.has(key) ? this.entryByKey.get(key)!.value : createValue();
+    this.entryByKey.set(key, { value, unusedSceneCount: 0 });
+    return value;
   }
 
-  /** Disposes the values that were not requested since the previous call. */
+  /** Call it once after each scene. */
   evictUnused(): void {
-    for (const [key, value] of this.valueByKey) {
-      if (this.usedKeys.has(key)) continue;
-      this.disposeValue(value);
-      this.valueByKey.delete(key);
+    for (const [key, entry] of this.entryByKey) {
+      if (entry.unusedSceneCount++ < MAX_UNUSED_SCENE_COUNT) continue;
+      this.disposeValue(entry.value);
+      this.entryByKey.delete(key);
     }
-    this.usedKeys.clear();
   }
 
   dispose(): void {
-    this.usedKeys.clear();
-    this.evictUnused();
+    for (const { value } of this.entryByKey.values()) this.disposeValue(value);
+    this.entryByKey.clear();
   }
 }

@@ -25,8 +25,9 @@ const WHITE_PAINT_WARMTH = 0.07;
 const NEUTRAL_WALL_CHROMA = 0.28;
 /** Cameras expose a sunlit facade at about its own color. */
 const SUNNY_ILLUMINATION = 1;
-/** No camera exposes a wall above this illumination. */
-export const MAX_ILLUMINATION = 1.7;
+/** The highest illumination at which a camera exposes a black wall, and a white one. */
+export const MAX_ILLUMINATION = 1.8;
+const MAX_WHITE_WALL_ILLUMINATION = 1.1;
 /** Linear luminances between which the whitest thing near a wall becomes credible as white. */
 const CREDIBLE_WHITE_RANGE = { minimum: 0.1, maximum: 0.2 };
 /** The number of wall cells nearest to a `WhiteSample` that are assumed to share its light. */
@@ -95,8 +96,9 @@ export function estimateAlbedo(analysis: PhotoAnalysis, surface: Surface): Linea
   const luminance = getLuminance(surface.color) + BLACK_LEVEL;
   const lowestAlbedo = (specularReflectance * luminance) / (Math.min(...surface.color) + 2 * BLACK_LEVEL);
   const highestAlbedo = (maxAlbedo * luminance) / (Math.max(...surface.color) + BLACK_LEVEL);
+  const maxIllumination = MAX_ILLUMINATION + (MAX_WHITE_WALL_ILLUMINATION - MAX_ILLUMINATION) * litLuminance;
   const albedo = Math.min(
-    Math.max(blendedAlbedo, lowestAlbedo, litLuminance / MAX_ILLUMINATION),
+    Math.max(blendedAlbedo, lowestAlbedo, litLuminance / maxIllumination),
     highestAlbedo,
   );
   const tint = estimateLightTint(analysis, surface, { ...white, confidence });

@@ -11,6 +11,9 @@ import { MODEL_PARAMETERS } from './model-parameters';
 import { MAX_OLD_PAINT_COUNT } from './old-paints';
 import type { WallModel } from './wall-model';
 
+/** Walls deepen their own color, but the eye adapts to part of that cast. At 1, off-white looks yellow. */
+const BOUNCE_SATURATION = 0.5;
+const MAX_BOUNCE_ALBEDO = 0.9;
 /** The albedo at which half of `sheenContrast` applies. */
 const SHEEN_ALBEDO = 0.05;
 /** How strongly an overexposed light paint is darkened. At 1, albedo 1 would reach exactly white. */
@@ -43,9 +46,16 @@ export function computeLightUniforms(
   const { bounce, roomAlbedo } = wall;
   const { sheenContrast, tintFalloff, bounceUniformity } = MODEL_PARAMETERS;
   // Repeated reflection multiplies direct light by the geometric series 1 / (1 - bounce * albedo).
+  const getBounceFactor = (albedo: LinearColor, channel: number): number => {
+    const luminance = getLuminance(albedo);
+    return (
+      1 /
+      (1 -
+        bounce * Math.min(luminance + BOUNCE_SATURATION * (albedo[channel] - luminance), MAX_BOUNCE_ALBEDO))
+    );
+  };
   const bounceGain = createColor(
-    (channel) =>
-      (1 - bounce * Math.min(roomAlbedo[channel], 0.9)) / (1 - bounce * Math.min(newAlbedo[channel], 0.9)),
+    (channel) => getBounceFactor(newAlbedo, channel) / getBounceFactor(roomAlbedo, channel),
   );
   const paints = Array.from(
     { length: MAX_OLD_PAINT_COUNT },

@@ -35,28 +35,39 @@ export function findMaskedCells({ cells, image }: CellGrid, coverage: Uint8Array
   const { width, height } = image;
   const maskedCells: MaskedCell[] = [];
   for (const cell of cells) {
-    const endX = Math.min(width, (cell.column + 1) * CELL_EDGE);
-    const endY = Math.min(height, (cell.row + 1) * CELL_EDGE);
+    const { index, column, row } = cell;
+    const rowLength = Math.min(CELL_EDGE, width - column * CELL_EDGE);
+    const endOffset = Math.min(height, (row + 1) * CELL_EDGE) * width;
     let coverageSum = 0;
     let peakCoverage = 0;
     let peakIndex = 0;
-    for (let y = cell.row * CELL_EDGE; y < endY; y++) {
-      for (let index = y * width + cell.column * CELL_EDGE; index < y * width + endX; index++) {
-        coverageSum += coverage[index];
-        if (coverage[index] <= peakCoverage) continue;
-        peakCoverage = coverage[index];
-        peakIndex = index;
+    for (let start = (row * width + column) * CELL_EDGE; start < endOffset; start += width) {
+      for (let offset = start; offset < start + rowLength; offset++) {
+        const pixelCoverage = coverage[offset];
+        coverageSum += pixelCoverage;
+        if (pixelCoverage <= peakCoverage) continue;
+        peakCoverage = pixelCoverage;
+        peakIndex = offset;
       }
     }
     const meanCoverage = coverageSum / (255 * CELL_EDGE * CELL_EDGE);
     if (meanCoverage >= 0.75) {
-      maskedCells.push({ ...cell, coverage: meanCoverage });
+      maskedCells.push({
+        index,
+        column,
+        row,
+        color: cell.color,
+        logColor: cell.logColor,
+        coverage: meanCoverage,
+      });
     } else if (meanCoverage > 0) {
       const color = getPixelColor(image, peakIndex);
       // A partly covered pixel mixes in the color of its surroundings, so it counts for less.
       const purity = (peakCoverage / 255) ** 4;
       maskedCells.push({
-        ...cell,
+        index,
+        column,
+        row,
         color,
         logColor: convertLinearToLog(color),
         coverage: meanCoverage * purity,

@@ -7,18 +7,28 @@ const VEGETATION_SHARES = { indoor: 0.05, outdoor: 0.12 };
 /** The least log difference between adjacent cells of foliage. A green wall is smoother. */
 const MIN_FOLIAGE_STEP = 0.2;
 
+/** `position` ranges from 0 at the top to below 1 at the bottom. */
+function getRow({ cells, width, height }: CellGrid, position: number): Cell[] {
+  const firstIndex = Math.floor(position * height) * width;
+  return cells.slice(firstIndex, firstIndex + width);
+}
+
 function isSkyBlue({ color, logColor }: Cell): boolean {
   return logColor.warmth < -0.5 && color[2] > 1.25 * color[1] && getLuminance(color) > 0.13;
 }
 
 /** True when bright blue fills much of the top row and, unlike a blue wall, does not continue downward. */
-export function hasClearSky({ cells, width, height }: CellGrid): boolean {
-  const getRow = (row: number): Cell[] => cells.slice(row * width, (row + 1) * width);
-  const skyCount = getRow(0).filter(isSkyBlue).length;
-  const lowBlueCount = getRow(Math.floor(0.6 * height)).filter(
-    ({ logColor }) => logColor.warmth < -0.8,
-  ).length;
-  return skyCount >= width / 4 && lowBlueCount < skyCount / 2;
+export function hasClearSky(grid: CellGrid): boolean {
+  const skyCount = getRow(grid, 0).filter(isSkyBlue).length;
+  const lowBlueCount = getRow(grid, 0.6).filter(({ logColor }) => logColor.warmth < -0.8).length;
+  return skyCount >= grid.width / 4 && lowBlueCount < skyCount / 2;
+}
+
+/** True when cool, nearly clipped white fills most of the top row and ends at a much darker roof. */
+function hasOvercastSky(grid: CellGrid): boolean {
+  const skyCells = getRow(grid, 0).filter(({ color, logColor }) => color[2] > 0.85 && logColor.warmth < 0.02);
+  const roofCells = getRow(grid, 0.2).filter(({ color }) => getLuminance(color) < 0.45);
+  return skyCells.length > 0.6 * grid.width && roofCells.length > grid.width / 3;
 }
 
 function isLeafGreen({ color, logColor }: Cell): boolean {
@@ -27,7 +37,7 @@ function isLeafGreen({ color, logColor }: Cell): boolean {
 
 /** From 0 for a room to 1 for a facade, judged by sky, lawn and foliage. */
 export function estimateOutdoorLikelihood(grid: CellGrid): number {
-  if (hasClearSky(grid)) return 1;
+  if (hasClearSky(grid) || hasOvercastSky(grid)) return 1;
   const { cells, height } = grid;
   let vegetationCount = 0;
   for (const { index, row, logColor } of cells.filter(isLeafGreen)) {

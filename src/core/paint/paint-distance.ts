@@ -21,7 +21,7 @@ export const DIFFUSE_LIGHT_LIMITS: ShadeLimits = {
 /** Under a clear sky the shade is deep, and lit by the sky and the lawn alone. */
 export const SUNLIGHT_LIMITS: ShadeLimits = {
   maxDepth: Math.log(24),
-  maxBlueShift: 0.55,
+  maxBlueShift: 0.7,
   maxGreenShift: 0.15,
 };
 /** Gain of warmth per unit of depth: light that reaches a shadow has bounced off floors and furniture. */

@@ -1,6 +1,6 @@
 import type { RgbaImage } from '../geometry/types';
 import { getNearbyCells, type Cell } from './cell-grid';
-import { dividePixel, getWeightedMeanColor, type LinearColor, type LogColor } from './linear-color';
+import { dividePixel, getMedianColor, type LinearColor, type LogColor } from './linear-color';
 import type { MaskedCell, OldPaint } from './old-paints';
 import { measurePaintDistance } from './paint-distance';
 import type { PhotoAnalysis } from './photo-analysis';
@@ -62,12 +62,7 @@ export function createPaintMaps(
     const offset = cell.index * 4;
     const nearbyCells = getNearbyCells(grid, cell, PRESENCE_RADIUS).filter(({ index }) => labels[index] >= 0);
     for (const { index } of nearbyCells) presence[offset + labels[index]] = 255;
-    const lights = nearbyCells.map(({ index }) => lightByCell.get(index)!);
-    // A cell that mixes in a lighter paint overstates its light by far, so bright cells weigh less.
-    const light = getWeightedMeanColor(
-      lights,
-      lights.map(([, green]) => 1 / Math.sqrt(green)),
-    );
+    const light = getMedianColor(nearbyCells.map(({ index }) => lightByCell.get(index)!));
     for (let channel = 0; channel < 3; channel++) {
       illumination[offset + channel] = Math.round(
         255 * Math.sqrt(Math.min(1, light[channel] / ILLUMINATION_MAP_RANGE)),

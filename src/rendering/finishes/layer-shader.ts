@@ -1,15 +1,15 @@
 import { TileMode, type SkImage, type SkShader, type Uniforms } from '@shopify/react-native-skia';
 
-import type { Rectangle } from '../../core/geometry/types';
+import { createRectangleAtOrigin } from '../../core/geometry/rectangle';
 import { runInDisposalScope } from '../disposal-scope';
-import { createImageShader } from '../image-sampling';
+import { createImageShader, getImageSize } from '../image-sampling';
 import type { RasterMask } from '../raster-mask';
 import { defineShader, SRGB_SKSL } from '../runtime-effect';
 
 /** With the layer's own images, this stays within the 16 samplers of OpenGL ES 3 and Metal. */
 export const MAX_NEIGHBOR_COUNT = 6;
 
-/** Another layer whose bounds intersect this one's. */
+/** Another layer that draws along this one's edge. */
 export interface NeighborMask {
   readonly mask: RasterMask;
   readonly isAbove: boolean;
@@ -18,9 +18,9 @@ export interface NeighborMask {
 /** Where a finish is drawn. */
 export interface LayerGeometry {
   readonly photo: SkImage;
-  readonly photoBounds: Rectangle;
   readonly mask: RasterMask;
-  readonly neighbors: readonly NeighborMask[];
+  /** Null selects the cheaper shader, which does not treat edge pixels. */
+  readonly neighbors: readonly NeighborMask[] | null;
   /** The finish's share of the result, from 0 to 1. */
   readonly weight: number;
   /** Image pixels per output pixel. */
@@ -44,14 +44,21 @@ const createEmptyShader = defineShader('half4 main(float2 position) { return hal
 const LAYER_DECLARATIONS = `
 uniform shader photo;
 uniform shader mask;
-uniform shader neighbors;
-uniform shader edgePhoto;
-uniform shader edgeMask;
 uniform float weight;
 uniform float pixelSize;
 ${SRGB_SKSL}`;
 
-const LAYER_MAIN = `
+const INTERIOR_MAIN = `
+half4 main(float2 position) {
+  return half4(getFinishColor(position, position, photo.eval(position).rgb), 1.0) * weight * mask.eval(position).a;
+}`;
+
+const EDGE_MAIN = `
+uniform shader neighbors;
+uniform shader edgePhoto;
+uniform shader edgeMask;
+
+// In output pixels.
 const float MAX_EDGE_DISTANCE = 4.0;
 
 half4 main(float2 position) {
@@ -82,7 +89,8 @@ half4 main(float2 position) {
     float3 outsidePixel = edgePhoto.eval(outside).rgb;
     float3 contrast = wallPixel - outsidePixel;
     float wallFraction = saturate(dot(pixel - outsidePixel, contrast) / (dot(contrast, contrast) + 0.0001));
-    float strength = saturate(8.0 * coverage) * saturate(10.0 * length(contrast)) * saturate(1.0 - 16.0 * neighborCoverage.g);
+    float strength = saturate(32.0 * coverage) * saturate(10.0 * length(contrast));
+    strength *= saturate(1.0 - 16.0 * neighborCoverage.g);
     background = strength * float4(saturate(pixel - wallFraction * contrast), 1.0);
 
     // Adjacent regions cover disjoint parts of a pixel: this layer fills what those above leave.
@@ -100,27 +108,33 @@ type LayerShaderFactory = (geometry: LayerGeometry, uniforms: Uniforms, children
  * is the photo at `wallPosition`, the nearest fully covered position. Both colors are encoded sRGB.
  */
 export function defineLayerShader(finishSksl: string): LayerShaderFactory {
-  const createShader = defineShader(LAYER_DECLARATIONS + finishSksl + LAYER_MAIN);
-  return ({ photo, photoBounds, mask, neighbors, weight, pixelSize }, uniforms, children) =>
+  const createInteriorShader = defineShader(LAYER_DECLARATIONS + finishSksl + INTERIOR_MAIN);
+  const createEdgeShader = defineShader(LAYER_DECLARATIONS + finishSksl + EDGE_MAIN);
+  return ({ photo, mask, neighbors, weight, pixelSize }, finishUniforms, finishChildren) =>
     runInDisposalScope((track) => {
+      const photoBounds = createRectangleAtOrigin(getImageSize(photo));
       const hasMipmaps = pixelSize > 1;
-      let neighborShader = track(createEmptyShader({}));
-      for (const {
-        mask: { image, bounds },
-        isAbove,
-      } of neighbors) {
-        const maskShader = track(createImageShader(image, bounds, TileMode.Decal, hasMipmaps));
-        neighborShader = track(
-          createNeighborShader({ isAbove: Number(isAbove) }, [neighborShader, maskShader]),
-        );
-      }
-      return createShader({ ...uniforms, weight, pixelSize }, [
+      const uniforms = { ...finishUniforms, weight, pixelSize };
+      const children = [
         track(createImageShader(photo, photoBounds, TileMode.Clamp, hasMipmaps)),
         track(createImageShader(mask.image, mask.bounds, TileMode.Clamp, hasMipmaps)),
+        ...finishChildren,
+      ];
+      if (!neighbors) return createInteriorShader(uniforms, children);
+
+      let neighborShader = track(createEmptyShader({}));
+      for (const neighbor of neighbors) {
+        const { image, bounds } = neighbor.mask;
+        const maskShader = track(createImageShader(image, bounds, TileMode.Decal, hasMipmaps));
+        neighborShader = track(
+          createNeighborShader({ isAbove: Number(neighbor.isAbove) }, [neighborShader, maskShader]),
+        );
+      }
+      return createEdgeShader(uniforms, [
+        ...children,
         neighborShader,
         track(createImageShader(photo, photoBounds)),
         track(createImageShader(mask.image, mask.bounds)),
-        ...children,
       ]);
     });
 }

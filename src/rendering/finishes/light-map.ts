@@ -10,9 +10,9 @@ import {
 import type { Rectangle } from '../../core/geometry/types';
 import { runInDisposalScope } from '../disposal-scope';
 import { createImageShader, getImageSize } from '../image-sampling';
-import type { RasterMask } from '../raster-mask';
 import { defineShader, fillWithShader } from '../runtime-effect';
 import { renderImage } from '../shared-surface';
+import { drawLayer, type Layer } from './draw-layer';
 import { createPaintShader, type PaintShading } from './paint-shader';
 
 /** A light map shows the wall in a gray of this albedo, which leaves room for illumination up to 3.4. */
@@ -62,14 +62,14 @@ half4 main(float2 position) {
 /** `isRough` widens the filter to even out single bricks and stones. The caller disposes the result's `image`. */
 export function createLightMap(
   photo: SkImage,
-  masks: readonly RasterMask[],
+  masks: readonly Pick<Layer, 'mask' | 'mesh'>[],
   wallShading: Omit<PaintShading, 'albedo'>,
   isRough: boolean,
 ): LightMap {
   const photoBounds = createRectangleAtOrigin(getImageSize(photo));
   const pixelSize = photoBounds.width / limitSize(photoBounds, LIGHT_MAP_EDGE).width;
   const mapBounds = roundRectangleOutward(
-    scaleRectangle(masks.map(({ bounds }) => bounds).reduce(uniteRectangles), 1 / pixelSize),
+    scaleRectangle(masks.map(({ mask }) => mask.bounds).reduce(uniteRectangles), 1 / pixelSize),
   );
   const shading: PaintShading = {
     ...wallShading,
@@ -80,17 +80,9 @@ export function createLightMap(
       const paint = track(Skia.Paint());
       canvas.translate(-mapBounds.x, -mapBounds.y);
       canvas.scale(1 / pixelSize, 1 / pixelSize);
-      for (const mask of masks) {
-        // As its own neighbor, the mask draws no background at its edge, so alpha is its coverage.
-        paint.setShader(
-          track(
-            createPaintShader(
-              { photo, photoBounds, mask, neighbors: [{ mask, isAbove: false }], weight: 1, pixelSize },
-              shading,
-            ),
-          ),
-        );
-        canvas.drawRect(mask.bounds, paint);
+      const createShader: Layer['createShader'] = (geometry) => createPaintShader(geometry, shading);
+      for (const { mask, mesh } of masks) {
+        drawLayer(canvas, paint, photo, { mask, mesh, neighbors: null, weight: 1, createShader });
       }
     }),
   );

@@ -1,12 +1,13 @@
 import type { SkImage, SkShader } from '@shopify/react-native-skia';
 
+import { createRectangleAtOrigin } from '../../core/geometry/rectangle';
 import type { Rectangle } from '../../core/geometry/types';
 import type { LightUniforms } from '../../core/paint/light-uniforms';
 import { BLACK_LEVEL, getLuminance, type LinearColor } from '../../core/paint/linear-color';
 import { MAX_OLD_PAINT_COUNT } from '../../core/paint/old-paints';
 import { ILLUMINATION_MAP_RANGE } from '../../core/paint/paint-maps';
 import { runInDisposalScope } from '../disposal-scope';
-import { createImageShader } from '../image-sampling';
+import { createImageShader, getImageSize } from '../image-sampling';
 import { defineLayerShader, type LayerGeometry } from './layer-shader';
 
 /** `PaintMaps` as images, stretched to fill `bounds`. */
@@ -17,7 +18,6 @@ export interface PaintMapImages {
 }
 
 export interface PaintShading {
-  readonly type: 'paint';
   readonly albedo: LinearColor;
   readonly light: LightUniforms;
   readonly smoothedPhoto: SkImage;
@@ -43,10 +43,17 @@ const float BLACK_LEVEL = ${BLACK_LEVEL};
 // Linear. The hue of a darker channel is mostly noise.
 const float TINT_FLOOR = 0.012;
 
+// Undoes the shoulder of a phone's tone curve, which flattens the shading of a white wall.
+float expandHighlight(float luminance) {
+  return 1.0 + 0.4 * luminance * luminance * luminance * luminance;
+}
+
 // The illumination that makes an old paint appear as 'color'.
 float3 divideByPaint(float3 color, float3 oldColor, float3 referenceLight, float2 response) {
-  float shading = (getLuminance(color) + BLACK_LEVEL) / (getLuminance(oldColor) + BLACK_LEVEL);
+  float luminance = getLuminance(color), oldLuminance = getLuminance(oldColor);
+  float shading = (luminance + BLACK_LEVEL) / (oldLuminance + BLACK_LEVEL);
   float3 tint = clamp((color + TINT_FLOOR) / (min(oldColor * shading, 1.0) + TINT_FLOOR), 0.6, 1.6);
+  shading *= expandHighlight(luminance) / expandHighlight(oldLuminance);
   return referenceLight * pow(shading, response.x) * mix(float3(1.0), tint, response.y);
 }`;
 
@@ -69,15 +76,23 @@ float3 getIllumination(float2 position, float3 color) {
   float3 root = illuminationMap.eval(position).rgb;
   float3 localLight = root * root * ${ILLUMINATION_MAP_RANGE.toFixed(1)} + BLACK_LEVEL;
   float ambiguity = saturate(presence.r + presence.g + presence.b - 1.0);
-  float4 matched = float4(localLight, 1.0);
-  float4 dominant = matched * 0.0001;
+  float4 matched = float4(0.0);
+  float4 dominant = float4(localLight, 1.0) * 0.0001;
+  float lowestLevel = 1000.0, highestLevel = 0.0;
   for (int index = 0; index < ${MAX_OLD_PAINT_COUNT}; index++) {
     float3 light = divideByPaint(color, oldColors[index], referenceLights[index], responses[index]);
     float3 error = (light - localLight) / (light + localLight) / MATCH_TOLERANCE;
     float squaredError = dot(error, error);
     matched += float4(light, 1.0) * presence[index] / (squaredError * squaredError + 0.01);
     dominant += float4(light, 1.0) * step(0.99, presence[index]);
+    if (presence[index] > 0.0) {
+      lowestLevel = min(lowestLevel, getLuminance(light));
+      highestLevel = max(highestLevel, getLuminance(light));
+    }
   }
+  // A pixel that is too dark or too bright for every paint is no mixture, and keeps its contrast.
+  float localLevel = getLuminance(localLight);
+  matched += float4(localLight * min(max(localLevel, lowestLevel), highestLevel) / localLevel, 1.0);
   return mix(dominant.rgb / dominant.a, matched.rgb / matched.a, saturate(2.0 * ambiguity));
 }`;
 
@@ -120,7 +135,9 @@ export function createPaintShader(geometry: LayerGeometry, shading: PaintShading
   const { albedo, light, smoothedPhoto, paintMaps } = shading;
   const uniforms = { ...light, albedo, grainRetention: computeGrainRetention(shading) };
   return runInDisposalScope((track) => {
-    const smoothedShader = track(createImageShader(smoothedPhoto, geometry.photoBounds));
+    const smoothedShader = track(
+      createImageShader(smoothedPhoto, createRectangleAtOrigin(getImageSize(geometry.photo))),
+    );
     if (!paintMaps) return createSinglePaintShader(geometry, uniforms, [smoothedShader]);
     return createMultiplePaintsShader(geometry, uniforms, [
       smoothedShader,

@@ -12,7 +12,6 @@ import { TEXTURE_ATLAS_SKSL, type TextureAtlas } from './texture-atlas';
 import { MODEL_PARAMETERS } from '../../core/paint/model-parameters';
 
 export interface TextureShading {
-  readonly type: 'texture';
   readonly atlas: TextureAtlas;
   /** Maps image pixels to tile coordinates. */
   readonly tileMapping: Homography;
