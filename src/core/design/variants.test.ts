@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createFinishedRegion } from '../../../test/region-fixtures';
 import { EMPTY_CONTENT, MAX_NAME_LENGTH, NO_FINISH } from './defaults';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MAX_IMAGE_EDGE } from '../design/defaults';
 import { intersectRectangles } from '../geometry/rectangle';
@@ -74,6 +74,20 @@ test('a sheet fits up to twelve entries of any length without overlap or distort
         width: pixelSize.width / scale,
         height: pixelSize.height / scale,
       });
+    }),
+  );
+});
+
+test('with up to three paints and a note, body text stays above 10 points on a 390-point screen', () => {
+  const bodyFontSize = 28;
+  fc.assert(
+    fc.property(photoArbitrary, fc.integer({ min: 1, max: 3 }), (photo, entryCount) => {
+      const { pixelSize, scale } = layOutSheet(photo, {
+        measureHeader: () => 115,
+        measureEntries: () => new Array(entryCount).fill(205),
+        measureFooter: () => 190,
+      });
+      expect((bodyFontSize * scale * 390) / pixelSize.width).toBeGreaterThan(10);
     }),
   );
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseAmount, parseLength, parseOpeningCount, QuantityInputError } from './parse-quantity';
 import { formatAmount, formatLength, resolveUnitFormat, type UnitFormat } from './units';
@@ -54,7 +54,7 @@ test.each([
   ['1,200', US, 'Is that 1.200 or 1200?'],
   ['1.200', METRIC, 'Is that 1,200 or 1200?'],
   [`3'5`, METRIC, `Is that 3,5 m or 3'5"?`],
-  ['12 6', US, `such as 12' 6" or 12.5`],
+  ['12 6', US, `such as 12'6" or 12.5`],
   ['12/6', US, 'less than 1'],
   ['0/0', US, 'less than 1'],
   [`8' 14"`, US, 'less than 12'],

@@ -87,7 +87,7 @@ function convertToMeters(text: string, format: UnitFormat): number {
   if (!imperial) {
     throw new QuantityInputError(
       format.unitSystem === 'us'
-        ? `Enter one length, such as 12' 6" or ${formatDecimal(12.5, 1, format)}.`
+        ? `Enter one length, such as 12'6" or ${formatDecimal(12.5, 1, format)}.`
         : `Enter one length, such as ${formatDecimal(3.5, 1, format)}.`,
     );
   }

@@ -7,7 +7,7 @@ interface GridSpacing {
 }
 
 /** Its size is that of the pictures and their captions, from the origin. */
-export interface PictureGrid extends Size {
+interface PictureGrid extends Size {
   readonly frames: readonly Rectangle[];
 }
 

@@ -14,7 +14,7 @@ interface CanSize {
   readonly liters: number;
 }
 
-export interface CanCount extends CanSize {
+interface CanCount extends CanSize {
   readonly count: number;
 }
 

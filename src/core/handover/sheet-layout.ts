@@ -4,27 +4,29 @@ import type { Rectangle, Size } from '../geometry/types';
 // Lengths are page units. Text has a fixed size in them, so a wider page has relatively smaller text.
 const MIN_PAGE_WIDTH = 900;
 /** From this width on, the picture shrinks before the text does. */
-const COMPACT_PAGE_WIDTH = 1120;
+const COMPACT_PAGE_WIDTH = 1000;
 const PAGE_WIDTH_GROWTH = 1.05;
 const MIN_COLUMN_WIDTH = 600;
 const COLUMN_GAP = 40;
 const MARGIN = 52;
 const SECTION_GAP = 28;
-/** Height over width. A phone shows the whole page at the width of its screen. */
-const MAX_ASPECT_RATIO = 16 / 9;
-/** A fraction of the maximum page height. */
+/** Height over width of a page whose picture is inset. */
+const COMPACT_ASPECT_RATIO = 16 / 9;
+/** A page may be as tall as a phone's screen when that lets the picture span the margins. */
+const MAX_ASPECT_RATIO = 2.1;
+/** A fraction of a compact page's height. */
 const MIN_PICTURE_HEIGHT_RATIO = 0.3;
 /** A picture that is just narrower than the text looks misaligned. */
 const MAX_INSET_PICTURE_RATIO = 0.85;
 
 /** Each function returns the height of a block at `width`. */
-export interface SheetMeasurements {
+interface SheetMeasurements {
   readonly measureHeader: (width: number) => number;
   readonly measureEntries: (width: number) => readonly number[];
   readonly measureFooter: (width: number) => number;
 }
 
-export interface SheetLayout {
+interface SheetLayout {
   readonly pixelSize: Size;
   /** Pixels per page unit. */
   readonly scale: number;
@@ -61,10 +63,11 @@ function layOutPage(pageWidth: number, photo: Size, measurements: SheetMeasureme
   const footerHeight = measurements.measureFooter(width);
   const entries = layOutEntries(width, measurements);
   const usedHeight = 2 * MARGIN + 2 * SECTION_GAP + headerHeight + entries.height + footerHeight;
-  const pictureHeight = Math.min(
-    (width * photo.height) / photo.width,
-    pageWidth * MAX_ASPECT_RATIO - usedHeight,
-  );
+  const fullPictureHeight = (width * photo.height) / photo.width;
+  const pictureHeight =
+    usedHeight + fullPictureHeight <= pageWidth * MAX_ASPECT_RATIO
+      ? fullPictureHeight
+      : Math.min(fullPictureHeight * MAX_INSET_PICTURE_RATIO, pageWidth * COMPACT_ASPECT_RATIO - usedHeight);
   const pictureWidth = (pictureHeight * photo.width) / photo.height;
   const pictureTop = MARGIN + headerHeight + SECTION_GAP;
   const entriesTop = pictureTop + pictureHeight + SECTION_GAP;
@@ -85,8 +88,8 @@ export function layOutSheet(photo: Size, measurements: SheetMeasurements): Sheet
   for (let pageWidth = MIN_PAGE_WIDTH; ; pageWidth *= PAGE_WIDTH_GROWTH) {
     const layout = layOutPage(pageWidth, photo, measurements);
     const spansMargins = Math.round(layout.picture.x) === MARGIN;
-    const isLargeEnough = layout.picture.height >= pageWidth * MAX_ASPECT_RATIO * MIN_PICTURE_HEIGHT_RATIO;
-    const isClearlyInset = layout.picture.width <= layout.header.width * MAX_INSET_PICTURE_RATIO;
-    if (spansMargins || (isLargeEnough && isClearlyInset && pageWidth >= COMPACT_PAGE_WIDTH)) return layout;
+    const isLargeEnough =
+      layout.picture.height >= pageWidth * COMPACT_ASPECT_RATIO * MIN_PICTURE_HEIGHT_RATIO;
+    if (spansMargins || (isLargeEnough && pageWidth >= COMPACT_PAGE_WIDTH)) return layout;
   }
 }

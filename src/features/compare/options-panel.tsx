@@ -1,23 +1,43 @@
 import { router } from 'expo-router';
 import { type ReactElement, useRef } from 'react';
-import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
+import { ScrollView, type ScrollViewInstance, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/button';
 import { Text } from '../../components/text';
 import { SPACING } from '../../components/theme';
+import type { DesignContent } from '../../core/design/types';
 import { listCandidates, MIN_COMPARED_COUNT } from '../../core/handover/comparison';
-import { useEditorState } from '../editor/editor-context';
 import { ColorStrip } from '../editor/panels/color-strip';
 import { Panel, type PanelProps } from '../editor/panels/panel';
 import { SaveVariantTile, VariantTile } from './variant-tiles';
 
+/** A grid in the side panel, and under the canvas one line that shows the newest option. */
+function VariantList({ content }: { content: DesignContent }): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const tiles = content.variants.map((variant) => (
+    <VariantTile key={variant.id} content={content} variant={variant} />
+  ));
+  if (width > height) return <View style={styles.grid}>{tiles}</View>;
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+      contentContainerStyle={styles.tiles}
+    >
+      {tiles}
+    </ScrollView>
+  );
+}
+
 /** The saved options. It keeps the color strip, so that a further option takes two taps: a color and Save. */
 export function OptionsPanel({
+  content,
   onOpenFinishPanel,
   onClose,
-}: PanelProps & { onOpenFinishPanel: () => void }): ReactElement {
-  const content = useEditorState(({ history }) => history.present);
-  const scrollViewRef = useRef<ScrollViewInstance>(null);
+}: PanelProps & { content: DesignContent; onOpenFinishPanel: () => void }): ReactElement {
   const heading = (
     <View style={styles.heading}>
       <Text role="heading" variant="heading" numberOfLines={1} style={styles.fill}>
@@ -42,17 +62,7 @@ export function OptionsPanel({
               Save each look you like, then compare them side by side.
             </Text>
           ) : (
-            <ScrollView
-              ref={scrollViewRef}
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
-              contentContainerStyle={styles.tiles}
-            >
-              {content.variants.map((variant) => (
-                <VariantTile key={variant.id} content={content} variant={variant} />
-              ))}
-            </ScrollView>
+            <VariantList content={content} />
           )}
         </View>
       </ScrollView>
@@ -65,5 +75,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', gap: SPACING.sm, paddingLeft: SPACING.md, paddingTop: SPACING.sm },
   hint: { flex: 1, alignSelf: 'center', paddingLeft: SPACING.sm, paddingRight: SPACING.page },
+  grid: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   tiles: { paddingRight: SPACING.sm },
 });

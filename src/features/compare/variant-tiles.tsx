@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   centered: { textAlign: 'center' },
-  tile: { width: 112 },
+  tile: { width: 112, minHeight: PICTURE_HEIGHT + MIN_TARGET_SIZE },
   ring: {
     height: PICTURE_HEIGHT,
     padding: RING_WIDTH,
@@ -116,7 +116,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   name: {
-    minHeight: MIN_TARGET_SIZE - 2 * SPACING.xs,
     margin: SPACING.xs,
     marginRight: MENU_ICON_SIZE + SPACING.sm,
   },

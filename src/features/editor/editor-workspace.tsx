@@ -25,7 +25,11 @@ const SIDE_PANEL_WIDTH = 380;
 const PANEL_HEIGHTS: Record<PanelId, number> = { finish: 350, regions: 280, light: 224, options: 270 };
 
 /** The canvas and, under or beside it, the tools or one panel. */
-export function EditorWorkspace({ design }: { design: Design }): ReactElement {
+export function EditorWorkspace({ design: latestDesign }: { design: Design }): ReactElement {
+  // Edits made on a screen above the editor are drawn when the user returns.
+  const isFocused = useIsFocused();
+  const [design, setDesign] = useState(latestDesign);
+  if (isFocused && design !== latestDesign) setDesign(latestDesign);
   const colors = useThemeColors();
   const { width, height, fontScale } = useWindowDimensions();
   const isLandscape = width > height;
@@ -41,7 +45,7 @@ export function EditorWorkspace({ design }: { design: Design }): ReactElement {
   const showResult = useCallback(() => setDesignAtBefore(null), []);
 
   const closePanel = (): void => setPanelId(null);
-  useHardwareBack(useIsFocused() && panelId !== null, closePanel);
+  useHardwareBack(isFocused && panelId !== null, closePanel);
 
   const bottomPanelStyle = panelId && { height: PANEL_HEIGHTS[panelId] * Math.sqrt(fontScale) };
   return (
@@ -77,7 +81,11 @@ export function EditorWorkspace({ design }: { design: Design }): ReactElement {
           />
         )}
         {panelId === 'options' && (
-          <OptionsPanel onOpenFinishPanel={() => setPanelId('finish')} onClose={closePanel} />
+          <OptionsPanel
+            content={design.content}
+            onOpenFinishPanel={() => setPanelId('finish')}
+            onClose={closePanel}
+          />
         )}
         {panelId === null && (
           <>

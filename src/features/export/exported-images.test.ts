@@ -14,6 +14,7 @@ import { renderSheetPage } from '../../rendering/export/painter-sheet';
 import { renderSideBySide } from '../../rendering/export/side-by-side';
 import type { SceneLoader } from '../../rendering/scene-loader';
 import { findMarkerPositions } from './painter-sheet/marker-positions';
+import { loadSheetAssets } from './painter-sheet/sheet-assets';
 
 // A wide photo covers little of a page, which keeps the CPU shader's work small.
 const PHOTO_SIZE = { width: 480, height: 120 };
@@ -114,14 +115,8 @@ test('twelve paints with the longest names fit one sheet, each with its exact sw
     format: { unitSystem: 'us', decimalSeparator: '.' },
     getTextureName: String,
   });
-  const positionByRegionId = await findMarkerPositions(loader, regions);
-  const { width, height, findSamples } = await decodeExport(
-    await renderSheetPage(
-      { loader, fonts, readTexture: readBuiltInTexture, positionByRegionId },
-      content,
-      page,
-    ),
-  );
+  const assets = await loadSheetAssets({ loader, fonts, readTexture: readBuiltInTexture }, content);
+  const { width, height, findSamples } = await decodeExport(renderSheetPage(assets, page));
 
   expect(height).toBe(2048);
   const photoRows = findSamples(createColorMatcher(WALL_HEX)).map(({ y }) => y);

@@ -1,10 +1,8 @@
-import { ClipOp, Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+import { Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 
-import type { Rectangle, Size } from '../../core/geometry/types';
+import type { Size } from '../../core/geometry/types';
 import { runInDisposalScope } from '../disposal-scope';
-import { drawDesign } from '../draw-design';
 import { encodeJpeg } from '../image-codec';
-import type { Scene } from '../scene';
 import { renderImage } from '../shared-surface';
 
 const EXPORT_QUALITY = 90;
@@ -24,15 +22,6 @@ export function renderPage(size: Size, draw: (canvas: SkCanvas) => void): SkImag
     canvas.clear(Skia.Color(PRINT_COLORS.paper));
     draw(canvas);
   });
-}
-
-export function drawDesignInFrame(canvas: SkCanvas, scene: Scene, frame: Rectangle): void {
-  canvas.save();
-  canvas.clipRect(frame, ClipOp.Intersect, false);
-  canvas.translate(frame.x, frame.y);
-  canvas.scale(frame.width / scene.width, frame.height / scene.height);
-  drawDesign(canvas, scene);
-  canvas.restore();
 }
 
 /** Returns a JPEG without metadata, and disposes `image`. */

@@ -1,15 +1,13 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { clampValue } from '../../core/clamp';
-import type { DesignContent } from '../../core/design/types';
 import type { ImagePoint, Point, Rectangle, Size } from '../../core/geometry/types';
 import { layOutSheet } from '../../core/handover/sheet-layout';
 import type { SheetPage } from '../../core/handover/sheet-pages';
 import type { SystemFonts } from '../../platform/types';
 import { runInDisposalScope } from '../disposal-scope';
-import { decodeImage } from '../image-codec';
-import type { SceneLoader, SceneSource } from '../scene-loader';
-import { drawDesignInFrame, renderPage } from './page';
+import { drawScaledImage, getImageSize } from '../image-sampling';
+import { renderPage } from './page';
 import {
   createEntryBlock,
   createFooterBlock,
@@ -19,11 +17,14 @@ import {
 } from './sheet-blocks';
 import { createTypesetter } from './typesetter';
 
-interface SheetResources extends Pick<SceneSource, 'readTexture'> {
-  readonly loader: SceneLoader;
+export interface SheetAssets {
   readonly fonts: SystemFonts;
+  /** The rendered design, at the size of its photo. */
+  readonly picture: SkImage;
   /** Where each region's number stands. A region without a position gets no number. */
   readonly positionByRegionId: ReadonlyMap<string, ImagePoint>;
+  readonly tileByTextureId: ReadonlyMap<string, SkImage>;
+  dispose(): void;
 }
 
 /** Converts `position` to the page, and keeps the whole marker inside the picture. */
@@ -35,27 +36,18 @@ function locateMarker(position: ImagePoint, photo: Size, { x, y, width, height }
   };
 }
 
-/** Renders one of the pages of `content`. The caller disposes the result. */
-export async function renderSheetPage(
-  { loader, fonts, readTexture, positionByRegionId }: SheetResources,
-  content: DesignContent,
+/** The caller disposes the result. */
+export function renderSheetPage(
+  { fonts, picture, positionByRegionId, tileByTextureId }: SheetAssets,
   page: SheetPage,
-): Promise<SkImage> {
-  const textures = await Promise.all(
-    page.entries.map(async ({ material }) =>
-      material.type === 'texture' ? readTexture(material.textureId) : null,
-    ),
-  );
-  const scene = await loader.loadScene(content);
-
+): SkImage {
+  const photoSize = getImageSize(picture);
   return runInDisposalScope((track) => {
     const typeset = createTypesetter(fonts, track);
     const header = createHeaderBlock(typeset, page);
     const footer = createFooterBlock(typeset, page);
-    const entries = textures.map((texture, index) =>
-      createEntryBlock(typeset, page.entries[index], texture && track(decodeImage(texture.bytes))),
-    );
-    const layout = layOutSheet(scene, {
+    const entries = page.entries.map((entry) => createEntryBlock(typeset, entry, tileByTextureId));
+    const layout = layOutSheet(photoSize, {
       measureHeader: header.measureHeight,
       measureEntries: (width) => entries.map((entry) => entry.measureHeight(width)),
       measureFooter: footer.measureHeight,
@@ -63,11 +55,11 @@ export async function renderSheetPage(
     return renderPage(layout.pixelSize, (canvas) => {
       canvas.scale(layout.scale, layout.scale);
       header.drawBlock(canvas, layout.header);
-      drawDesignInFrame(canvas, scene, layout.picture);
+      drawScaledImage(canvas, picture, layout.picture);
       for (const [index, { number, regions }] of page.entries.entries()) {
         entries[index].drawBlock(canvas, layout.entries[index]);
         for (const position of regions.flatMap(({ id }) => positionByRegionId.get(id) ?? [])) {
-          drawMarker(canvas, typeset, number, locateMarker(position, scene, layout.picture));
+          drawMarker(canvas, typeset, number, locateMarker(position, photoSize, layout.picture));
         }
       }
       footer.drawBlock(canvas, layout.footer);

@@ -34,7 +34,7 @@ const STYLES = {
   marker: { family: 'Print Sans SemiBold', fontSize: 26, color: PRINT_COLORS.paper },
 } as const satisfies Record<string, PrintStyle>;
 
-export interface SheetBlock {
+interface SheetBlock {
   readonly measureHeight: (width: number) => number;
   readonly drawBlock: (canvas: SkCanvas, frame: Rectangle) => void;
 }
@@ -84,7 +84,12 @@ export function createHeaderBlock(typeset: Typesetter, { subtitle, title }: Shee
   };
 }
 
-function drawSwatch(canvas: SkCanvas, { material }: SheetEntry, tile: SkImage | null, { x, y }: Point): void {
+function drawSwatch(
+  canvas: SkCanvas,
+  { material }: SheetEntry,
+  tile: SkImage | undefined,
+  { x, y }: Point,
+): void {
   const outline = { x, y, width: SWATCH_SIZE, height: SWATCH_SIZE };
   const innerSize = SWATCH_SIZE - 2 * RULE_WIDTH;
   drawInColor(PRINT_COLORS.hairline, (paint) => canvas.drawRect(outline, paint));
@@ -100,9 +105,13 @@ function drawSwatch(canvas: SkCanvas, { material }: SheetEntry, tile: SkImage | 
   canvas.restore();
 }
 
-/** `tile` is the image of a texture entry. */
-export function createEntryBlock(typeset: Typesetter, entry: SheetEntry, tile: SkImage | null): SheetBlock {
-  const { number, title, identifiers, application, regions, quantity } = entry;
+export function createEntryBlock(
+  typeset: Typesetter,
+  entry: SheetEntry,
+  tileByTextureId: ReadonlyMap<string, SkImage>,
+): SheetBlock {
+  const { number, material, title, identifiers, application, regions, quantity } = entry;
+  const tile = material.type === 'texture' ? tileByTextureId.get(material.textureId) : undefined;
   const regionNames = regions.map(({ name }) => name);
   const paragraphs = [
     typeset([{ text: title, style: STYLES.name }]),

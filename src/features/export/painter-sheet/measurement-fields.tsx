@@ -50,9 +50,11 @@ export function MeasurementFields({
             createRecipe={(text) =>
               updateMeasurement(region.id, { [key]: text ? parseLength(text, format) : 0 })
             }
-            style={styles.lengthField}
+            style={styles.field}
           />
         ))}
+      </View>
+      <View style={styles.row}>
         {COUNT_FIELDS.map(({ key, label }) => (
           <DraftField
             key={key}
@@ -66,7 +68,7 @@ export function MeasurementFields({
             createRecipe={(text) =>
               updateMeasurement(region.id, { [key]: text ? parseOpeningCount(text) : 0 })
             }
-            style={styles.countField}
+            style={styles.field}
           />
         ))}
       </View>
@@ -80,8 +82,7 @@ export function MeasurementFields({
 }
 
 const styles = StyleSheet.create({
-  group: { gap: SPACING.xs, paddingTop: SPACING.xs },
+  group: { gap: SPACING.sm, paddingTop: SPACING.xs },
   row: { flexDirection: 'row', gap: SPACING.sm },
-  lengthField: { flex: 3 },
-  countField: { flex: 2 },
+  field: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import { useLocales } from 'expo-localization';
 import PaintRoller from 'lucide-react-native/icons/paint-roller';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../../components/button';
 import { ChipRow } from '../../../components/chip-row';
@@ -11,24 +11,22 @@ import { showNotice } from '../../../components/notices';
 import { navigateBack, Screen } from '../../../components/screen';
 import { SPACING, useThemeColors } from '../../../components/theme';
 import { useAsyncAction } from '../../../components/use-async-action';
-import type { Design, DesignContent } from '../../../core/design/types';
+import { useSkiaResource } from '../../../components/use-skia-resource';
+import type { Design } from '../../../core/design/types';
 import { hasVisibleFinish } from '../../../core/handover/finish-schedule';
 import { createSheetPages } from '../../../core/handover/sheet-pages';
 import { resolveUnitFormat } from '../../../core/handover/units';
-import { usePlatform } from '../../../platform/platform-context';
-import { renderSheetPage } from '../../../rendering/export/painter-sheet';
+import { renderSheetPage, type SheetAssets } from '../../../rendering/export/painter-sheet';
 import { useLibrary } from '../../../storage/library-context';
 import { useEditor } from '../../editor/editor-context';
-import { useSession } from '../../editor/session/session-context';
 import { SessionGate } from '../../editor/session-gate';
-import { useTextureSource } from '../../textures/use-texture-source';
-import { loadPrintFonts } from '../print-fonts';
 import { SHARE_FAILURE_MESSAGE, shareImage } from '../share-image';
 import { useTextureNames } from '../use-texture-names';
-import { findMarkerPositions } from './marker-positions';
+import { FormScrollView } from './form-scroll-view';
 import { SheetForm } from './sheet-form';
 import { SheetPreview } from './sheet-preview';
 import { useFieldDrafts } from './use-field-drafts';
+import { useSheetAssets } from './use-sheet-assets';
 
 const SIDE_PANEL_WIDTH = 400;
 /** A fraction of the window's height. It leaves the first paint in view. */
@@ -38,9 +36,6 @@ function PainterSheet({ design: { name, content } }: { design: Design }): ReactE
   const colors = useThemeColors();
   const editor = useEditor();
   const library = useLibrary();
-  const platform = usePlatform();
-  const { loader } = useSession();
-  const { readTexture } = useTextureSource();
   const getTextureName = useTextureNames();
   const drafts = useFieldDrafts();
   const { width, height } = useWindowDimensions();
@@ -52,33 +47,33 @@ function PainterSheet({ design: { name, content } }: { design: Design }): ReactE
     () => ({ format: resolveUnitFormat(unitSystem, locale), getTextureName }),
     [getTextureName, locale, unitSystem],
   );
-  const pages = createSheetPages(name, content, options);
-  const [pageIndex, setPageIndex] = useState(0);
+  const pages = useMemo(() => createSheetPages(name, content, options), [content, name, options]);
+  const [requestedPageIndex, setPageIndex] = useState(0);
+  // An edited code can merge two paints, which can remove a page.
+  const pageIndex = Math.min(requestedPageIndex, pages.length - 1);
   const pageSuffix = pages.length > 1 ? ` page ${pageIndex + 1}` : '';
 
-  const renderContent = useCallback(
-    async (sheetContent: DesignContent) => {
-      const fonts = await loadPrintFonts(platform);
-      const positionByRegionId = await findMarkerPositions(loader, sheetContent.regions);
-      const page = createSheetPages(name, sheetContent, options)[pageIndex];
-      return renderSheetPage({ loader, fonts, readTexture, positionByRegionId }, sheetContent, page);
-    },
-    [loader, name, options, pageIndex, platform, readTexture],
+  const [{ resource: assets, error: assetError }, reloadAssets] = useSheetAssets(content);
+  const pageImage = useSkiaResource(
+    useCallback(async () => assets && renderSheetPage(assets, pages[pageIndex]), [assets, pageIndex, pages]),
   );
-  const createPreviewImage = useCallback(() => renderContent(content), [content, renderContent]);
 
-  const sharing = useAsyncAction(async () => {
+  const sharing = useAsyncAction(async (loadedAssets: SheetAssets) => {
     const refusal = drafts.commitDrafts();
     if (refusal) return showNotice(refusal);
     Keyboard.dismiss();
-    return shareImage(library, { designName: name, subject: `paint sheet${pageSuffix}` }, () =>
-      renderContent(editor.state.getState().history.present),
+    const page = createSheetPages(name, editor.state.getState().history.present, options)[pageIndex];
+    return shareImage(library, { designName: name, subject: `paint sheet${pageSuffix}` }, async () =>
+      renderSheetPage(loadedAssets, page),
     );
   }, SHARE_FAILURE_MESSAGE);
 
   const preview = (
     <SheetPreview
-      createImage={createPreviewImage}
+      image={pageImage.resource}
+      isStale={pageImage.isStale || !assets}
+      hasFailed={Boolean(assetError ?? pageImage.error)}
+      onRetry={reloadAssets}
       style={isLandscape ? styles.fill : { height: height * PREVIEW_HEIGHT_RATIO }}
     />
   );
@@ -86,7 +81,7 @@ function PainterSheet({ design: { name, content } }: { design: Design }): ReactE
     <View style={[styles.fill, styles.row]}>
       {isLandscape && preview}
       <View style={isLandscape ? styles.sidePanel : styles.fill}>
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <FormScrollView>
           {!isLandscape && preview}
           <View style={styles.form}>
             <SheetForm
@@ -96,7 +91,7 @@ function PainterSheet({ design: { name, content } }: { design: Design }): ReactE
               format={options.format}
             />
           </View>
-        </ScrollView>
+        </FormScrollView>
         <View style={[styles.footer, { borderTopColor: colors.hairline }]}>
           {pages.length > 1 && (
             <ChipRow
@@ -111,7 +106,8 @@ function PainterSheet({ design: { name, content } }: { design: Design }): ReactE
             label={`Share${pageSuffix}`}
             icon={Share}
             isBusy={sharing.isRunning}
-            onPress={() => sharing.run()}
+            disabled={!assets}
+            onPress={() => assets && sharing.run(assets)}
           />
         </View>
       </View>

@@ -12,15 +12,16 @@ import { Sheet } from '../../../components/sheet';
 import { SPACING, useThemeColors } from '../../../components/theme';
 import { Touchable } from '../../../components/touchable';
 import { useLayoutSize } from '../../../components/use-layout-size';
-import { useSkiaResource } from '../../../components/use-skia-resource';
 import { useViewport } from '../../../components/use-viewport';
 import type { Size } from '../../../core/geometry/types';
 import { computeViewTransform, FITTED_CAMERA } from '../../../core/geometry/viewport';
 import { getImageSize } from '../../../rendering/image-sampling';
 
 interface SheetPreviewProps {
-  /** Memoized. */
-  createImage: () => Promise<SkImage>;
+  image: SkImage | null;
+  isStale: boolean;
+  hasFailed: boolean;
+  onRetry: () => void;
   style: StyleProp<ViewStyle>;
 }
 
@@ -62,17 +63,13 @@ function ZoomablePage({ image, viewportSize }: PageProps): ReactElement {
   );
 }
 
-function PreviewContent({
-  createImage,
-  onRetry,
-}: Pick<SheetPreviewProps, 'createImage'> & { onRetry: () => void }): ReactElement {
+function PreviewContent({ image, isStale, hasFailed, onRetry }: SheetPreviewProps): ReactElement {
   const colors = useThemeColors();
-  const { resource: image, error, isStale } = useSkiaResource(createImage);
   const [size, handleLayout] = useLayoutSize();
   const [enlargedSize, handleEnlargedLayout] = useLayoutSize();
   const [isEnlarged, setIsEnlarged] = useState(false);
 
-  if (error) {
+  if (hasFailed) {
     return (
       <EmptyState title="Can’t draw the sheet" message="Your design and its details are unchanged.">
         <Button label="Try again" onPress={onRetry} />
@@ -107,16 +104,11 @@ function PreviewContent({
 }
 
 /** The page as it will be shared. A tap opens it for zooming. */
-export function SheetPreview({ createImage, style }: SheetPreviewProps): ReactElement {
+export function SheetPreview(props: SheetPreviewProps): ReactElement {
   const colors = useThemeColors();
-  const [attemptCount, setAttemptCount] = useState(0);
   return (
-    <View style={[{ backgroundColor: colors.canvas }, style]}>
-      <PreviewContent
-        key={attemptCount}
-        createImage={createImage}
-        onRetry={() => setAttemptCount(attemptCount + 1)}
-      />
+    <View style={[{ backgroundColor: colors.canvas }, props.style]}>
+      <PreviewContent {...props} />
     </View>
   );
 }
