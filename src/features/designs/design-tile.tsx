@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/button';
@@ -15,22 +15,25 @@ const DATE_FORMAT = new Intl.DateTimeFormat(undefined, { year: 'numeric', month:
 interface DesignTileProps {
   design: DesignSummary;
   width: number;
-  onOpen: () => void;
-  onOpenMenu: () => void;
+  onOpen: (designId: string) => void;
+  onOpenMenu: (design: DesignSummary) => void;
 }
 
-export function DesignTile({
-  design: { name, updatedAt, thumbnailPath },
+/** Memoized, because Home stays mounted under the editor and a save changes only one tile. */
+export const DesignTile = memo(function DesignTile({
+  design,
   width,
   onOpen,
   onOpenMenu,
 }: DesignTileProps): ReactElement {
+  const { id, name, updatedAt, thumbnailPath } = design;
+  const openMenu = (): void => onOpenMenu(design);
   const colors = useThemeColors();
   const thumbnailUri = useFileUri(thumbnailPath);
   const date = DATE_FORMAT.format(new Date(updatedAt));
   return (
     <View style={{ width }}>
-      <Touchable aria-label={`${name}, edited ${date}`} onPress={onOpen} onLongPress={onOpenMenu}>
+      <Touchable aria-label={`${name}, edited ${date}`} onPress={() => onOpen(id)} onLongPress={openMenu}>
         <Image
           alt=""
           accessibilityLabel=""
@@ -50,12 +53,12 @@ export function DesignTile({
       <IconButton
         label={`More actions for ${name}`}
         icon={Ellipsis}
-        onPress={onOpenMenu}
+        onPress={openMenu}
         style={[styles.menuButton, { top: width }]}
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   thumbnail: { aspectRatio: 1, borderRadius: RADIUS.picture },

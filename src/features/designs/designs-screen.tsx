@@ -3,7 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import House from 'lucide-react-native/icons/house';
 import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,7 +26,8 @@ const MAX_TILE_WIDTH = 300;
 const FLOATING_BUTTON_HEIGHT = 52;
 
 export function DesignsScreen(): ReactElement {
-  const designs = useDesignSummaries();
+  // A save reorders the hidden grid, which must not delay the editor.
+  const designs = useDeferredValue(useDesignSummaries());
   const [drafts, refreshDrafts] = useDrafts();
   const opening = useOpenDesign();
   const { takePhoto, chooseFromGallery } = useStartDesign();
@@ -55,12 +56,7 @@ export function DesignsScreen(): ReactElement {
         columnWrapperStyle={styles.columns}
         contentContainerStyle={[styles.grid, designs.length > 0 && styles.gridAboveButton]}
         renderItem={({ item }) => (
-          <DesignTile
-            design={item}
-            width={tileWidth}
-            onOpen={() => opening.run(item.id)}
-            onOpenMenu={() => setMenuDesign(item)}
-          />
+          <DesignTile design={item} width={tileWidth} onOpen={opening.run} onOpenMenu={setMenuDesign} />
         )}
         ListHeaderComponent={
           drafts.length > 0 ? (

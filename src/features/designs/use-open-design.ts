@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { type AsyncAction, useAsyncAction } from '../../components/use-async-action';
 import { useLibrary } from '../../storage/library-context';
@@ -8,7 +9,7 @@ import { useEditor } from '../editor/editor-context';
 export function useOpenDesign(): AsyncAction<[designId: string]> {
   const editor = useEditor();
   const library = useLibrary();
-  return useAsyncAction(async (designId: string) => {
+  const action = useAsyncAction(async (designId: string) => {
     if (editor.state.getState().design?.id !== designId) {
       const draft = await library.loadDraft(designId);
       if (draft) editor.openDesign(draft.design, { isSaved: draft.isSaved, isDraft: true });
@@ -16,4 +17,7 @@ export function useOpenDesign(): AsyncAction<[designId: string]> {
     }
     router.navigate('/editor');
   }, 'Can’t open this design.');
+  // Memoized tiles need a stable `run`. The editor and the library last as long as the app.
+  const [run] = useState(() => action.run);
+  return { ...action, run };
 }
