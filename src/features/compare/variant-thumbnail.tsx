@@ -46,6 +46,7 @@ export function VariantThumbnail({
       accessibilityLabel=""
       source={uri}
       cachePolicy="none"
+      contentFit="contain"
       style={[styles.thumbnail, { backgroundColor: colors.fill }]}
     />
   );
