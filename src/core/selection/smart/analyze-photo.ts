@@ -1,5 +1,8 @@
 import type { RgbaImage } from '../../geometry/types';
-import { scoreBoundary } from './boundary-model';
+import { findBridges } from './bridges';
+import { createCutEdges } from './cut-edges';
+import type { CutEdge } from './minimum-cut';
+import { measureInvisibleLength, scoreBoundary } from './boundary-model';
 import { findCornerCandidates, type CornerCandidate } from './corners';
 import { detectLines } from './detect-lines';
 import { measureLayouts, type SegmentLayout } from './layout';
@@ -29,10 +32,12 @@ export interface PhotoAnalysis extends Superpixels, LineMap {
   readonly superpixels: readonly Patch[];
   readonly segments: readonly Patch[];
   readonly segmentByLabel: readonly Patch[];
+  readonly superpixelsBySegment: readonly (readonly Patch[])[];
   /** For each segment. */
   readonly surfaceIds: readonly number[];
   /** For each segment. */
   readonly layouts: readonly SegmentLayout[];
+  readonly cutEdges: readonly CutEdge[];
   readonly cornerCandidates: readonly CornerCandidate[];
 }
 
@@ -48,24 +53,34 @@ export function* analyzePhoto(
   const labelMap = yield* computeSuperpixels(image, lineMap);
   const graph = yield* measureRegions({ ...image, ...lineMap, ...labelMap, stripeFlags });
   yield* processInChunks(graph.boundaries.length, 4, (start, end) => {
-    for (const boundary of graph.boundaries.slice(start, end)) boundary.logOdds = score(boundary);
+    for (const boundary of graph.boundaries.slice(start, end)) {
+      boundary.logOdds = score(boundary);
+      boundary.invisibleLength = measureInvisibleLength(boundary);
+    }
   });
   const superpixels = createPatches(graph);
+  yield;
 
   const segmentGraph = yield* mergeRegions(graph, FIRST_PASS_LOG_ODDS, SEGMENT_LOG_ODDS, score);
   const segments = createPatches(segmentGraph);
   const segmentByRegion = new Map(segmentGraph.regions.map((region, index) => [region, segments[index]]));
   const segmentByLabel = graph.regions.map((region) => segmentByRegion.get(findRoot(region))!);
+  const superpixelsBySegment = segments.map((): Patch[] => []);
+  for (const superpixel of superpixels)
+    superpixelsBySegment[segmentByLabel[superpixel.index].index].push(superpixel);
 
   yield* mergeRegions(segmentGraph, SEGMENT_LOG_ODDS, SURFACE_LOG_ODDS, score);
+  const bridges = yield* findBridges(labelMap, lineMap, superpixels, segmentByLabel);
   return {
     ...labelMap,
     ...lineMap,
     superpixels,
     segments,
     segmentByLabel,
+    superpixelsBySegment,
     surfaceIds: segmentGraph.regions.map((region) => findRoot(region).label),
     layouts: measureLayouts(labelMap, segments, segmentByLabel),
+    cutEdges: createCutEdges(segments, bridges),
     cornerCandidates: findCornerCandidates(image, detectedLines),
   };
 }

@@ -1,51 +1,21 @@
-import type { MaskOperation } from '../../design/types';
 import type { PhotoAnalysis } from './analyze-photo';
+import { findMinimumCut } from './minimum-cut';
 import type { Patch } from './patches';
-import { createFlags, spareRivals, stayOnWall, stopAtBarriers, stopAtCorners } from './seed-limits';
-import {
-  computeSeedFeatures,
-  type LocatedSeed,
-  type SeedFeatureName,
-  type SeedFeatures,
-  type SelectionState,
-} from './seed-model';
+import { measureSelectedShares, type LocatedSeed, type SelectionState } from './seed';
+import { excludeOppositeSeeds, limitToWallSpan, stopAtBarriers, stopAtCorners } from './seed-limits';
+import { scoreSegments, type SeedContext, type SeedWeights } from './seed-model';
 import { DEFAULT_SELECTION_THRESHOLD } from './threshold';
 import fittedWeights from './weights.json';
 
-export type SeedWeights = Readonly<Record<MaskOperation, Partial<SeedFeatures>>>;
-
+// Measured with `npm run evaluate:selection`.
+/** The first tap is cautious, because a leak costs more trust than a second tap. */
+const FIRST_SEED_MIN_LOG_ODDS = 0.75;
+const LATER_SEED_MIN_LOG_ODDS = -0.5;
+/** The weight of a surface's mean in the log odds of its segments. */
+const SURFACE_POOLING = 0.2;
 /** Log odds per unit of `selectionThreshold`. */
 const THRESHOLD_GAIN = 0.07;
-export const P = { sm: 10, t0: 0.7, t1: -0.3, t2: 0, pool: 0.2, span: 1, corner: 1 };
 
-function computeLogOdds(features: readonly SeedFeatures[], weights: Partial<SeedFeatures>): number[] {
-  const terms = Object.entries(weights).map(([name, weight]) => ({ name: name as SeedFeatureName, weight }));
-  return features.map((values) => {
-    let sum = 0;
-    for (const { name, weight } of terms) sum += weight * values[name];
-    return sum;
-  });
-}
-
-/** Pulls each segment toward its neighbors across weak boundaries, so that a selection ends at an edge. */
-function smoothLogOdds(segments: readonly Patch[], logOdds: readonly number[]): number[] {
-  const smoothed = [...logOdds];
-  for (let pass = 0; pass < 2; pass++) {
-    for (const { index, area, links } of segments) {
-      let weightSum = area;
-      let sum = area * logOdds[index];
-      for (const { neighbor, length, cost } of links) {
-        const weight = P.sm * length * Math.exp(-2 * cost);
-        weightSum += weight;
-        sum += weight * smoothed[neighbor.index];
-      }
-      smoothed[index] = sum / weightSum;
-    }
-  }
-  return smoothed;
-}
-
-/** Pulls each segment toward the mean of its surface. */
 function poolLogOdds(
   { segments, surfaceIds, superpixels }: PhotoAnalysis,
   logOdds: readonly number[],
@@ -57,8 +27,34 @@ function poolLogOdds(
     areas[surfaceIds[index]] += area;
   }
   return logOdds.map(
-    (value, index) => value + P.pool * (sums[surfaceIds[index]] / areas[surfaceIds[index]] - value),
+    (value, index) => value + SURFACE_POOLING * (sums[surfaceIds[index]] / areas[surfaceIds[index]] - value),
   );
+}
+
+/** Balances each segment's score against the cost of an outline that follows no visible edge. */
+function chooseSegments(
+  context: SeedContext,
+  seed: LocatedSeed,
+  selectionThreshold: number,
+  weights: SeedWeights,
+): Patch[] {
+  const { analysis, earlierSeeds, selectedShares } = context;
+  const isAdding = seed.operation === 'add';
+  const thresholdOffset = THRESHOLD_GAIN * (selectionThreshold - DEFAULT_SELECTION_THRESHOLD);
+  const addLogOdds = earlierSeeds.length === 0 ? FIRST_SEED_MIN_LOG_ODDS : LATER_SEED_MIN_LOG_ODDS;
+  const minLogOdds = isAdding ? addLogOdds - thresholdOffset : thresholdOffset;
+  const logOdds = poolLogOdds(analysis, scoreSegments(context, seed, weights));
+
+  // The gain is the expected number of pixels that become right minus those that become wrong.
+  const gains = analysis.segments.map(({ index, area }) => {
+    const isSelected = selectedShares[index] > 0.5;
+    return isSelected === isAdding ? area : area * Math.tanh((logOdds[index] - minLogOdds) / 2);
+  });
+  for (const { operation, segments } of [...earlierSeeds, seed]) {
+    for (const { index } of segments) gains[index] = operation === seed.operation ? Infinity : -Infinity;
+  }
+  const isChosen = findMinimumCut(gains, analysis.cutEdges);
+  return analysis.segments.filter(({ index }) => isChosen[index]);
 }
 
 /** Returns the next state. An add seed never deselects, and a subtract seed never selects. */
@@ -70,28 +66,17 @@ export function applySeed(
   weights: SeedWeights = fittedWeights,
 ): SelectionState {
   const isAdding = seed.operation === 'add';
-  const features = computeSeedFeatures(analysis, state, seed);
-  const logOdds = smoothLogOdds(
-    analysis.segments,
-    poolLogOdds(analysis, computeLogOdds(features, weights[seed.operation])),
-  );
-  const minLogOdds = isAdding
-    ? (state.seeds.length === 0 ? P.t0 : P.t1) -
-      THRESHOLD_GAIN * (selectionThreshold - DEFAULT_SELECTION_THRESHOLD)
-    : P.t2;
+  const context = {
+    analysis,
+    earlierSeeds: state.seeds,
+    selectedShares: measureSelectedShares(analysis, state),
+  };
 
-  let segments = analysis.segments.filter(
-    ({ index }) => logOdds[index] > minLogOdds || seed.costs[index] === 0,
-  );
-  segments = stopAtBarriers(analysis, seed, segments);
-  if (isAdding && P.span) segments = stayOnWall(analysis, state, seed, segments);
-  const segmentFlags = createFlags(analysis.segments.length, segments);
-  let superpixels = analysis.superpixels.filter(
-    ({ index }) => segmentFlags[analysis.segmentByLabel[index].index],
-  );
-  if (isAdding && (P.corner == 1 || (P.corner == 2 && !state.seeds.length)))
-    superpixels = stopAtCorners(analysis, seed, superpixels);
-  superpixels = spareRivals(analysis, state, seed, superpixels);
+  let segments = stopAtBarriers(context, seed, chooseSegments(context, seed, selectionThreshold, weights));
+  if (isAdding) segments = limitToWallSpan(context, seed, segments);
+  let superpixels = segments.flatMap(({ index }) => analysis.superpixelsBySegment[index]);
+  if (isAdding) superpixels = stopAtCorners(context, seed, superpixels);
+  superpixels = excludeOppositeSeeds(context, seed, superpixels);
 
   const selectedFlags = state.selectedFlags.slice();
   for (const { index } of superpixels.concat(seed.superpixels)) selectedFlags[index] = isAdding ? 1 : 0;

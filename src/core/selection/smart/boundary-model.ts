@@ -1,32 +1,66 @@
+import { getChromaGain } from './log-color-image';
 import type { Boundary } from './region-graph';
 import type fittedWeights from './weights.json';
 
 export type BoundaryWeights = typeof fittedWeights.boundary;
 
-const { abs, log, max, min, sqrt } = Math;
+// Measured with `npm run evaluate:selection`.
+/** Log units of the faintest visible step on a smooth surface. */
+const VISIBLE_STEP = 0.03;
+/** The growth of VISIBLE_STEP for each log unit of texture. */
+const TEXTURE_MASKING = 3;
 
-/**
- * The log odds that `boundary` separates a wall from something else. The result is linear in `weights`.
- * The addend in each logarithm is the noise floor of its measurement, in log units.
- */
-export function scoreBoundary(boundary: Boundary, weights: BoundaryWeights): number {
-  const { first, second, length, signedLuminanceSum, signedRedBlueSum, signedGreenMagentaSum } = boundary;
-  const horizontalShare = boundary.horizontalLength / length;
-  const verticalShare = 1 - horizontalShare;
+const { abs, exp, log, max, min, sqrt } = Math;
 
+/** The part of the step that has the same sign along the whole boundary, less smooth shading. */
+function measureCoherentStep(boundary: Boundary): number {
+  const { length, signedLuminanceSum, signedRedBlueSum, signedGreenMagentaSum } = boundary;
   const luminanceStep = min(abs(signedLuminanceSum), abs(signedLuminanceSum - boundary.signedShadingSum));
   const chromaStep = sqrt(
     signedRedBlueSum * signedRedBlueSum + signedGreenMagentaSum * signedGreenMagentaSum,
   );
-  const coherentStep = (luminanceStep * (0.5 + horizontalShare) + chromaStep + boundary.ridgeSum) / length;
+  // A vertical luminance edge is often a shadow or a corner, which corners.ts handles.
+  return (
+    (luminanceStep * (0.5 + boundary.horizontalLength / length) + chromaStep + boundary.ridgeSum) / length
+  );
+}
+
+function measureSharedTexture({ first, second }: Boundary): number {
+  return min(
+    (first.xTextureSum + first.yTextureSum) / first.area,
+    (second.xTextureSum + second.yTextureSum) / second.area,
+  );
+}
+
+/** The number of cracks between two superpixels whose step is lost in the texture around it. */
+export function measureInvisibleLength(boundary: Boundary): number {
+  const contrast =
+    measureCoherentStep(boundary) / (VISIBLE_STEP + TEXTURE_MASKING * measureSharedTexture(boundary));
+  return (boundary.length - boundary.lineLength) * exp(-contrast * contrast);
+}
+
+/**
+ * The log odds that `boundary` separates a wall from something else. The result is linear in `weights`.
+ * Each addend to a measurement is its noise floor, in log units.
+ */
+export function scoreBoundary(boundary: Boundary, weights: BoundaryWeights): number {
+  const { first, second, length } = boundary;
+  const horizontalShare = boundary.horizontalLength / length;
+  const verticalShare = 1 - horizontalShare;
+  const horizontalLineShare = boundary.horizontalLineLength / length;
+  const verticalLineShare = boundary.lineLength / length - horizontalLineShare;
 
   const firstRedBlue = first.redBlueSum / first.area;
   const firstGreen = first.greenMagentaSum / first.area;
   const secondRedBlue = second.redBlueSum / second.area;
   const secondGreen = second.greenMagentaSum / second.area;
-  const redBlueDifference = firstRedBlue - secondRedBlue;
-  const greenDifference = firstGreen - secondGreen;
-  const chromaDifference = sqrt(redBlueDifference * redBlueDifference + greenDifference * greenDifference);
+  const firstGain = getChromaGain(first.luminanceSum / first.area);
+  const secondGain = getChromaGain(second.luminanceSum / second.area);
+  const redBlueDifference = firstGain * firstRedBlue - secondGain * secondRedBlue;
+  const greenDifference = firstGain * firstGreen - secondGain * secondGreen;
+  const chromaDifference =
+    (2 * sqrt(redBlueDifference * redBlueDifference + greenDifference * greenDifference)) /
+    (firstGain + secondGain);
   const saturation = sqrt(
     min(
       firstRedBlue * firstRedBlue + firstGreen * firstGreen,
@@ -34,10 +68,6 @@ export function scoreBoundary(boundary: Boundary, weights: BoundaryWeights): num
     ),
   );
 
-  const sharedTexture = min(
-    (first.xTextureSum + first.yTextureSum) / first.area,
-    (second.xTextureSum + second.yTextureSum) / second.area,
-  );
   const crossTexture = max(
     (first.xTextureSum * verticalShare + first.yTextureSum * horizontalShare) / first.area,
     (second.xTextureSum * verticalShare + second.yTextureSum * horizontalShare) / second.area,
@@ -48,15 +78,16 @@ export function scoreBoundary(boundary: Boundary, weights: BoundaryWeights): num
   return (
     weights.bias +
     (weights.meanStep * boundary.logStepSum) / length +
-    weights.coherentStep * log(0.005 + coherentStep) +
+    weights.coherentStep * log(0.005 + measureCoherentStep(boundary)) +
+    (weights.invisibility * boundary.invisibleLength) / length +
+    (weights.horizontalLine * horizontalLineShare * 0.015) / (0.015 + crossTexture) +
+    (weights.straightness * (abs(boundary.signedNormalXSum) + abs(boundary.signedNormalYSum))) / length +
     weights.chromaDifference * log(0.03 + chromaDifference) +
     weights.saturation * log(0.1 + saturation) +
-    (weights.line * (boundary.lineLength + 2 * boundary.horizontalLineLength)) / length +
-    (weights.straightness * (abs(boundary.signedNormalXSum) + abs(boundary.signedNormalYSum))) / length +
-    weights.sharedTexture * log(0.005 + sharedTexture) +
+    weights.sharedTexture * log(0.005 + measureSharedTexture(boundary)) +
     weights.crossTexture * log(0.003 + crossTexture) +
     weights.sharedStripes * min(firstStripes, secondStripes) +
-    weights.stripeDifference * abs(firstStripes - secondStripes) +
+    weights.stripeEnd * max(firstStripes, secondStripes) * (verticalShare + verticalLineShare) +
     weights.area * log(first.area * second.area)
   );
 }

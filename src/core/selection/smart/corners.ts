@@ -5,11 +5,11 @@ import type { LogColorImage } from './log-color-image';
 /** Horizontal pixels per vertical pixel. */
 const MAX_SLOPE = 0.25;
 /** Pixels. */
-const MIN_LENGTH = 24;
+const MIN_LENGTH = 36;
 /** Log units between the two walls. */
 const MIN_STEP = 0.025;
 /** The fraction of the line's extent within the selection that must show the step. */
-const MIN_VISIBLE_SHARE = 0.65;
+const MIN_VISIBLE_SHARE = 0.7;
 /** Pixels from the line to a sample. A thin groove or cable ends within this distance. */
 const SAMPLE_DISTANCE = 3;
 /** Pixels between two sampled rows. */

@@ -14,7 +14,7 @@ const MAX_RESIDUAL = 0.7;
 /** Consecutive strips without an edge point. */
 const MAX_GAP = 3;
 /** Estimated log odds against an alignment by chance. */
-const MIN_SIGNIFICANCE = 9;
+const MIN_SIGNIFICANCE = 6;
 
 interface EdgePoint {
   readonly strip: number;

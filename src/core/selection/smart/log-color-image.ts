@@ -15,6 +15,11 @@ export interface LogColorImage extends Size {
 const BLACK_OFFSET = 35;
 const LOGARITHM_BY_BYTE = Float32Array.from({ length: 256 }, (_, byte) => Math.log(1 + byte / BLACK_OFFSET));
 
+/** The factor that restores most of the chroma that BLACK_OFFSET removes at `luminance`, for comparing light with shade. */
+export function getChromaGain(luminance: number): number {
+  return 1 / (1 - 0.85 * Math.exp(-luminance));
+}
+
 function convertPixels(pixels: Uint8Array, target: LogColorImage, start: number, end: number): void {
   const { luminance, redBlue, greenMagenta } = target;
   const logarithms = LOGARITHM_BY_BYTE;

@@ -1,27 +1,34 @@
 import type { Point } from '../../geometry/types';
 import type { RegionGraph } from './region-graph';
 
-/** An immutable summary of a region: its centroid and its mean color in log units. */
-export interface Patch extends Point {
-  /** Its index among the patches of the same graph. */
-  readonly index: number;
-  readonly firstPixel: number;
-  readonly area: number;
+/** Means over a region; colors are in log units. */
+export interface Appearance {
   readonly luminance: number;
   readonly redBlue: number;
   readonly greenMagenta: number;
   /** The logarithm of the mean luminance gradient. */
   readonly texture: number;
   readonly stripeShare: number;
+}
+
+/** An immutable summary of a superpixel or a segment, at its centroid. */
+export interface Patch extends Point, Appearance {
+  /** Its index among the patches of the same graph. */
+  readonly index: number;
+  readonly firstPixel: number;
+  readonly area: number;
   readonly links: PatchLink[];
 }
 
-export interface PatchLink {
+interface PatchLink {
   readonly neighbor: Patch;
   /** The negative logarithm of the probability that both are one surface. Infinite across a barrier. */
   readonly cost: number;
   /** Cracks. */
   readonly length: number;
+  /** `length` times the probability that both are one surface. */
+  readonly weakLength: number;
+  readonly invisibleLength: number;
   /** Cracks on straight horizontal lines: positive if `neighbor` is above, negative if it is below. */
   readonly upperLineLength: number;
 }
@@ -45,17 +52,25 @@ export function createPatches({ regions, boundaries }: RegionGraph): Patch[] {
   for (const boundary of boundaries) {
     const first = patchByLabel.get(boundary.first.label)!;
     const second = patchByLabel.get(boundary.second.label)!;
-    const { length, horizontalLineLength } = boundary;
+    const { length, invisibleLength, horizontalLineLength } = boundary;
     const cost = boundary.barrierLength > 0 ? Infinity : Math.log1p(Math.exp(boundary.logOdds));
+    const weakLength = length * Math.exp(-cost);
     const upperLineLength = boundary.signedNormalYSum > 0 ? horizontalLineLength : -horizontalLineLength;
-    first.links.push({ neighbor: second, cost, length, upperLineLength });
-    second.links.push({ neighbor: first, cost, length, upperLineLength: -upperLineLength });
+    first.links.push({ neighbor: second, cost, length, weakLength, invisibleLength, upperLineLength });
+    second.links.push({
+      neighbor: first,
+      cost,
+      length,
+      weakLength,
+      invisibleLength,
+      upperLineLength: -upperLineLength,
+    });
   }
   return patches;
 }
 
 /** Log units. Luminance counts little, because shading changes it. */
-export function computeColorDistance(first: Patch, second: Patch): number {
+export function computeColorDistance(first: Appearance, second: Appearance): number {
   const redBlue = first.redBlue - second.redBlue;
   const greenMagenta = 1.5 * (first.greenMagenta - second.greenMagenta);
   return (
@@ -71,7 +86,7 @@ export interface ShortestPaths {
   readonly origins: Patch[];
 }
 
-/** Queue-based Bellman-Ford, which beats a heap on these small planar graphs. */
+/** Queue-based Bellman-Ford. Paths enter only the patches for which `canEnter` is true. */
 export function findShortestPaths(
   patchCount: number,
   sources: readonly Patch[],

@@ -30,6 +30,8 @@ export interface Boundary {
   lineLength: number;
   horizontalLineLength: number;
   barrierLength: number;
+  /** Cracks at which the photo shows no edge. */
+  invisibleLength: number;
   logStepSum: number;
   /** Luminance variation in excess of the net step, which responds to thin gaps and moldings. */
   ridgeSum: number;
@@ -87,6 +89,7 @@ export function addBoundary(graph: RegionGraph, first: Region, second: Region): 
     lineLength: 0,
     horizontalLineLength: 0,
     barrierLength: 0,
+    invisibleLength: 0,
     logStepSum: 0,
     ridgeSum: 0,
     signedLuminanceSum: 0,
@@ -109,6 +112,7 @@ function absorbBoundary(target: Boundary, source: Boundary, sign: number): void 
   target.lineLength += source.lineLength;
   target.horizontalLineLength += source.horizontalLineLength;
   target.barrierLength += source.barrierLength;
+  target.invisibleLength += source.invisibleLength;
   target.logStepSum += source.logStepSum;
   target.ridgeSum += source.ridgeSum;
   target.signedLuminanceSum += sign * source.signedLuminanceSum;

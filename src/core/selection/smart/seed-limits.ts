@@ -1,13 +1,22 @@
 import { getBoundingRectangle } from '../../geometry/rectangle';
-import type { PhotoAnalysis } from './analyze-photo';
+import type { Point, Rectangle } from '../../geometry/types';
 import { findCorners } from './corners';
-import { getLineOffset, isLineBetween } from './lines';
+import { getLineOffset, isLineBetween, type Line } from './lines';
 import { findShortestPaths, type Patch } from './patches';
-import type { LocatedSeed, SelectionState } from './seed-model';
+import type { LocatedSeed } from './seed';
+import type { SeedContext } from './seed-model';
 
-// Each function takes the patches that the seed model accepted and returns those that the seed may change.
+// Each exported function takes the patches that the seed model chose and returns those that the seed may change.
 
-export function createFlags(patchCount: number, patches: readonly Patch[]): Uint8Array {
+// Measured with `npm run evaluate:selection`.
+/** Pixels by which a detached patch may lie to the left or right of its wall. */
+const SPAN_MARGIN = 8;
+/** The `stripeShare` from which a segment counts as siding. */
+const MIN_SIDING_SHARE = 0.25;
+/** Log units of luminance between two stretches of siding that face the same way. */
+const MAX_SIDING_DIFFERENCE = 0.15;
+
+function createFlags(patchCount: number, patches: readonly Patch[]): Uint8Array {
   const flags = new Uint8Array(patchCount);
   for (const { index } of patches) flags[index] = 1;
   return flags;
@@ -15,19 +24,29 @@ export function createFlags(patchCount: number, patches: readonly Patch[]): Uint
 
 /** Drops the segments behind a barrier, even where a path leads around its end. */
 export function stopAtBarriers(
-  { lines }: PhotoAnalysis,
+  { analysis }: SeedContext,
   { points, costs }: LocatedSeed,
   segments: Patch[],
 ): Patch[] {
-  const barriers = lines.filter(({ isBarrier }) => isBarrier);
+  const barriers = analysis.lines.filter(({ isBarrier }) => isBarrier);
   if (barriers.length === 0) return segments;
+  const isVisible = (segment: Patch): boolean =>
+    points.some((point) => !barriers.some((barrier) => isLineBetween(barrier, point, segment)));
+  const isOnFarSide = ({ index, links }: Patch): boolean =>
+    links.some(({ neighbor, cost }) => cost === Infinity && costs[neighbor.index] < costs[index]);
   return segments.filter(
-    (segment) =>
-      costs[segment.index] === 0 ||
-      (points.some((point) => !barriers.some((barrier) => isLineBetween(barrier, point, segment))) &&
-        !segment.links.some(
-          ({ neighbor, cost }) => cost === Infinity && costs[neighbor.index] < costs[segment.index],
-        )),
+    (segment) => costs[segment.index] === 0 || (isVisible(segment) && !isOnFarSide(segment)),
+  );
+}
+
+function isWithinSpan({ x }: Point, bounds: Rectangle): boolean {
+  return x >= bounds.x && x <= bounds.x + bounds.width;
+}
+
+function isSameSiding(first: Patch, second: Patch): boolean {
+  return (
+    Math.min(first.stripeShare, second.stripeShare) > MIN_SIDING_SHARE &&
+    Math.abs(first.luminance - second.luminance) < MAX_SIDING_DIFFERENCE
   );
 }
 
@@ -35,37 +54,41 @@ export function stopAtBarriers(
  * Drops detached segments to the left and right of the wall, which probably belong to other walls.
  * A seed beside the existing selection asks for more than one stretch of wall, and keeps them.
  */
-export function stayOnWall(
-  analysis: PhotoAnalysis,
-  { selectedFlags }: SelectionState,
+export function limitToWallSpan(
+  { analysis, selectedShares }: SeedContext,
   seed: LocatedSeed,
   segments: Patch[],
 ): Patch[] {
-  const selected = analysis.superpixels.filter(({ index }) => selectedFlags[index]);
-  const selectedBounds = getBoundingRectangle(selected);
-  if (
-    selected.length > 0 &&
-    seed.points.some(({ x }) => x < selectedBounds.x || x > selectedBounds.x + selectedBounds.width)
-  )
+  const getBounds = (members: readonly Patch[], margin: number): Rectangle =>
+    getBoundingRectangle(
+      members.flatMap(({ index }) => analysis.superpixelsBySegment[index]),
+      margin,
+    );
+  const selected = analysis.segments.filter(({ index }) => selectedShares[index] > 0);
+  const selectedBounds = getBounds(selected, 0);
+  if (selected.length > 0 && !seed.points.every((point) => isWithinSpan(point, selectedBounds)))
     return segments;
 
-  const acceptedFlags = createFlags(analysis.segments.length, segments);
+  const chosenFlags = createFlags(analysis.segments.length, segments);
   const { costs } = findShortestPaths(
-    acceptedFlags.length,
+    chosenFlags.length,
     seed.segments,
     Infinity,
-    ({ index }) => acceptedFlags[index] === 1,
+    ({ index }) => chosenFlags[index] === 1,
   );
-  const connected = analysis.superpixels.filter(
-    ({ index }) => costs[analysis.segmentByLabel[index].index] < Infinity,
+  const bounds = getBounds(
+    segments.filter(({ index }) => costs[index] < Infinity).concat(selected),
+    SPAN_MARGIN,
   );
-  const bounds = getBoundingRectangle(connected.concat(selected), 8);
-  return segments.filter(({ x }) => x >= bounds.x && x <= bounds.x + bounds.width);
+  return segments.filter(
+    (segment) => isWithinSpan(segment, bounds) || isSameSiding(segment, seed.origins[segment.index]),
+  );
 }
 
+/** Drops the superpixels beyond a corner, unless seeds on both sides of a corner ask for the whole room. */
 export function stopAtCorners(
-  analysis: PhotoAnalysis,
-  { points }: LocatedSeed,
+  { analysis, earlierSeeds }: SeedContext,
+  seed: LocatedSeed,
   superpixels: Patch[],
 ): Patch[] {
   const corners = findCorners(
@@ -73,47 +96,50 @@ export function stopAtCorners(
     analysis.labels,
     createFlags(analysis.superpixels.length, superpixels),
   );
-  return corners.reduce((remaining, corner) => {
-    const side = getLineOffset(corner, points[0]);
-    const isScribbledAcross = points.some((point) => getLineOffset(corner, point) * side < 0);
-    return isScribbledAcross
-      ? remaining
-      : remaining.filter((superpixel) => getLineOffset(corner, superpixel) * side >= 0);
-  }, superpixels);
+  const isBeyond = (corner: Line, point: Point): boolean =>
+    getLineOffset(corner, point) * getLineOffset(corner, seed.points[0]) < 0;
+  const addedPoints = [...earlierSeeds, seed].flatMap(({ operation, points }) =>
+    operation === 'add' ? points : [],
+  );
+  if (corners.some((corner) => addedPoints.some((point) => isBeyond(corner, point)))) return superpixels;
+  return corners.reduce(
+    (remaining, corner) => remaining.filter((superpixel) => !isBeyond(corner, superpixel)),
+    superpixels,
+  );
 }
 
-/** Spares the segments of earlier seeds with the opposite operation, and splits a segment that holds both. */
-export function spareRivals(
-  analysis: PhotoAnalysis,
-  state: SelectionState,
+/** Drops the segments of earlier seeds with the opposite operation, and splits a segment that holds both kinds. */
+export function excludeOppositeSeeds(
+  { analysis, earlierSeeds }: SeedContext,
   seed: LocatedSeed,
   superpixels: Patch[],
 ): Patch[] {
   const { segmentByLabel } = analysis;
-  const ownSources = new Set(seed.superpixels);
-  const rivalSources = new Set<Patch>();
-  for (const { operation, superpixels: sources } of [...state.seeds, seed]) {
+  const oppositeSources = new Set<Patch>();
+  for (const { operation, superpixels: sources } of [...earlierSeeds, seed]) {
     for (const source of sources) {
-      if (operation === seed.operation) rivalSources.delete(source);
-      else rivalSources.add(source);
+      if (operation === seed.operation) oppositeSources.delete(source);
+      else oppositeSources.add(source);
     }
   }
-  if (rivalSources.size === 0) return superpixels;
+  if (oppositeSources.size === 0) return superpixels;
 
-  const rivalFlags = createFlags(
+  const oppositeFlags = createFlags(
     analysis.segments.length,
-    [...rivalSources].map(({ index }) => segmentByLabel[index]),
+    [...oppositeSources].map(({ index }) => segmentByLabel[index]),
   );
-  const hasRival = ({ index }: Patch): boolean => rivalFlags[segmentByLabel[index].index] === 1;
-  const isContested = (superpixel: Patch): boolean =>
-    hasRival(superpixel) && seed.costs[segmentByLabel[superpixel.index].index] === 0;
+  const hasOppositeSeed = ({ index }: Patch): boolean => oppositeFlags[segmentByLabel[index].index] === 1;
+  const hasBothSeeds = (superpixel: Patch): boolean =>
+    hasOppositeSeed(superpixel) && seed.costs[segmentByLabel[superpixel.index].index] === 0;
   const { origins } = findShortestPaths(
     analysis.superpixels.length,
-    [...rivalSources, ...ownSources],
+    [...oppositeSources, ...seed.superpixels],
     Infinity,
-    isContested,
+    hasBothSeeds,
   );
   return superpixels.filter(
-    (superpixel) => !hasRival(superpixel) || ownSources.has(origins[superpixel.index]),
+    (superpixel) =>
+      !hasOppositeSeed(superpixel) ||
+      (hasBothSeeds(superpixel) && !oppositeSources.has(origins[superpixel.index])),
   );
 }

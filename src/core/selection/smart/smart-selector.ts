@@ -11,7 +11,7 @@ import { analyzePhoto } from './analyze-photo';
 import { applySeed } from './apply-seed';
 import { createBarrierLine } from './lines';
 import { traceOutlines } from './outline';
-import { locateSeed, type SelectionState } from './seed-model';
+import { createEmptyState, locateSeed, type SelectionState } from './seed';
 import type { SlicedTask } from './time-slicing';
 
 export interface SmartSelection {
@@ -57,10 +57,6 @@ export function* prepareSmartSelector(
     createBarrierLine(convertToWorkingPoint(start), convertToWorkingPoint(end)),
   );
   const analysis = yield* analyzePhoto(workingCopy, barrierLines);
-  const emptyState: SelectionState = {
-    selectedFlags: new Uint8Array(analysis.superpixels.length),
-    seeds: [],
-  };
   const cachedSteps: { readonly key: string; readonly state: SelectionState }[] = [];
 
   return {
@@ -81,7 +77,7 @@ export function* prepareSmartSelector(
             });
           }
           return cachedSteps[index].state;
-        }, emptyState);
+        }, createEmptyState(analysis));
       const selectedArea = analysis.superpixels.reduce(
         (sum, { index, area }) => sum + selectedFlags[index] * area,
         0,

@@ -1,0 +1,84 @@
+import type { LineMap } from './lines';
+import type { Patch } from './patches';
+import type { Superpixels } from './superpixels';
+import type { SlicedTask } from './time-slicing';
+
+// Measured with `npm run evaluate:selection`.
+/** Pixels across a leaf, a rail or a chair leg. */
+const MAX_OCCLUDER_WIDTH = 10;
+/** Log units between the two sides of an occluder. */
+const MAX_COLOR_DIFFERENCE = 0.07;
+/** A straight horizontal occluder counts against a bridge: it is usually the frame around a picture's mat. */
+const FRAME_SIMILARITY = -2;
+/** Pixels between two scanned rows or columns. */
+const SCAN_STRIDE = 3;
+
+/** Two segments that continue each other's color on opposite sides of something thin. */
+export interface Bridge {
+  readonly first: number;
+  readonly second: number;
+  /** Pixels along the occluder, weighted by the similarity of the colors. */
+  length: number;
+}
+
+/** 1 for equal colors, falling to 0 at MAX_COLOR_DIFFERENCE. */
+function computeSimilarity(first: Patch, second: Patch): number {
+  const luminance = first.luminance - second.luminance;
+  const redBlue = first.redBlue - second.redBlue;
+  const greenMagenta = first.greenMagenta - second.greenMagenta;
+  const squaredDifference = luminance * luminance + 4 * (redBlue * redBlue + greenMagenta * greenMagenta);
+  return 1 - squaredDifference / (MAX_COLOR_DIFFERENCE * MAX_COLOR_DIFFERENCE);
+}
+
+export function* findBridges(
+  { labels, width, height }: Superpixels,
+  { lineNumbers }: LineMap,
+  superpixels: readonly Patch[],
+  segmentByLabel: readonly Patch[],
+): SlicedTask<Bridge[]> {
+  const bridgeByPair = new Map<number, Bridge>();
+
+  function extendBridge(first: number, second: number, length: number): void {
+    const key = Math.min(first, second) * superpixels.length + Math.max(first, second);
+    const bridge = bridgeByPair.get(key);
+    if (bridge) bridge.length += length;
+    else bridgeByPair.set(key, { first, second, length });
+  }
+
+  function scanLine(firstPixel: number, stride: number, pixelCount: number): void {
+    const runs: { readonly superpixel: Patch; readonly end: number }[] = [];
+    let previousLabel = labels[firstPixel];
+    for (let position = 1; position < pixelCount; position++) {
+      const label = labels[firstPixel + position * stride];
+      if (label === previousLabel) continue;
+      const superpixel = superpixels[label];
+      runs.push({ superpixel: superpixels[previousLabel], end: position });
+      previousLabel = label;
+      let hasOccluder = false;
+      for (
+        let index = runs.length - 1;
+        index >= 0 && position - runs[index].end <= MAX_OCCLUDER_WIDTH;
+        index--
+      ) {
+        const other = runs[index].superpixel;
+        if (segmentByLabel[other.index] === segmentByLabel[label]) break;
+        const similarity = computeSimilarity(superpixel, other);
+        if (similarity > 0) {
+          const isFrame = stride > 1 && lineNumbers[2 * (firstPixel + position * stride) + 1] > 0;
+          if (hasOccluder)
+            extendBridge(
+              segmentByLabel[label].index,
+              segmentByLabel[other.index].index,
+              SCAN_STRIDE * (isFrame ? FRAME_SIMILARITY : similarity),
+            );
+          break;
+        }
+        hasOccluder = true;
+      }
+    }
+  }
+
+  for (let y = 1; y < height; y += SCAN_STRIDE) yield scanLine(y * width, 1, width);
+  for (let x = 1; x < width; x += SCAN_STRIDE) yield scanLine(x, width, height);
+  return [...bridgeByPair.values()].filter(({ length }) => length > 0);
+}

@@ -1,0 +1,79 @@
+/** An undirected edge: the penalty for giving nodes `first` and `second` different labels. */
+export interface CutEdge {
+  readonly first: number;
+  readonly second: number;
+  readonly capacity: number;
+}
+
+interface FlowNode {
+  /** Positive while the node can send flow, negative while it can absorb flow. */
+  supply: number;
+  readonly arcs: FlowArc[];
+  incomingArc: FlowArc | null;
+  searchId: number;
+  isOnSourceSide: boolean;
+}
+
+interface FlowArc {
+  readonly head: FlowNode;
+  residual: number;
+  reverse: FlowArc;
+}
+
+/** Breadth-first search for a node that absorbs flow. If there is none, every visited node is on the source side. */
+function findSink(source: FlowNode, searchId: number): FlowNode | null {
+  const queue = [source];
+  source.searchId = searchId;
+  source.incomingArc = null;
+  for (let queueIndex = 0; queueIndex < queue.length; queueIndex++) {
+    const { arcs } = queue[queueIndex];
+    for (let arcIndex = 0; arcIndex < arcs.length; arcIndex++) {
+      const arc = arcs[arcIndex];
+      const { head } = arc;
+      if (arc.residual <= 0 || head.searchId === searchId || head.isOnSourceSide) continue;
+      head.searchId = searchId;
+      head.incomingArc = arc;
+      if (head.supply < 0) return head;
+      queue.push(head);
+    }
+  }
+  for (const node of queue) node.isOnSourceSide = true;
+  return null;
+}
+
+function augmentPath(source: FlowNode, sink: FlowNode): void {
+  let flow = Math.min(source.supply, -sink.supply);
+  for (let arc = sink.incomingArc; arc; arc = arc.reverse.head.incomingArc)
+    flow = Math.min(flow, arc.residual);
+  for (let arc = sink.incomingArc; arc; arc = arc.reverse.head.incomingArc) {
+    arc.residual -= flow;
+    arc.reverse.residual += flow;
+  }
+  source.supply -= flow;
+  sink.supply += flow;
+}
+
+/** Returns, for each node, whether it is in the set that maximizes its `gains` minus the capacity of the cut edges. */
+export function findMinimumCut(gains: readonly number[], edges: readonly CutEdge[]): boolean[] {
+  const nodes = gains.map((supply): FlowNode => ({
+    supply,
+    arcs: [],
+    incomingArc: null,
+    searchId: 0,
+    isOnSourceSide: false,
+  }));
+  for (const { first, second, capacity } of edges) {
+    const forward: FlowArc = { head: nodes[second], residual: capacity, reverse: null! };
+    forward.reverse = { head: nodes[first], residual: capacity, reverse: forward };
+    nodes[first].arcs.push(forward);
+    nodes[second].arcs.push(forward.reverse);
+  }
+  let searchId = 0;
+  for (const source of nodes) {
+    while (source.supply > 0 && !source.isOnSourceSide) {
+      const sink = findSink(source, ++searchId);
+      if (sink) augmentPath(source, sink);
+    }
+  }
+  return nodes.map(({ isOnSourceSide }) => isOnSourceSide);
+}
