@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 
 import { convertHexToRgb } from '../src/core/color/hex';
@@ -89,7 +89,11 @@ test.describe('with camera permission', () => {
       y: box.y + box.height / 2 + 60,
     }));
     const pickedColor = page.getByRole('checkbox', { name: 'Picked color' });
-    await dragFinger(page, [green, white], () => expectColors(pickedColor, [CAMERA_QUADRANT_COLORS[3]]));
+    await dragFinger(page, [green, white], async () => {
+      await expectColors(pickedColor, [CAMERA_QUADRANT_COLORS[3]]);
+      // Prevents a fling, which suppresses the next tap.
+      await page.waitForTimeout(150);
+    });
     await expect(pickedColor).toBeChecked();
 
     await page.getByRole('checkbox', { name: 'White balance' }).tap();

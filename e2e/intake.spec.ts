@@ -52,10 +52,9 @@ test('a camera photo is cropped, rotated and stored once on a double tap', async
   await tapButton(page, 'Retake');
   await tapButton(page, 'Capture photo');
   const { x, y, width, height } = (await page.getByRole('img', { name: 'Crop frame' }).boundingBox())!;
-  await dragFinger(page, [
-    { x: x + width, y: y + height },
-    { x: x + width / 2, y: y + height },
-  ]);
+  const cornerPath = [width, width / 2].map((offset) => ({ x: x + offset, y: y + height }));
+  // A finger that lifts at speed starts a fling in Chromium, which suppresses the next tap.
+  await dragFinger(page, cornerPath, () => page.waitForTimeout(150));
   await tapButton(page, 'Rotate');
   await getButton(page, 'Use photo').dblclick();
 

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { convertHexToRgb } from '../../src/core/color/hex';
 import { test as base } from './test';
 
-export const CAMERA_SIZE = { width: 640, height: 480 };
+const CAMERA_SIZE = { width: 640, height: 480 };
 /** Top-left, top-right, bottom-left, bottom-right. The last is a white sheet under warm light. */
 export const CAMERA_QUADRANT_COLORS = ['#C8502D', '#4A7C59', '#3A63B0', '#F0DCB4'];
 /** A 16-pixel square at the center alternates between these once a second. */
