@@ -39,6 +39,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    // The interface is in English, and mirrored views would not match touches or Skia's coordinates.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-camera',
       {
