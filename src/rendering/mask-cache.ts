@@ -58,7 +58,10 @@ export class MaskCache {
     for (const edit of edits) nodes.push(getChildNode(nodes[nodes.length - 1], edit));
     let appliedCount = nodes.length;
     while (appliedCount > 0 && !this.maskByKey.has(nodes[appliedCount - 1])) appliedCount--;
-    let mask = appliedCount > 0 ? this.findMask(nodes[appliedCount - 1]) : await this.loadUnchangedBase(base);
+    let mask =
+      appliedCount > 0
+        ? this.findMask(nodes[appliedCount - 1])
+        : await this.loadUnchangedBase({ base, edits });
     if (mask) appliedCount ||= 1;
 
     // A drag replaces the last edit repeatedly, so a prefix with several children is cached too.
@@ -89,18 +92,22 @@ export class MaskCache {
     this.collect(new Set());
   }
 
-  /** The file of a raster shape that is neither moved nor scaled, which equals its rasterization. */
-  private async loadUnchangedBase(base: MaskShape): Promise<RasterMask | null> {
+  /** The file of a raster shape that has not moved, where it can stand in for its rasterization. */
+  private async loadUnchangedBase({ base, edits }: RegionMask): Promise<RasterMask | null> {
     if (base.kind !== 'raster') return null;
     const file = await this.loadFile(base);
+    // Edits are applied to whole pixels, so they need a file that is not scaled.
     const pixelBounds = {
       x: Math.round(file.bounds.x),
       y: Math.round(file.bounds.y),
       ...getImageSize(file.image),
     };
-    const visibleBounds = intersectRectangles(base.bounds, createRectangleAtOrigin(this.photoSize));
-    const isUnchanged = (['x', 'y', 'width', 'height'] as const).every((key) =>
-      [file.bounds, base.bounds, visibleBounds].every((bounds) => bounds?.[key] === pixelBounds[key]),
+    const visibleBounds = intersectRectangles(
+      edits.length > 0 ? pixelBounds : file.bounds,
+      createRectangleAtOrigin(this.photoSize),
+    );
+    const isUnchanged = (['x', 'y', 'width', 'height'] as const).every(
+      (key) => base.bounds[key] === file.bounds[key] && base.bounds[key] === visibleBounds?.[key],
     );
     return isUnchanged ? file : null;
   }

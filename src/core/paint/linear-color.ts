@@ -35,7 +35,12 @@ export function getLuminance(color: LinearColor): number {
   return computeLuminance(color[0], color[1], color[2]);
 }
 
-export function setLuminance(color: LinearColor, luminance: number): LinearColor {
+/** True for a color of the photo that is at the sensor's limit in every channel. */
+export function isClipped(color: LinearColor): boolean {
+  return Math.min(color[0], color[1], color[2]) > 0.95;
+}
+
+function setLuminance(color: LinearColor, luminance: number): LinearColor {
   return scaleColor(color, luminance / getLuminance(color));
 }
 

@@ -6,32 +6,32 @@ export const MODEL_PARAMETERS = {
   /** The colorless reflectance that an eggshell finish adds to its pigment. */
   specularReflectance: 0.016,
   /** The reflectance of the lightest wall paint, in its strongest channel. */
-  maxAlbedo: 0.8,
+  maxAlbedo: 0.77,
   /** The illumination of a wall's lit part when the photo shows no white reference. */
   typicalIllumination: 0.5,
   /** The share of the white reference in the log albedo. `typicalIllumination` supplies the rest. */
-  whiteLevelWeight: 0.88,
+  whiteLevelWeight: 0.9,
   /** The quantile of the brightness ratios around a wall that counts as white. */
-  whiteQuantile: 0.7,
+  whiteQuantile: 0.685,
   /** The weight of a bright sample on a large object. Ceilings and doors are lit differently; trim is not. */
-  largeObjectWeight: 0.15,
+  largeObjectWeight: 0.24,
   /** The weight of a sample that is no brighter than the wall. */
-  dimSampleWeight: 0.6,
+  dimSampleWeight: 0.22,
   /** Above 1, because thin trim is blurred in the analyzed copy and baseboards lie in shade. */
-  whiteRatioExponent: 1.07,
+  whiteRatioExponent: 1.04,
   /** The share of the white reference's tint that is attributed to the light. */
-  whiteTintWeight: 0.4,
+  whiteTintWeight: 0.3,
   /** The share of a near-neutral wall's own tint that is attributed to the light. */
-  wallTintWeight: 0.35,
+  wallTintWeight: 0.28,
   /** The same share for any wall in a room, which colors its own light. */
-  bounceTintWeight: 0.03,
+  bounceTintWeight: 0.02,
   /** The fraction of the light leaving a wall that returns to it. */
-  indoorBounce: 0.65,
-  outdoorBounce: 0.1,
+  indoorBounce: 0.67,
+  outdoorBounce: 0.15,
   /** 0 when bounced light has the same shadows as direct light, 1 when it has none. */
-  bounceUniformity: 0.4,
+  bounceUniformity: 0.35,
   /** How quickly the local tint of the light is discounted as the old paint's log chroma grows. */
-  tintFalloff: 2,
+  tintFalloff: 1.85,
   /** The share of a black wall's log contrast that is sheen rather than shading. */
-  sheenContrast: 0.6,
+  sheenContrast: 0.53,
 };

@@ -1,10 +1,10 @@
 import { clampValue } from '../clamp';
+import type { Point } from '../geometry/types';
 import { CELL_EDGE, getPixelColor, type Cell, type CellGrid } from './cell-grid';
-import { BLACK_LEVEL, convertLinearToLog, getLuminance } from './linear-color';
+import { BLACK_LEVEL, convertLinearToLog, getLuminance, isClipped } from './linear-color';
 import { MODEL_PARAMETERS } from './model-parameters';
 import type { PhotoAnalysis } from './photo-analysis';
 import type { Surface } from './surfaces';
-import type { Point } from '../geometry/types';
 
 const DIRECTIONS: readonly Point[] = [
   { x: 1, y: 0 },
@@ -16,13 +16,11 @@ const DIRECTIONS: readonly Point[] = [
 const RAY_LENGTH = 12;
 /** Per pixel along a ray: nearer objects share more of the wall's light. */
 const DISTANCE_PENALTY = 0.014;
-/** Rays start from segments of at least this size. */
-const MIN_SOURCE_CELL_COUNT = 30;
+
 const LARGE_OBJECT_CELL_COUNT = 60;
 /** Ratios of the weakest to the strongest channel, between which a color becomes a candidate for white. */
 const NEUTRALITY_RANGE = { colored: 0.55, neutral: 0.75 };
-/** Linear. In a room, anything brighter is a window or a lamp. */
-const CLIPPED_LEVEL = 0.95;
+
 /** A smaller log ratio is within the variation of the wall itself. */
 const MIN_BRIGHTER_LOG_RATIO = 0.1;
 /** Samples within this distance of `whiteQuantile` are averaged. */
@@ -70,11 +68,12 @@ function sampleRay(analysis: PhotoAnalysis, surface: Surface, cell: Cell, direct
   const isThin = luminance > 1.2 * getLuminance(grid.cells[hitIndex].color);
   const isLargeObject = !isThin && (segmentByCell[hitIndex]?.cells.length ?? 0) >= LARGE_OBJECT_CELL_COUNT;
   const isCeilingOrSky = surfaceByCell[hitIndex] !== surface && surfaceByCell[hitIndex]?.outline.topRow === 0;
-  const weakestChannel = Math.min(color[0], color[1], color[2]);
-  const neutrality = weakestChannel / Math.max(color[0], color[1], color[2], BLACK_LEVEL);
+  const neutrality =
+    Math.min(color[0], color[1], color[2]) / Math.max(color[0], color[1], color[2], BLACK_LEVEL);
   const { colored, neutral } = NEUTRALITY_RANGE;
   let confidence = clampValue((neutrality - colored) / (neutral - colored), 0, 1);
-  if (weakestChannel > CLIPPED_LEVEL) confidence *= outdoorLikelihood;
+  // In a room, a clipped pixel is a window or a lamp.
+  if (isClipped(color)) confidence *= outdoorLikelihood;
   if (isLargeObject) confidence *= MODEL_PARAMETERS.largeObjectWeight;
   if (isCeilingOrSky) confidence *= MODEL_PARAMETERS.largeObjectWeight;
   if (logRatio < MIN_BRIGHTER_LOG_RATIO) confidence *= MODEL_PARAMETERS.dimSampleWeight;
@@ -90,16 +89,11 @@ function sampleRay(analysis: PhotoAnalysis, surface: Surface, cell: Cell, direct
 
 /** Casts a ray outward from each border cell of the segments of `surface`. */
 function sampleSurroundings(analysis: PhotoAnalysis, surface: Surface): WhiteReference[] {
-  const { grid, surfaceByCell, segmentByCell } = analysis;
+  const { grid, segmentByCell } = analysis;
   const mainIndices = new Set(surface.cells.map(({ index }) => index));
-  const otherCells = grid.cells.filter(
-    ({ index }) =>
-      surfaceByCell[index] === surface &&
-      !mainIndices.has(index) &&
-      segmentByCell[index]!.cells.length >= MIN_SOURCE_CELL_COUNT,
-  );
+
   const samples: WhiteReference[] = [];
-  for (const cell of [...surface.cells, ...otherCells]) {
+  for (const cell of [...surface.cells, ...surface.sideCells]) {
     const segment = segmentByCell[cell.index];
     for (const direction of DIRECTIONS) {
       const column = cell.column + direction.x;

@@ -1,11 +1,20 @@
 import { clampValue } from '../clamp';
 import type { Cell, CellGrid } from './cell-grid';
 import { getLuminance } from './linear-color';
+import { DIFFUSE_LIGHT_LIMITS, SUNLIGHT_LIMITS, type ShadeLimits } from './paint-distance';
 
 /** Shares of the photo. House plants stay below the first. */
 const VEGETATION_SHARES = { indoor: 0.05, outdoor: 0.12 };
 /** The least log difference between adjacent cells of foliage. A green wall is smoother. */
 const MIN_FOLIAGE_STEP = 0.2;
+
+/** Where a photo was taken. */
+export interface Environment {
+  readonly isSunny: boolean;
+  /** From 0 for a room to 1 for a facade. */
+  readonly outdoorLikelihood: number;
+  readonly shadeLimits: ShadeLimits;
+}
 
 /** `position` ranges from 0 at the top to below 1 at the bottom. */
 function getRow({ cells, width, height }: CellGrid, position: number): Cell[] {
@@ -18,7 +27,7 @@ function isSkyBlue({ color, logColor }: Cell): boolean {
 }
 
 /** True when bright blue fills much of the top row and, unlike a blue wall, does not continue downward. */
-export function hasClearSky(grid: CellGrid): boolean {
+function hasClearSky(grid: CellGrid): boolean {
   const skyCount = getRow(grid, 0).filter(isSkyBlue).length;
   const lowBlueCount = getRow(grid, 0.6).filter(({ logColor }) => logColor.warmth < -0.8).length;
   return skyCount >= grid.width / 4 && lowBlueCount < skyCount / 2;
@@ -35,9 +44,8 @@ function isLeafGreen({ color, logColor }: Cell): boolean {
   return logColor.magenta < -0.3 && logColor.warmth > 0 && color[1] > color[0];
 }
 
-/** From 0 for a room to 1 for a facade, judged by sky, lawn and foliage. */
-export function estimateOutdoorLikelihood(grid: CellGrid): number {
-  if (hasClearSky(grid) || hasOvercastSky(grid)) return 1;
+/** From 0 for house plants at most to 1 for a lawn or trees. */
+function scoreVegetation(grid: CellGrid): number {
   const { cells, height } = grid;
   let vegetationCount = 0;
   for (const { index, row, logColor } of cells.filter(isLeafGreen)) {
@@ -48,4 +56,13 @@ export function estimateOutdoorLikelihood(grid: CellGrid): number {
   }
   const { indoor, outdoor } = VEGETATION_SHARES;
   return clampValue((vegetationCount / cells.length - indoor) / (outdoor - indoor), 0, 1);
+}
+
+export function detectEnvironment(grid: CellGrid): Environment {
+  const isSunny = hasClearSky(grid);
+  return {
+    isSunny,
+    outdoorLikelihood: isSunny || hasOvercastSky(grid) ? 1 : scoreVegetation(grid),
+    shadeLimits: isSunny ? SUNLIGHT_LIMITS : DIFFUSE_LIGHT_LIMITS,
+  };
 }

@@ -1,0 +1,84 @@
+import { calibrateAlbedo, estimateAlbedo, type WhiteSample } from './albedo';
+import {
+  BLACK_LEVEL,
+  createColor,
+  getLuminance,
+  getWeightedMeanColor,
+  type LinearColor,
+} from './linear-color';
+import { MODEL_PARAMETERS } from './model-parameters';
+import { measurePaintDistance } from './paint-distance';
+import type { PhotoAnalysis } from './photo-analysis';
+import type { Surface } from './surfaces';
+
+/** The paint distance at which another wall has half its weight. */
+const POOLING_DISTANCE = 1.4;
+/** The log depth of shade for a neutral color. Any deeper, and a charcoal wall would pool with a white door. */
+const POOLING_DEPTH = 1;
+/** The weight of a surface that is not a wall by its shape, such as the part of one below a table. */
+const FRAGMENT_WEIGHT = 0.3;
+/** Walls that fill this share of the photo enclose the room. */
+const ENCLOSING_EXTENT = 0.17;
+
+/** The exchange of light between walls. */
+export interface Interreflection {
+  /** The fraction of the light leaving a wall that returns to it. */
+  readonly bounce: number;
+  /** The mean albedo of the walls before painting. */
+  readonly roomAlbedo: LinearColor;
+}
+
+function getOwnAlbedo(
+  analysis: PhotoAnalysis,
+  surface: Surface,
+  whiteSample: WhiteSample | null,
+): LinearColor {
+  if (whiteSample) return calibrateAlbedo(surface, whiteSample);
+  const { albedoCache } = analysis;
+  if (!albedoCache.has(surface)) albedoCache.set(surface, estimateAlbedo(analysis, surface));
+  return albedoCache.get(surface)!;
+}
+
+/** The geometric mean of the estimates for `surface` and for the walls that seem to share its paint. */
+export function poolAlbedo(
+  analysis: PhotoAnalysis,
+  surface: Surface,
+  whiteSample: WhiteSample | null,
+): LinearColor {
+  const members = [...new Set([surface, ...analysis.walls])];
+  const weights = members.map((member) => {
+    const chromas = [surface, member].map(({ logColor }) => Math.hypot(logColor.warmth, logColor.magenta));
+    const limits = { ...analysis.shadeLimits, maxDepth: POOLING_DEPTH * (1 + Math.min(1, ...chromas)) };
+    const affinity =
+      1 / (1 + (measurePaintDistance(surface.logColor, member.logColor, limits) / POOLING_DISTANCE) ** 16);
+    // A wall in shade, such as the one around a window, gives the less reliable estimate.
+    const reliability = member.cells.length * Math.sqrt(getLuminance(member.color) + BLACK_LEVEL);
+    return affinity * reliability * (analysis.walls.includes(member) ? 1 : FRAGMENT_WEIGHT);
+  });
+  const albedos = members.map((member) => getOwnAlbedo(analysis, member, whiteSample));
+  const logAlbedos = albedos.map((albedo) => createColor((channel) => Math.log(albedo[channel])));
+  const meanLogAlbedo = getWeightedMeanColor(logAlbedos, weights);
+  return createColor((channel) => Math.exp(meanLogAlbedo[channel]));
+}
+
+/**
+ * Derives interreflection from the extent of the photo's walls, never from a mask's area.
+ * `defaultAlbedo` applies when the photo shows no clear wall.
+ */
+export function estimateInterreflection(
+  analysis: PhotoAnalysis,
+  defaultAlbedo: LinearColor,
+  whiteSample: WhiteSample | null,
+): Interreflection {
+  const { walls, grid, outdoorLikelihood } = analysis;
+  const { indoorBounce, outdoorBounce } = MODEL_PARAMETERS;
+  const extent = walls.reduce((sum, { cells }) => sum + cells.length, 0) / grid.cells.length;
+  const enclosure = Math.min(1, extent / ENCLOSING_EXTENT) * (1 - outdoorLikelihood);
+  const albedos = walls.map((wall) => poolAlbedo(analysis, wall, whiteSample));
+  // A dark wall among light ones is usually an accent wall, so the unseen walls are the light ones.
+  const weights = walls.map(({ cells }, index) => cells.length * Math.cbrt(getLuminance(albedos[index])));
+  return {
+    bounce: outdoorBounce + (indoorBounce - outdoorBounce) * enclosure,
+    roomAlbedo: walls.length > 0 ? getWeightedMeanColor(albedos, weights) : defaultAlbedo,
+  };
+}
