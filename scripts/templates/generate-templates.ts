@@ -52,7 +52,7 @@ async function generateTemplates(): Promise<void> {
     const startTime = performance.now();
     const template = describeTemplate(scene, options);
     const passes = await renderPasses(scene, options);
-    const gains = measureGains(passes.radiance, passes.coverages[0], scene.paints[0].colorHex);
+    const gains = measureGains(passes, scene);
     await writeImages(template, passes, gains, outputDirectory);
     await updateManifest(template, sceneIds, outputDirectory);
     const seconds = Math.round((performance.now() - startTime) / 1000);

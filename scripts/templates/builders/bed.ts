@@ -31,7 +31,7 @@ export function createBed({ wood, headboard, shams, blanket }: BedMaterials): Ob
     createBox(COTTON, [-0.79, 0.79], [0.28, 0.55], [0.1, 2.09], 0.08),
     createBedcover(COTTON, { ...mattress, z: [0.78, 2.4], overhang: 0.38, lift: 0, thickness: 0.025 }),
     createBedcover(COTTON, { ...mattress, z: [0.7, 1.12], overhang: 0.35, lift: 0.022, thickness: 0.045 }),
-    createBedcover(blanket, { ...mattress, z: [1.38, 1.98], overhang: 0.47, lift: 0.04, thickness: 0.01 }),
+    createBedcover(blanket, { ...mattress, z: [1.38, 1.98], overhang: 0.47, lift: 0.03, thickness: 0.018 }),
     [-1, 1].flatMap((side) => [
       setPose(createPillow(COTTON, [0.78, 0.54, 0.22]), [side * 0.4, 0.79, 0.25], [-17, 0, side]),
       setPose(createPillow(shams, [0.62, 0.48, 0.2]), [side * 0.35, 0.76, 0.43], [-24, side * -4, -side]),

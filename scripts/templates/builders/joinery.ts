@@ -20,7 +20,7 @@ export function createGlazing({ x, y }: Opening, z: number): Object3D {
     createSurface(GLASS, [10, 10], [1, 1], (u, v) => [
       x[0] + u * width,
       y[0] + v * height,
-      z + 0.002 * sampleNoise(u * 2, v * 3, seed),
+      z + 0.0012 * sampleNoise(u * 2, v * 3, seed),
     ]),
     [0, 1].map((side) =>
       createSurface(CURTAIN_LINING, [60, 6], [1, 1], (u, v) => [

@@ -25,7 +25,7 @@ export interface GroundArea {
 }
 
 function createGrassPatch(colorHexes: LeafStyle['colorHexes']): Object3D {
-  const blades = createArray(130, () => {
+  const blades = createArray(210, () => {
     const tuft = new Vector3(sampleJitter(PATCH_SIZE / 2), sampleJitter(0.012), sampleJitter(PATCH_SIZE / 2));
     const lean = sampleDirection().multiplyScalar(0.5).add(getUpVector(1.4));
     return createArray(10, () => ({
@@ -34,7 +34,7 @@ function createGrassPatch(colorHexes: LeafStyle['colorHexes']): Object3D {
       facing: sampleDirection(),
     }));
   }).flat();
-  return createLeaves({ length: 0.07, width: 0.008, colorHexes, droop: 0.2 }, blades);
+  return createLeaves({ length: 0.06, width: 0.0055, colorHexes, droop: 0.2 }, blades);
 }
 
 /** Turf to the horizon, with grass blades in `area` and bare soil in `clearings`. */

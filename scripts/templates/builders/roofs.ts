@@ -8,12 +8,12 @@ import type { Material, Pair } from '../modeling/types';
 import { type Bond, createCourses } from './tiling';
 
 const SHINGLE_BOND: Bond = {
-  unitSize: [0.3, 0.19],
+  unitSize: [0.22, 0.18],
   thickness: 0.022,
-  jointWidth: 0.008,
+  jointWidth: 0.012,
   stagger: 'random',
   edgeRadius: 0,
-  unevenness: 0.025,
+  unevenness: 0.04,
   lapAngle: 0.13,
 };
 const GUTTER_PROFILE: Pair[] = [
@@ -29,7 +29,13 @@ const GUTTER_PROFILE: Pair[] = [
 const DECK_THICKNESS = 0.12;
 
 export function createShingles(colorHex: string): Material {
-  return { colorHex, texture: GRANULES, roughness: 0.85, specular: 0.2, shadeVariation: 0.45 };
+  return {
+    colorHex,
+    texture: { ...GRANULES, sizeMeters: 0.6, followsGrain: true },
+    roughness: 0.85,
+    specular: 0.2,
+    shadeVariation: 0.45,
+  };
 }
 
 interface RoofStyle {

@@ -25,7 +25,7 @@ function scatterOnSphere(center: Vector3, radius: number, leafCount: number, rou
   });
 }
 
-export function createBoxwood(radius: number, colorHexes: ColorRange = ['#456635', '#8CA850']): Object3D {
+export function createBoxwood(radius: number, colorHexes: ColorRange = ['#4B693D', '#8FA75A']): Object3D {
   const center = getUpVector(radius * 0.75);
   return createGroup(
     createEllipsoid(SHRUB_INTERIOR, center.toArray(), [radius * 0.72, radius * 0.72, radius * 0.72]),
@@ -39,12 +39,19 @@ export function createBoxwood(radius: number, colorHexes: ColorRange = ['#456635
 /** A leafy shrub with round flower heads: large for a hydrangea, small for a rose. */
 export function createFloweringShrub(radius: number, flowerRadius: number, colorHexes: ColorRange): Object3D {
   const center = getUpVector(radius * 0.65);
-  const flowerSites = scatterOnSphere(center, radius * 1.12, Math.round((9 * radius) / flowerRadius), 0.2);
+  const leafLength = 0.025 + flowerRadius * 0.75;
+  const flowerSites = scatterOnSphere(center, radius * 1.12, Math.round((11 * radius) / flowerRadius), 0.2);
   return createGroup(
     createEllipsoid(SHRUB_INTERIOR, center.toArray(), [radius * 0.6, radius * 0.6, radius * 0.6]),
     createLeaves(
-      { length: 0.1, width: 0.07, colorHexes: ['#446838', '#82A450'] },
-      scatterOnSphere(center, radius, Math.round(9000 * radius ** 2), 0.3),
+      {
+        length: leafLength,
+        width: leafLength * 0.62,
+        colorHexes: ['#4A693F', '#87A35A'],
+        segmentCount: 5,
+        droop: 0.25,
+      },
+      scatterOnSphere(center, radius, Math.round(85 * (radius / leafLength) ** 2), 0.3),
     ),
     createFlowerHeads(
       flowerSites.filter(({ base }) => base.y > radius * 0.4),
@@ -56,16 +63,16 @@ export function createFloweringShrub(radius: number, flowerRadius: number, color
 
 function createFlowerHeads(sites: readonly Leaf[], radius: number, colorHexes: ColorRange): Object3D {
   const petals = sites.flatMap(({ base }) =>
-    scatterOnSphere(base, radius * sampleRange(0.6, 1), Math.round(radius * 1700), 0.1),
+    scatterOnSphere(base, radius * sampleRange(0.6, 1), Math.round(radius * 2200), 0.1),
   );
-  return createLeaves({ length: 0.036, width: 0.036, colorHexes }, petals);
+  return createLeaves({ length: 0.026, width: 0.026, colorHexes, segmentCount: 3 }, petals);
 }
 
 function scatterFromTuft(count: number, spread: number): Leaf[] {
   return createArray(count, () => {
     const lean = sampleDirection().setY(0).multiplyScalar(sampleRange(0.2, 1));
     return {
-      base: lean.clone().multiplyScalar(0.1),
+      base: lean.clone().multiplyScalar(0.14),
       direction: lean.multiplyScalar(spread).add(getUpVector()).normalize(),
     };
   });
@@ -73,11 +80,11 @@ function scatterFromTuft(count: number, spread: number): Leaf[] {
 
 export function createOrnamentalGrass(
   height: number,
-  colorHexes: ColorRange = ['#6F8A45', '#CDC486'],
+  colorHexes: ColorRange = ['#7F9858', '#DAD3A0'],
 ): Object3D {
   return createLeaves(
-    { length: height * 1.7, width: 0.011, colorHexes, segmentCount: 8, droop: 0.48 },
-    scatterFromTuft(900, 0.6),
+    { length: height * 1.7, width: 0.007, colorHexes, segmentCount: 8, droop: 0.48 },
+    scatterFromTuft(1400, 0.85),
   );
 }
 
@@ -92,8 +99,8 @@ export function createFlowerSpikes(height: number, colorHexes: ColorRange): Obje
   });
   return createGroup(
     createLeaves(
-      { length: height * 0.78, width: 0.013, colorHexes: ['#66825A', '#A3B68C'], droop: 0.15 },
-      scatterFromTuft(1500, 2.4),
+      { length: height * 0.78, width: 0.008, colorHexes: ['#748C66', '#B0BF9A'], droop: 0.15 },
+      scatterFromTuft(2200, 2),
     ),
     createLeaves({ length: 0.024, width: 0.017, colorHexes }, florets),
   );
@@ -126,7 +133,10 @@ export function createGarland(path: readonly Triple[], radius: number, colorHexe
       ),
     );
   return createGroup(
-    createLeaves({ length: 0.065, width: 0.045, colorHexes: ['#35592B', '#7A9C44'], droop: 0.3 }, leaves),
+    createLeaves(
+      { length: 0.06, width: 0.038, colorHexes: ['#45653A', '#87A356'], segmentCount: 3, droop: 0.3 },
+      leaves,
+    ),
     createFlowerHeads(
       leaves.filter((_, index) => index % 22 === 0),
       0.03,

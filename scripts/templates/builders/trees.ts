@@ -49,11 +49,12 @@ export function createBranchingPlant(style: BranchStyle, tip: Triple, trunkRadiu
       const direction = tangent.addScaledVector(outward, index === count ? 0.3 : 1.9 - 1.1 * (index / count));
       if (isTwig) {
         leaves.push({
-          base: base.addScaledVector(sampleDirection(), sampleRange(0, style.leafScatter)),
+          base: base.addScaledVector(sampleDirection(), style.leafScatter * Math.sqrt(sampleRange(0, 1))),
           direction,
         });
       } else {
-        const childLength = length * style.childLengthRatio * sampleRange(0.75, 1.15);
+        const childLength =
+          length * style.childLengthRatio * (index === count ? 0.75 : sampleRange(0.8, 1.2));
         growBranch(base, direction.setLength(childLength), radius * 0.42, generation + 1);
       }
     }
@@ -63,21 +64,21 @@ export function createBranchingPlant(style: BranchStyle, tip: Triple, trunkRadiu
 }
 
 /** A broadleaf tree about 9 m high. */
-export function createShadeTree(colorHexes: LeafStyle['colorHexes'] = ['#62863F', '#B0C262']): Object3D {
+export function createShadeTree(colorHexes: LeafStyle['colorHexes'] = ['#68874C', '#ADBC70']): Object3D {
   const style: BranchStyle = {
-    childCounts: [11, 7, 6],
+    childCounts: [12, 8, 7],
     bareFraction: 0.4,
     childLengthRatio: 0.5,
-    leavesPerTwig: 130,
-    leafScatter: 0.33,
-    leafStyle: { length: 0.13, width: 0.085, colorHexes, droop: 0.6 },
+    leavesPerTwig: 200,
+    leafScatter: 0.22,
+    leafStyle: { length: 0.09, width: 0.056, colorHexes, droop: 0.25 },
   };
   return createBranchingPlant(style, [0, 4.8, 0], 0.19);
 }
 
 /** Trees of two species at `sites`, each [x, z, scale]. */
 export function createGrove(sites: readonly Triple[]): Object3D {
-  const prototypes = [createShadeTree(), createShadeTree(['#537746', '#8FAC62'])];
+  const prototypes = [createShadeTree(), createShadeTree(['#5A7850', '#94AA6E'])];
   return createGroup(
     sites.map(([x, z, scale], index) =>
       setPose(createInstance(prototypes[index % 2]), [x, -scale, z], sampleRange(0, 360), scale),

@@ -9,7 +9,7 @@ function createArtwork(name: string, paperHex: string, ...elements: string[]): T
     1,
     drawBackground(paperHex),
     ...elements,
-    drawNoise([7, 12], 5, [0.92, 0.99, 1]),
+    drawNoise([7, 12], 5, [0.965, 0.99, 1]),
   );
   // Displacement leaves gaps along the border.
   return {

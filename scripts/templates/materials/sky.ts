@@ -30,7 +30,7 @@ function createSkyImage(): Sharp {
       const azimuth = (column / WIDTH) * 2 * Math.PI;
       const density = getCloudDensity(cloudDistance * Math.cos(azimuth), cloudDistance * Math.sin(azimuth));
       color
-        .lerpColors(HORIZON_COLOR, ZENITH_COLOR, 1 - Math.exp(-2.4 * elevation))
+        .lerpColors(HORIZON_COLOR, ZENITH_COLOR, 1 - Math.exp(-3.6 * elevation ** 1.5))
         .lerp(CLOUD_COLOR, 0.92 * MathUtils.smoothstep(density, 0.02, 0.5))
         .lerp(CLOUD_SHADOW_COLOR, MathUtils.smoothstep(density, 0.36, 0.8))
         .convertLinearToSRGB()

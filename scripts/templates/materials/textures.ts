@@ -72,7 +72,7 @@ export const GRANULES = createSvgTexture('granules', 1.6, drawNoise([60, 60], 3,
 /** Nearly white, so that a paint keeps its nominal albedo. */
 export const STUCCO = createSvgTexture(
   'stucco',
-  3,
+  1.9,
   drawNoise([4, 4], 4, [0.975, 1, 1]),
   drawNoise([120, 120], 2, [0.93, 1, 1]),
 );

@@ -80,6 +80,8 @@ export interface Lighting {
   readonly ambientRadiance: number;
   /** Scales the sky image that the camera and reflections see. */
   readonly skyRadiance: number;
+  /** The metered surface's median brightness as a multiple of its albedo. */
+  readonly exposure: number;
   readonly areaLights: readonly AreaLight[];
 }
 

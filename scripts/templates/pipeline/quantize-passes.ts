@@ -1,21 +1,25 @@
 import { Color } from 'three';
 
-/** The percentile of the metered surface that is exposed to show exactly its albedo. */
-const METERING_PERCENTILE = 0.45;
+import type { TemplateScene } from '../modeling/types';
+import type { RenderPasses } from './render-passes';
+
 /** Linear values between these two are encoded unchanged, so that repainting recovers the true shading. */
 const TOE_END = 0.22;
 const SHOULDER_START = 0.72;
 /** The slope at black. Below 1, it deepens shadows as a camera's tone curve does. */
 const TOE_SLOPE = 0.62;
 
-/** Per-channel gains (exposure and white balance) under which a surface shows `albedoHex`. */
-export function measureGains(radiance: Float32Array, coverage: Float32Array, albedoHex: string): number[] {
-  return new Color(albedoHex).toArray().map((albedo, channel) => {
+/** Per-channel gains (exposure and white balance) under which the scene's first paint shows its albedo. */
+export function measureGains(
+  { radiance, coverages: [coverage] }: RenderPasses,
+  scene: TemplateScene,
+): number[] {
+  return new Color(scene.paints[0].colorHex).toArray().map((albedo, channel) => {
     const values = coverage
       .map((_, pixel) => radiance[pixel * 3 + channel])
       .filter((_, pixel) => coverage[pixel] > 0.99)
       .sort();
-    return albedo / values[Math.floor(values.length * METERING_PERCENTILE)];
+    return (albedo * scene.lighting.exposure) / values[Math.floor(values.length / 2)];
   });
 }
 

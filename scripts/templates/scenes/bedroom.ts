@@ -111,6 +111,6 @@ export const BEDROOM: TemplateScene = {
     setPose(createDressedBench(), [BED_X, 0.012, 2.52]),
     setPose(createFramedArt(BOTANICAL_PRINT, OAK, [0.5, 0.66], 0.055), [BED_X - 0.3, 1.93, 0]),
     setPose(createFramedArt(ABSTRACT_PRINT, OAK, [0.5, 0.66], 0.055), [BED_X + 0.3, 1.93, 0]),
-    setPose(createPaperLantern(0.3, 0.36), [BED_X, HEIGHT, 1.65]),
+    setPose(createPaperLantern(0.3, 0.46), [BED_X, HEIGHT, 1.65]),
   ],
 };

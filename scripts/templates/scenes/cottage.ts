@@ -186,10 +186,10 @@ function createWing(): Object3D {
 }
 
 function createGarden(): Object3D {
-  const hydrangea = createFloweringShrub(0.5, 0.095, ['#8FA3D6', '#D3D3EE']);
+  const hydrangea = createFloweringShrub(0.5, 0.095, ['#9CABCC', '#DCDCEA']);
   const rose = createFloweringShrub(0.42, 0.04, PINK_PETALS);
   const daisies = createFloweringShrub(0.3, 0.028, ['#F3E3A0', '#FFFFFF']);
-  const lavender = createFlowerSpikes(0.55, ['#8277B0', '#BBAED6']);
+  const lavender = createFlowerSpikes(0.55, ['#877DA6', '#BFB3CE']);
   const fenceZ = 4.4;
   return createGroup(
     createLawn({ x: [-9, 8], z: [-4, 11] }, [
@@ -199,7 +199,7 @@ function createGarden(): Object3D {
     ]),
     setPose(
       createPaving(
-        { ...createStone('#A98570'), shadeVariation: 0.45 },
+        { ...createStone('#A88A70'), shadeVariation: 0.45 },
         createMatte('#77705C'),
         BRICK_BOND,
         PATH.x,
@@ -222,14 +222,15 @@ function createGarden(): Object3D {
     createPlantRow(daisies, [-2.8, 5.3], [-0.4, 5.3], 3),
     createPlantRow(daisies, [4, 5.35], [5.9, 5.35], 3),
     createHedgerow([-18, -2], [-3, -10]),
+    createHedgerow([-18, 22], [6, 24]),
     createGrove([
       [-8, -5, 1.25],
       [3, -14, 1.65],
       [-13, -15, 1.4],
       [-5, -20, 1.6],
       [-12, 22, 1.4],
-      [-3, 28, 1.4],
-      [11.5, 18, 0.85],
+      [-1, 30, 1.2],
+      [9.5, 16.5, 0.85],
     ]),
   );
 }

@@ -8,6 +8,7 @@ export function createOutdoorLighting(sunDirection: Triple): Lighting {
     sunDiameterDegrees: 0.9,
     ambientRadiance: 0.88,
     skyRadiance: 0.86,
+    exposure: 1.12,
     areaLights: [],
   };
 }
@@ -20,6 +21,7 @@ export function createIndoorLighting(sunDirection: Triple, areaLights: readonly 
     sunDiameterDegrees: 1.4,
     ambientRadiance: 2.8,
     skyRadiance: 1.5,
+    exposure: 1,
     areaLights,
   };
 }

@@ -35,7 +35,7 @@ const [UPPER_Z, TOWER_Z] = [1, 0.5];
 const DEPTH = 7;
 
 function createStucco(regionName: string, colorHex: string, plane: Plane): Paint {
-  return { ...createPaint(regionName, colorHex, plane), texture: STUCCO, bumpMeters: 0.02 };
+  return { ...createPaint(regionName, colorHex, plane), texture: STUCCO, bumpMeters: 0.008 };
 }
 
 const UPPER_WALL = createStucco(
@@ -67,7 +67,7 @@ const FRONT_DOOR = createPaint(
 
 const CEDAR: Material = { ...createWood('#BC8A58'), shadeVariation: 0.35, roughness: 0.6 };
 const CONCRETE: Material = { ...createMatte('#FFFBF2'), texture: getAppTexture('concrete-smooth') };
-const GRAVEL: Material = { ...createMatte('#B3AA9B'), texture: GRANULES };
+const GRAVEL: Material = { ...createMatte('#A9A28F'), texture: { ...GRANULES, sizeMeters: 0.9 } };
 const LEDGESTONE_BOND: Bond = {
   unitSize: [0.45, 0.075],
   thickness: 0.05,
@@ -189,7 +189,7 @@ function createGarden(): Object3D {
     createArray(10, (index) =>
       createBox(CONCRETE, createRange(0.4 - index * 1.1, 0.94), [0, 0.07], [4.6, 6.16], 0.01),
     ),
-    createPlantRow(createFlowerSpikes(0.55, ['#8277B0', '#BBAED6']), [-2.6, 7.6], [0.4, 7.1], 5),
+    createPlantRow(createFlowerSpikes(0.55, ['#877DA6', '#BFB3CE']), [-2.6, 7.6], [0.4, 7.1], 5),
     createPlantRow(createOrnamentalGrass(0.5), [-2.9, 8.5], [-1.5, 8.3], 3),
     setPose(createCourses(stone, LEDGESTONE_BOND, [-4.2, 0.3], [0, 0.5]), [0, 0, 2.4]),
     createBox(stone, [-4.2, 0.3], [0, 0.5], [2.15, 2.42]),
@@ -207,7 +207,7 @@ function createGarden(): Object3D {
       [19, -9, 1.4],
       [3, -22, 1.5],
       [1.5, 17.5, 0.8],
-      [-5, -26, 1.1],
+      [-5, -26, 0.9],
       [13, 42, 1.5],
       [24, 38, 1.5],
       [-18, -20, 1.4],

@@ -202,7 +202,7 @@ export const TOWNHOUSE: TemplateScene = {
   kind: 'exterior',
   paints: [UPPER_WALL, LOWER_WALL, TRIM, CORNICE, FRONT_DOOR],
   camera: { position: [4.6, 1.7, 14.6], yawDegrees: 17.3, focalLength: 42, verticalShift: 0.29 },
-  lighting: createOutdoorLighting([0.7, 0.5, 0.55]),
+  lighting: createOutdoorLighting([0.64, 0.48, 0.62]),
   createObjects: () => [
     createFacade(),
     setPose(createNeighbor(getAppTexture('brick-red'), '#4A4642', 9.3), [WIDTH, 0, -0.06]),

@@ -206,7 +206,7 @@ function createPorch(): Object3D {
 
 function createGarden(): Object3D {
   const hydrangea = createFloweringShrub(0.58, 0.1, ['#DDE3C4', '#FAF6EE']);
-  const lavender = createFlowerSpikes(0.55, ['#8277B0', '#BBAED6']);
+  const lavender = createFlowerSpikes(0.55, ['#877DA6', '#BFB3CE']);
   const boxwood = createBoxwood(0.5);
   return createGroup(
     createLawn({ x: [-9, 11], z: [-9, 13] }, [
@@ -216,7 +216,7 @@ function createGarden(): Object3D {
       { x: [7, 9], z: [7.5, 9.5] },
     ]),
     setPose(
-      createPaving(createStone('#BDB6A9'), createMatte('#5C5748'), PAVER_BOND, WALKWAY.x, WALKWAY.z),
+      createPaving(createStone('#BDB4A0'), createMatte('#5C5748'), PAVER_BOND, WALKWAY.x, WALKWAY.z),
       [0, 0.04, 0],
     ),
     createPlantRow(hydrangea, [-3.6, 2.4], [-0.5, 2.4], 4),
@@ -228,6 +228,7 @@ function createGarden(): Object3D {
     createPlantRow(createFloweringShrub(0.42, 0.04, ['#E39AA8', '#F8DADD']), [7.5, 8.6], [8.2, 8.3], 2),
     createHedgerow([-24, -2], [-6, -12]),
     createHedgerow([-4, -17], [14, -14]),
+    createHedgerow([-26, 22], [-6, 28]),
     createGrove([
       [-9.5, -4, 1.15],
       [6.5, -15, 1.35],
