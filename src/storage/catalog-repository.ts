@@ -1,21 +1,14 @@
-import { z } from 'zod';
-
 import type { PaintColor } from '../core/color/types';
 import { MAX_NAME_LENGTH } from '../core/design/defaults';
 import { LibraryError } from '../core/library/library-error';
 import { MAX_CATALOG_COLOR_COUNT } from '../core/library/limits';
 import { validateName } from '../core/library/names';
 import type { ColorCatalog } from '../core/library/types';
-import { type DataFileType, decodeDataFile, encodeDataFile } from './data-file';
+import { decodeDataFile, encodeDataFile } from './data-file';
 import type { Database } from './database';
-import { idSchema, paintColorSchema } from './field-schemas';
+import { idSchema } from './field-schemas';
+import { CATALOG_FILE, CATALOG_FILE_NAME } from './store-schema';
 import type { LiveList } from './tables';
-
-export const CATALOG_FILE: DataFileType<PaintColor[]> = {
-  kind: 'catalog',
-  schema: z.array(paintColorSchema).max(MAX_CATALOG_COLOR_COUNT),
-};
-export const CATALOG_FILE_NAME = 'colors.json';
 
 export interface CatalogRepository {
   /** Imported catalogs, last imported first. */

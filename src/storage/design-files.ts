@@ -4,12 +4,11 @@ import type { Design } from '../core/design/types';
 import { listImagePaths, listUserTextureIds } from '../core/library/design-references';
 import { LibraryError } from '../core/library/library-error';
 import type { FileStore } from '../platform/types';
-import { type DataFileType, decodeDataFile, encodeDataFile } from './data-file';
+import { decodeDataFile, encodeDataFile } from './data-file';
 import type { CommittedChange, Database } from './database';
-import { designSchema } from './design-schema';
+import { DESIGN_FILE, designSchema } from './design-schema';
 import type { Row } from './store-schema';
 
-const DESIGN_FILE: DataFileType<Design> = { kind: 'design', schema: designSchema };
 export const DRAFTS_DIRECTORY = 'drafts';
 /** Holds a marker file, named by the design's id, for each design that may have unreferenced files. */
 export const MARKERS_DIRECTORY = 'modified';

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { MAX_IMAGE_EDGE } from '../core/design/defaults';
 import type { Design } from '../core/design/types';
 import type { ImagePoint } from '../core/geometry/types';
+import type { DataFileType } from './data-file';
 import { hexSchema, idSchema, paintColorSchema, relativePathSchema, timestampSchema } from './field-schemas';
 
 function isPoint(value: unknown): boolean {
@@ -82,7 +83,7 @@ const painterBriefSchema = z.object({
   coverageSquareMetersPerLiter: z.number().nullable(),
   doorSquareMeters: z.number(),
   windowSquareMeters: z.number(),
-  specificationByHex: z.record(
+  specificationByPaintKey: z.record(
     z.string(),
     z.object({
       sheen: z.enum(['flat', 'matte', 'eggshell', 'satin', 'semi-gloss', 'gloss']).nullable(),
@@ -112,3 +113,5 @@ export const designSchema: z.ZodType<Design> = z.object({
     painterBrief: painterBriefSchema,
   }),
 });
+
+export const DESIGN_FILE: DataFileType<Design> = { kind: 'design', schema: designSchema };

@@ -90,6 +90,8 @@ export function createDraftRepository(database: Database): DraftRepository {
   }
 
   async function deleteDraft(designId: string): Promise<void> {
+    // A superseded draft is the only durable copy until the save is flushed, so garbage collection removes it.
+    if (tables.findRow('designs', designId) && !(await readDraft(database, designId))) return;
     logByDesignId.delete(designId);
     await files.deleteEntry(getDraftDirectory(idSchema.parse(designId)));
   }

@@ -43,6 +43,11 @@ const SCENARIOS: Record<string, (library: TestLibrary) => Promise<unknown>> = {
       await replaceRegions(library, await library.loadDesign('hall'), 'ceiling'),
       encodeText('new thumbnail'),
     ),
+  'save, then close the editor': async (library) => {
+    await library.saveDesign((await library.loadDraft('hall'))!.design, encodeText('new thumbnail'));
+    // The save has succeeded, whatever happens to these.
+    await Promise.allSettled([library.clearDraft('hall'), library.discardDraft('hall')]);
+  },
   'first draft': async (library) => library.saveDraft(await createUnsavedDesign(library, 'bedroom')),
   'later draft': async (library) =>
     library.saveDraft(await replaceRegions(library, await library.loadDesign('hall'), 'ceiling')),

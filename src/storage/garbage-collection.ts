@@ -97,7 +97,7 @@ async function removeSupersededFiles(collection: Collection, designId: string): 
 export async function collectGarbage(database: Database): Promise<void> {
   const { files, tables, activeDesignIds } = database;
   const { snapshots, damagedPaths } = await readGenerations(database);
-  const hasCorruption = database.loadStatus === 'recovered' || damagedPaths.length > 0;
+  const hasCorruption = database.loadStatus !== 'clean' || damagedPaths.length > 0;
   const quarantineDirectory = `${QUARANTINE_DIRECTORY}/${database.getTime()}`;
   const collection: Collection = {
     database,

@@ -1,11 +1,15 @@
 import { decodeDataFile } from './data-file';
 import type { GenerationLog } from './generation-log';
 import type { LibraryFiles } from './library-files';
+import { rebuildRows } from './rebuild-rows';
 import { DIRECTORY_TABLE_IDS, type JournalEntry, type RowChange, STORE_FILE } from './store-schema';
 import { Tables } from './tables';
 
-/** After `recovered`, the newest change may be missing. After `newer-format`, the library is empty and read-only. */
-export type LoadStatus = 'clean' | 'recovered' | 'newer-format';
+/**
+ * `recovered`: the newest change may be missing. `rebuilt`: no generation was valid, and the rows come from
+ * the items' files. `newer-format`: the library is empty and read-only.
+ */
+export type LoadStatus = 'clean' | 'recovered' | 'rebuilt' | 'newer-format';
 
 interface LoadResult {
   readonly tables: Tables;
@@ -61,6 +65,12 @@ export async function loadTables(files: LibraryFiles, log: GenerationLog): Promi
   const tables = new Tables(tablesJson);
   if (newest?.status === 'newer-format')
     return { tables, status: 'newer-format', hasJournal: false, rolledBackNames: [] };
+
+  const rebuiltRows = newest ? [] : await rebuildRows(files);
+  if (rebuiltRows.length > 0) {
+    tables.applyChanges(rebuiltRows);
+    return { tables, status: 'rebuilt', hasJournal: false, rolledBackNames: [] };
+  }
 
   const rollbacks = await listRollbacks(files, journal);
   const rolledBackNames = rollbacks.flatMap(({ tableId, id }) => {

@@ -18,6 +18,8 @@ const LOAD_NOTICES: Readonly<Record<LoadStatus, string | null>> = {
   clean: null,
   recovered:
     'Some saved data was damaged, so the last good copy was opened. Your latest change may be missing.',
+  rebuilt:
+    'The list of your saved items was damaged. Designs, textures and catalogs were recovered from their files. Restore a backup to get your palettes back.',
   'newer-format':
     'Your data was saved by a newer version of this app. It is untouched: update the app to use it.',
 };
@@ -77,6 +79,6 @@ export async function openLibrary(platform: Platform, createId: () => string): P
       await collection;
     },
   };
-  if (loadStatus === 'recovered') await library.collectGarbage();
+  if (loadStatus === 'recovered' || loadStatus === 'rebuilt') await library.collectGarbage();
   return library;
 }

@@ -131,3 +131,23 @@ test('superseded files stay while a retained generation refers to them, and go o
   expect(listPaths('designs/hall/masks/')).toEqual(['designs/hall/masks/door.png']);
   expect(listPaths('designs/drafted/')).toHaveLength(2);
 });
+
+test.each(['corrupt', 'missing'])(
+  'with every generation %s, items are rebuilt from their files',
+  async (fault) => {
+    const kitchen = await library.loadDesign('kitchen');
+    const [{ id: catalogId }] = library.catalogs.getItems();
+    for (const path of listPaths('store/')) {
+      if (fault === 'missing') library.files.delete(path);
+      else library.files.set(path, encodeText('{'));
+    }
+    await restartAndCollect();
+    expect(library.loadReport).toEqual({ status: 'rebuilt', notice: expect.stringContaining('recovered') });
+
+    await restartAndCollect();
+    expect(library.loadReport.status).toBe('clean');
+    expect(await library.loadDesign('kitchen')).toEqual(kitchen);
+    expect(await library.readDesignFile('hall', 'photo.jpg')).toEqual(encodeText('photo hall'));
+    expect(library.catalogs.getItems()).toMatchObject([{ id: catalogId }]);
+  },
+);

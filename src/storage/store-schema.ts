@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import type { PaintColor } from '../core/color/types';
 import { MAX_DESIGN_NAME_LENGTH } from '../core/design/defaults';
-import { MAX_PALETTE_COLOR_COUNT } from '../core/library/limits';
+import { MAX_CATALOG_COLOR_COUNT, MAX_PALETTE_COLOR_COUNT } from '../core/library/limits';
 import { PALETTE_COLOR_SOURCES } from '../core/library/types';
 import { TEXTURE_CATEGORIES } from '../core/texture/categories';
 import type { DataFileType } from './data-file';
@@ -80,3 +81,9 @@ const storeFileSchema = z.object({
 export type StoreFile = z.infer<typeof storeFileSchema>;
 
 export const STORE_FILE: DataFileType<StoreFile> = { kind: 'store', schema: storeFileSchema };
+
+export const CATALOG_FILE: DataFileType<PaintColor[]> = {
+  kind: 'catalog',
+  schema: z.array(paintColorSchema).max(MAX_CATALOG_COLOR_COUNT),
+};
+export const CATALOG_FILE_NAME = 'colors.json';

@@ -3,11 +3,10 @@ import { z } from 'zod';
 import type { Design } from '../../core/design/types';
 import { USER_TEXTURE_ID_PREFIX } from '../../core/library/design-references';
 import type { FileStore } from '../../platform/types';
-import { CATALOG_FILE, CATALOG_FILE_NAME } from '../catalog-repository';
 import { type DataFileType, decodeDataFile } from '../data-file';
 import { listRevisionPaths, readRevision } from '../design-files';
 import { idSchema } from '../field-schemas';
-import { ROW_SCHEMAS } from '../store-schema';
+import { ROW_SCHEMAS, CATALOG_FILE, CATALOG_FILE_NAME } from '../store-schema';
 import { TEXTURE_FILE_NAME } from '../texture-repository';
 
 export const MANIFEST_PATH = 'backup.json';
