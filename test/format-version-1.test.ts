@@ -103,7 +103,7 @@ test('the directory opens with all its records', async () => {
           painterBrief: {
             note: 'Two coats.\n壁のみ',
             unitSystem: 'us',
-            specificationByHex: { '#4A7C59': { sheen: 'eggshell', coatCount: 3 } },
+            specificationByPaintKey: { '#4A7C59|Acme|A-101|Fern': { sheen: 'eggshell', coatCount: 3 } },
           },
         },
       },

@@ -21,7 +21,7 @@ export const EMPTY_CONTENT: DesignContent = {
     coverageSquareMetersPerLiter: null,
     doorSquareMeters: 1.8,
     windowSquareMeters: 1.2,
-    specificationByHex: {},
+    specificationByPaintKey: {},
   },
 };
 

@@ -137,7 +137,8 @@ export interface PainterBrief {
   readonly coverageSquareMetersPerLiter: number | null;
   readonly doorSquareMeters: number;
   readonly windowSquareMeters: number;
-  readonly specificationByHex: Readonly<Record<string, PaintSpecification>>;
+  /** Keys come from `getPaintKey`. */
+  readonly specificationByPaintKey: Readonly<Record<string, PaintSpecification>>;
 }
 
 /** The editable part of a design. One value is one undo snapshot. */

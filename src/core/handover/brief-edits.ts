@@ -1,7 +1,8 @@
 import { createPaintColor, isSamePaint, type PaintIdentity } from '../color/paint-color';
+import type { PaintColor } from '../color/types';
 import { type ContentRecipe, updateRegions } from '../design/regions';
 import type { PainterBrief, PaintSpecification, WallMeasurement } from '../design/types';
-import { createFinishSchedule, DEFAULT_SPECIFICATION } from './finish-schedule';
+import { createFinishSchedule, DEFAULT_SPECIFICATION, getPaintKey } from './finish-schedule';
 
 export const BLANK_MEASUREMENT: WallMeasurement = {
   widthMeters: 0,
@@ -14,10 +15,11 @@ export function updateBrief(changes: Partial<PainterBrief>): ContentRecipe {
   return ({ painterBrief }) => Object.assign(painterBrief, changes);
 }
 
-export function updateSpecification(hex: string, changes: Partial<PaintSpecification>): ContentRecipe {
-  return ({ painterBrief: { specificationByHex } }) => {
-    specificationByHex[hex] ??= { ...DEFAULT_SPECIFICATION };
-    Object.assign(specificationByHex[hex], changes);
+export function updateSpecification(color: PaintColor, changes: Partial<PaintSpecification>): ContentRecipe {
+  const paintKey = getPaintKey(color);
+  return ({ painterBrief: { specificationByPaintKey } }) => {
+    specificationByPaintKey[paintKey] ??= { ...DEFAULT_SPECIFICATION };
+    Object.assign(specificationByPaintKey[paintKey], changes);
   };
 }
 
@@ -30,12 +32,15 @@ export function updateMeasurement(regionId: string, changes: Partial<WallMeasure
 
 /** Changes the name, brand or code of the paint on a region, in every region and variant that has the paint. */
 export function updatePaintIdentity(regionId: string, changes: PaintIdentity): ContentRecipe {
-  return ({ regions, variants }) => {
+  return ({ regions, variants, painterBrief: { specificationByPaintKey } }) => {
     const entry = createFinishSchedule(regions).find((candidate) =>
       candidate.regions.some(({ id }) => id === regionId),
     );
     if (entry?.material.type !== 'color') return;
     const color = createPaintColor(entry.material.color.hex, { ...entry.material.color, ...changes });
+    const specification = specificationByPaintKey[getPaintKey(entry.material.color)];
+    if (specification && !isSamePaint(color, entry.material.color))
+      specificationByPaintKey[getPaintKey(color)] = { ...specification };
     const previousColors = entry.regions.flatMap(({ finish }) =>
       finish.type === 'color' ? finish.color : [],
     );

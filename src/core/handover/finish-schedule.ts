@@ -15,11 +15,11 @@ export interface ScheduleEntry {
   readonly regions: readonly Region[];
 }
 
-/** Colors with one hex are one paint, unless their brands or their codes contradict each other. */
+/** Colors with one hex are one paint, unless their brands, codes or names contradict each other. */
 function isSameMaterial(first: Material, second: Material): boolean {
   if (first.type === 'texture') return second.type === 'texture' && first.textureId === second.textureId;
   if (second.type === 'texture' || first.color.hex !== second.color.hex) return false;
-  return (['brand', 'code'] as const).every(
+  return (['brand', 'code', 'name'] as const).every(
     (key) => !first.color[key] || !second.color[key] || first.color[key] === second.color[key],
   );
 }
@@ -46,6 +46,11 @@ export function createFinishSchedule(regions: readonly Region[]): ScheduleEntry[
   return entries;
 }
 
-export function getSpecification(brief: PainterBrief, hex: string): PaintSpecification {
-  return brief.specificationByHex[hex] ?? DEFAULT_SPECIFICATION;
+/** The key is stored in designs. Two paints can share a hex, as white wall and trim paints do. */
+export function getPaintKey({ hex, brand, code, name }: PaintColor): string {
+  return [hex, brand, code, name].join('|');
+}
+
+export function getSpecification(brief: PainterBrief, color: PaintColor): PaintSpecification {
+  return brief.specificationByPaintKey[getPaintKey(color)] ?? DEFAULT_SPECIFICATION;
 }

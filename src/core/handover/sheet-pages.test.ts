@@ -46,7 +46,7 @@ test('lists each visible paint and texture once', () => {
 
 test('totals a paint over its regions before rounding, and says when one is not measured', () => {
   const recipes = [
-    updateSpecification(MOSS.hex, { sheen: 'satin', coatCount: 1 }),
+    updateSpecification(MOSS, { sheen: 'satin', coatCount: 1 }),
     updateMeasurement('left', { widthMeters: 4, heightMeters: 2.5 }),
     updateMeasurement('right', { widthMeters: 5, heightMeters: 2.5, windowCount: 1 }),
   ];
@@ -92,4 +92,14 @@ test('committing an unchanged field makes no undo step', () => {
   ]) {
     expect(applyRecipe(content, recipe)).toBe(content);
   }
+});
+
+test('paints that share a hex keep their own row and sheen, also after a change of code', () => {
+  const [wallWhite, trimWhite] = ['SW 7757', 'RAL 9016'].map((name) => ({ hex: '#FFFFFF', name }));
+  const [{ entries }] = createPages(
+    [createFinishedRegion('wall', wallWhite), createFinishedRegion('trim', trimWhite)],
+    updateSpecification(trimWhite, { sheen: 'gloss', coatCount: 1 }),
+    updatePaintIdentity('trim', { code: 'T2' }),
+  );
+  expect(entries.map(({ application }) => application)).toEqual([['2 coats'], ['Gloss', '1 coat']]);
 });

@@ -87,7 +87,7 @@ function describeEntry(
       quantity: null,
     };
   }
-  const { sheen, coatCount } = getSpecification(brief, material.color.hex);
+  const { sheen, coatCount } = getSpecification(brief, material.color);
   return {
     ...entry,
     title: describeColor(material.color),

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ChipRow } from '../../../components/chip-row';
 import { Text } from '../../../components/text';
-import { SPACING } from '../../../components/theme';
+import { FieldRow } from '../../../components/text-field';
 import { MAX_PAINT_LABEL_LENGTH } from '../../../core/color/paint-color';
 import type { PaintColor } from '../../../core/color/types';
 import type { Region, Sheen } from '../../../core/design/types';
@@ -11,15 +11,11 @@ import { formatCount } from '../../../core/format-count';
 import { updatePaintIdentity, updateSpecification } from '../../../core/handover/brief-edits';
 import { getSpecification } from '../../../core/handover/finish-schedule';
 import { SHEEN_LABELS } from '../../../core/handover/sheet-pages';
+import { PAINT_IDENTITY_FIELDS } from '../../color-chooser/paint-identity-fields';
 import { useEditor } from '../../editor/editor-context';
 import { DraftField, type FormProps } from './draft-field';
 import { MeasurementFields } from './measurement-fields';
 
-const IDENTITY_FIELDS = [
-  { key: 'brand', label: 'Brand', flex: 3, autoCapitalize: 'words' },
-  { key: 'name', label: 'Color name', flex: 4, autoCapitalize: 'words' },
-  { key: 'code', label: 'Code', flex: 3, autoCapitalize: 'characters' },
-] as const;
 const SHEEN_OPTIONS = Object.entries(SHEEN_LABELS).map(([value, label]) => ({
   value: value as Sheen | null,
   label,
@@ -36,12 +32,12 @@ interface PaintFieldsProps extends FormProps {
 
 export function PaintFields({ color, regions, ...formProps }: PaintFieldsProps): ReactElement {
   const editor = useEditor();
-  const { sheen, coatCount } = getSpecification(formProps.brief, color.hex);
+  const { sheen, coatCount } = getSpecification(formProps.brief, color);
   const regionId = regions[0].id;
   return (
     <>
-      <View style={styles.row}>
-        {IDENTITY_FIELDS.map(({ key, flex, ...fieldProps }) => (
+      <FieldRow>
+        {PAINT_IDENTITY_FIELDS.map(({ key, flex, ...fieldProps }) => (
           <DraftField
             key={key}
             {...fieldProps}
@@ -53,7 +49,7 @@ export function PaintFields({ color, regions, ...formProps }: PaintFieldsProps):
             style={{ flex }}
           />
         ))}
-      </View>
+      </FieldRow>
       <View>
         <Text aria-hidden variant="caption" color="secondaryText">
           Sheen and coats
@@ -63,16 +59,14 @@ export function PaintFields({ color, regions, ...formProps }: PaintFieldsProps):
           options={SHEEN_OPTIONS}
           value={sheen}
           onChange={(value) =>
-            editor.updateContent(updateSpecification(color.hex, { sheen: value === sheen ? null : value }))
+            editor.updateContent(updateSpecification(color, { sheen: value === sheen ? null : value }))
           }
         />
         <ChipRow
           label="Coats"
           options={COAT_OPTIONS}
           value={String(coatCount)}
-          onChange={(value) =>
-            editor.updateContent(updateSpecification(color.hex, { coatCount: Number(value) }))
-          }
+          onChange={(value) => editor.updateContent(updateSpecification(color, { coatCount: Number(value) }))}
         />
       </View>
       {regions.map((region) => (
@@ -81,5 +75,3 @@ export function PaintFields({ color, regions, ...formProps }: PaintFieldsProps):
     </>
   );
 }
-
-const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm } });
