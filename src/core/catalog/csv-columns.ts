@@ -6,14 +6,23 @@ const HEADER_NAMES_BY_COLUMN = {
   code: [
     'colorcode',
     'paintcode',
+    'shadecode',
+    'productcode',
     'code',
     'colornumber',
     'colorno',
-    'number',
-    'no',
+    'shadenumber',
+    'shadeno',
+    'colorreference',
+    'colorref',
+    'colorid',
+    'ral',
+    'ncs',
     'reference',
     'ref',
+    'number',
     'sku',
+    'no',
     'id',
   ],
   brand: ['brand', 'brandname', 'manufacturer'],
@@ -29,10 +38,10 @@ const HEADER_NAMES_BY_COLUMN = {
     'rgbhex',
     'html',
   ],
-  red: ['r', 'red'],
-  green: ['g', 'green'],
-  blue: ['b', 'blue'],
-  rgb: ['rgb', 'srgb'],
+  red: ['r', 'red', 'rvalue', 'rgbr', 'srgbr'],
+  green: ['g', 'green', 'gvalue', 'rgbg', 'srgbg'],
+  blue: ['b', 'blue', 'bvalue', 'rgbb', 'srgbb'],
+  rgb: ['rgb', 'srgb', 'rgbvalue'],
 };
 
 export type ColumnName = keyof typeof HEADER_NAMES_BY_COLUMN;
@@ -42,11 +51,12 @@ export interface CsvHeader {
   readonly normalizedNames: readonly string[];
 }
 
-/** Maps "Colour #" to "colornumber" and "R (0-255)" to "r". */
+/** Maps "Colour #" to "colornumber", "R (0-255)" to "r", and CIELAB's "b*" to "labb". */
 export function normalizeHeaderName(cell: string): string {
   return cell
     .toLowerCase()
     .replace('colour', 'color')
+    .replace(/^\s*([lab])\*/, 'lab$1')
     .replace(/(\w ?)#/, '$1number')
     .replace(/\([^()]*\)|[^a-z0-9]/g, '');
 }
@@ -60,6 +70,9 @@ export function parseCsvHeader(cells: readonly string[]): CsvHeader | null {
       return headerName === undefined ? [] : [[column, normalizedNames.indexOf(headerName)]];
     }),
   );
+  // Beside a name column, a column headed only "Color" holds the code.
+  const colorIndex = normalizedNames.indexOf('color');
+  if (colorIndex >= 0 && colorIndex !== indexByColumn.name) indexByColumn.code ??= colorIndex;
   const hasColumns = (...columns: ColumnName[]): boolean =>
     columns.every((column) => column in indexByColumn);
   const hasColor = hasColumns('hex') || hasColumns('rgb') || hasColumns('red', 'green', 'blue');

@@ -20,7 +20,7 @@ function parseHexCell(cell: string): HexParseResult {
     };
   }
   const result = parseHexColor(cell.replace(/^0x/i, ''));
-  return result.isValid ? result : { isValid: false, reason: 'The hex color is not like #4A7C59.' };
+  return result.isValid ? result : { isValid: false, reason: 'The hex color needs 6 digits, like #4A7C59.' };
 }
 
 function parseChannelCells(cells: readonly string[]): HexParseResult {
@@ -40,6 +40,7 @@ function parseColorCells(readCell: (column: ColumnName) => string): HexParseResu
 
   const rgbParts = readCell('rgb')
     .replace(/^rgb/i, '')
+    .replace(/(\d)-(?=\d)/g, '$1 ')
     .split(/[\s,;/()]+/)
     .filter(Boolean);
   if (rgbParts.length > 0)

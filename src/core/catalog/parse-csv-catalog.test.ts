@@ -115,7 +115,7 @@ test('reports skipped rows by spreadsheet row number and reason', () => {
   expect(skipped).toEqual(
     [
       'Repeats',
-      'not like',
+      'needs 6 digits, like',
       'saved as a number',
       '0 to 255',
       'No color',
@@ -147,4 +147,13 @@ test('accepts 50,000 colors, and refuses one more or a file over 20 MB', () => {
   expect(parseText(text).colors).toHaveLength(50_000);
   expect(() => parseText(`${text}last,#FFF`)).toThrow('more than 50,000 colors');
   expect(() => parseCatalogFile(new Uint8Array(20 * 1024 * 1024 + 1))).toThrow('20 MB');
+});
+
+test.each([
+  ['No.,Name,Product Code,Hex', '1,Moss,007,#4A7C59'],
+  ['Shade Code,Shade Name,RGB Value', '007,Moss,74-124-89'],
+  ['Color,Name,sRGB R,sRGB G,sRGB B', '007,Moss,74,124,89'],
+  ['Colour Ref,Name,R,G,B,L*,a*,b*', '007,Moss,74,124,89,47.8,-24.8,14.3'],
+])('the header %s gives the name, code and color', (header, row) => {
+  expect(parseText(`${header}\n${row}`).colors).toEqual([MOSS]);
 });
