@@ -32,6 +32,11 @@ export function EditorProvider({ children }: { children: ReactNode }): ReactElem
   const openedDesign = useStore(editor.state, (state) => state.openedDesign);
   const [loaded, setLoaded] = useState<{ design: Design; status: SessionStatus } | null>(null);
 
+  useEffect(
+    () => library.designs.subscribe(() => editor.followLibrary(library.designs.getItems())),
+    [editor, library],
+  );
+
   useEffect(() => {
     if (!openedDesign) return undefined;
     let session: EditorSession | undefined;

@@ -86,6 +86,15 @@ export class EditorStore {
     });
   }
 
+  /** Follows a rename in the library, or a deletion when `summaries` no longer has the saved design. */
+  followLibrary(summaries: readonly Pick<Design, 'id' | 'name'>[]): void {
+    const { design, isSaved } = this.state.getState();
+    if (!design || !isSaved) return;
+    const name = summaries.find(({ id }) => id === design.id)?.name;
+    if (name === undefined) this.closeDesign();
+    else if (name !== design.name) this.state.setState({ design: { ...design, name } });
+  }
+
   /** The user gave up the unsaved changes, so the design may close. */
   markDiscarded(): void {
     this.state.setState(({ history }) => ({ cleanContent: history.present }));

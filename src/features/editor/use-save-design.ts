@@ -5,6 +5,7 @@ import { type AsyncAction, useAsyncAction } from '../../components/use-async-act
 import { MAX_DESIGN_NAME_LENGTH } from '../../core/design/defaults';
 import { useLibrary } from '../../storage/library-context';
 import { useEditor } from './editor-context';
+import { hasUnsavedChanges } from './editor-store';
 import { useSession } from './session/session-context';
 
 const LOW_STORAGE_WARNING = 'Storage is almost full: less than 50 MB is left.';
@@ -16,8 +17,14 @@ export function useSaveDesign(): AsyncAction<[]> {
   const session = useSession();
 
   return useAsyncAction(async () => {
-    const { design, isSaved } = editor.state.getState();
+    await session.tools.waitUntilIdle();
+    const state = editor.state.getState();
+    const { design, isSaved } = state;
     if (!design) return;
+    if (isSaved && !hasUnsavedChanges(state)) {
+      showNotice('Saved');
+      return;
+    }
     const name = isSaved
       ? design.name
       : await requestName({
