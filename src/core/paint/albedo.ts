@@ -8,13 +8,12 @@ import {
   dividePixel,
   getLuminance,
   getMedianColor,
-  getQuantile,
   scaleColor,
   type LinearColor,
 } from './linear-color';
 import { MODEL_PARAMETERS } from './model-parameters';
 import type { PhotoAnalysis } from './photo-analysis';
-import type { Surface } from './surfaces';
+import { measureLitLuminance, type Surface } from './surfaces';
 import { findWhiteReference, type WhiteReference } from './white-reference';
 
 /** The reflectance of white trim or paper. */
@@ -46,16 +45,6 @@ export function convertHexToAlbedo(hex: string): LinearColor {
   return createColor((channel) => pigment[channel] + MODEL_PARAMETERS.specularReflectance);
 }
 
-/** The luminance of the well-lit part of `surface`. */
-export function measureLitLuminance(surface: Surface): number {
-  return (
-    getQuantile(
-      surface.cells.map(({ color }) => getLuminance(color)),
-      0.85,
-    ) + BLACK_LEVEL
-  );
-}
-
 /** Shrinks toward neutral: the camera's white balance has already removed most of the light's tint. */
 function estimateLightTint(
   { outdoorLikelihood }: PhotoAnalysis,
@@ -78,7 +67,7 @@ function estimateLightTint(
 export function estimateAlbedo(analysis: PhotoAnalysis, surface: Surface): LinearColor {
   const { maxAlbedo, typicalIllumination, whiteLevelWeight, whiteRatioExponent, specularReflectance } =
     MODEL_PARAMETERS;
-  const litLuminance = measureLitLuminance(surface);
+  const litLuminance = measureLitLuminance(surface.cells) + BLACK_LEVEL;
   const white = findWhiteReference(analysis, surface);
   const { minimum, maximum } = CREDIBLE_WHITE_RANGE;
   const credibility = clampValue(

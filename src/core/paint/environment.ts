@@ -3,8 +3,8 @@ import type { Cell, CellGrid } from './cell-grid';
 import { getLuminance } from './linear-color';
 import { DIFFUSE_LIGHT_LIMITS, SUNLIGHT_LIMITS, type ShadeLimits } from './paint-distance';
 
-/** Shares of the photo. House plants stay below the first. */
-const VEGETATION_SHARES = { indoor: 0.05, outdoor: 0.12 };
+/** Shares of the photo. House plants stay below `indoor`; `overcast` tells a white sky from a white ceiling. */
+const VEGETATION_SHARES = { overcast: 0.01, indoor: 0.05, outdoor: 0.12 };
 /** The least log difference between adjacent cells of foliage. A green wall is smoother. */
 const MIN_FOLIAGE_STEP = 0.2;
 
@@ -44,8 +44,8 @@ function isLeafGreen({ color, logColor }: Cell): boolean {
   return logColor.magenta < -0.3 && logColor.warmth > 0 && color[1] > color[0];
 }
 
-/** From 0 for house plants at most to 1 for a lawn or trees. */
-function scoreVegetation(grid: CellGrid): number {
+/** The share of the photo that is lawn or foliage. */
+function measureVegetation(grid: CellGrid): number {
   const { cells, height } = grid;
   let vegetationCount = 0;
   for (const { index, row, logColor } of cells.filter(isLeafGreen)) {
@@ -54,15 +54,17 @@ function scoreVegetation(grid: CellGrid): number {
     // Smooth green in the upper part of the photo is a painted wall.
     else if (row < 0.4 * height) vegetationCount--;
   }
-  const { indoor, outdoor } = VEGETATION_SHARES;
-  return clampValue((vegetationCount / cells.length - indoor) / (outdoor - indoor), 0, 1);
+  return vegetationCount / cells.length;
 }
 
 export function detectEnvironment(grid: CellGrid): Environment {
   const isSunny = hasClearSky(grid);
+  const vegetationShare = measureVegetation(grid);
+  const { overcast, indoor, outdoor } = VEGETATION_SHARES;
+  const hasSky = isSunny || (hasOvercastSky(grid) && vegetationShare > overcast);
   return {
     isSunny,
-    outdoorLikelihood: isSunny || hasOvercastSky(grid) ? 1 : scoreVegetation(grid),
+    outdoorLikelihood: hasSky ? 1 : clampValue((vegetationShare - indoor) / (outdoor - indoor), 0, 1),
     shadeLimits: isSunny ? SUNLIGHT_LIMITS : DIFFUSE_LIGHT_LIMITS,
   };
 }

@@ -63,11 +63,11 @@ export function poolAlbedo(
 
 /**
  * Derives interreflection from the extent of the photo's walls, never from a mask's area.
- * `defaultAlbedo` applies when the photo shows no clear wall.
+ * `wallAlbedo`, that of the wall being painted, applies unless the other walls are lighter.
  */
 export function estimateInterreflection(
   analysis: PhotoAnalysis,
-  defaultAlbedo: LinearColor,
+  wallAlbedo: LinearColor,
   whiteSample: WhiteSample | null,
 ): Interreflection {
   const { walls, grid, outdoorLikelihood } = analysis;
@@ -77,8 +77,9 @@ export function estimateInterreflection(
   const albedos = walls.map((wall) => poolAlbedo(analysis, wall, whiteSample));
   // A dark wall among light ones is usually an accent wall, so the unseen walls are the light ones.
   const weights = walls.map(({ cells }, index) => cells.length * Math.cbrt(getLuminance(albedos[index])));
+  const meanAlbedo = walls.length > 0 ? getWeightedMeanColor(albedos, weights) : wallAlbedo;
   return {
     bounce: outdoorBounce + (indoorBounce - outdoorBounce) * enclosure,
-    roomAlbedo: walls.length > 0 ? getWeightedMeanColor(albedos, weights) : defaultAlbedo,
+    roomAlbedo: getLuminance(meanAlbedo) > getLuminance(wallAlbedo) ? meanAlbedo : wallAlbedo,
   };
 }

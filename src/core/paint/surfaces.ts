@@ -3,6 +3,7 @@ import {
   convertLinearToLog,
   getLuminance,
   getMedianColor,
+  getQuantile,
   isClipped,
   type LinearColor,
   type LogColor,
@@ -26,6 +27,8 @@ const MIN_WALL_EXTENT = 0.015;
 const MIN_SIDE_SEGMENT_CELL_COUNT = 30;
 /** Linear. In the sun, a brighter segment is the lit side of a house whatever its shape. */
 const MAX_ROOF_LUMINANCE = 0.45;
+/** A cell below this share of the lit luminance is in shade. */
+const MIN_SUNLIT_SHARE = 0.4;
 
 /** An area of the photo that appears to have one paint. It depends on the photo alone, never on a mask. */
 export interface Surface {
@@ -136,6 +139,22 @@ function findAdjoiningWall(
     .sort((first, second) => second[1] - first[1])[0]?.[0];
 }
 
+/** The luminance of the well-lit part of `cells`. */
+export function measureLitLuminance(cells: readonly Cell[]): number {
+  return getQuantile(
+    cells.map(({ color }) => getLuminance(color)),
+    0.85,
+  );
+}
+
+/** A camera balances white for the sun, so a sunny surface is measured on its lit side only. */
+function finishGroup(grid: CellGrid, { mainCells, sideCells }: Group, isSunny: boolean): Surface {
+  const minLuminance = isSunny ? MIN_SUNLIT_SHARE * measureLitLuminance(mainCells) : 0;
+  const isLit = ({ color }: Cell): boolean => getLuminance(color) >= minLuminance;
+  const shadedCells = mainCells.filter((cell) => !isLit(cell));
+  return { ...createSurface(grid, mainCells.filter(isLit)), sideCells: [...sideCells, ...shadedCells] };
+}
+
 /** Groups segments across corners, shadow edges and doors. Each is compared with its group's largest. */
 export function findSurfaces(
   grid: CellGrid,
@@ -176,9 +195,7 @@ export function findSurfaces(
     }
   }
 
-  const surfaceByGroup = new Map(
-    groups.map((group) => [group, { ...createSurface(grid, group.mainCells), sideCells: group.sideCells }]),
-  );
+  const surfaceByGroup = new Map(groups.map((group) => [group, finishGroup(grid, group, isSunny)]));
   const surfaceByCell = groupByCell.map((group) => group && surfaceByGroup.get(group)!);
   const surfaces = [...surfaceByGroup.values()];
   const walls = surfaces.filter(

@@ -1,5 +1,13 @@
-import { convertHexToAlbedo, measureLitLuminance, type WhiteSample } from './albedo';
-import { dividePixel, getLuminance, getQuantile, type LinearColor } from './linear-color';
+import { clampValue } from '../clamp';
+import { convertHexToAlbedo, type WhiteSample } from './albedo';
+import {
+  BLACK_LEVEL,
+  createColor,
+  dividePixel,
+  getLuminance,
+  getQuantile,
+  type LinearColor,
+} from './linear-color';
 
 import {
   createSinglePaint,
@@ -11,10 +19,13 @@ import {
 import { createPaintMaps, type PaintMaps } from './paint-maps';
 import type { PhotoAnalysis } from './photo-analysis';
 import { estimateInterreflection, poolAlbedo, type Interreflection } from './room';
-import { isBesideOutline } from './surfaces';
+import { isBesideOutline, measureLitLuminance } from './surfaces';
 
 /** The median log step between adjacent cells of brick or stone is above this, and of plaster below. */
-const ROUGH_LEVEL_STEP = 0.035;
+const ROUGH_LEVEL_STEP = 0.07;
+/** Bounds on the ratio of two paints' median light, in luminance and then in each channel. */
+const LIGHT_RATIO_RANGE = { minimum: 0.4, maximum: 1.7 };
+const MAX_TINT_RATIO = 1.08;
 
 interface PaintEstimate {
   /** The median color in the photo. */
@@ -28,9 +39,24 @@ export interface WallModel extends Interreflection {
   readonly paints: readonly PaintEstimate[];
   /** Null for a single paint. */
   readonly paintMaps: PaintMaps | null;
+
   /** The luminance of the illumination on the well-lit part of the first paint. */
   readonly litIllumination: number;
   readonly isRough: boolean;
+}
+
+/** Keeps `light` plausible beside `mainLight`, in case it was measured at a shadow or a reflection. */
+function limitLight(light: LinearColor, mainLight: LinearColor): LinearColor {
+  const ratio = getLuminance(light) / getLuminance(mainLight);
+  const limitedRatio = clampValue(ratio, LIGHT_RATIO_RANGE.minimum, LIGHT_RATIO_RANGE.maximum);
+  return createColor((channel) => {
+    const tintRatio = clampValue(
+      light[channel] / mainLight[channel] / ratio,
+      1 / MAX_TINT_RATIO,
+      MAX_TINT_RATIO,
+    );
+    return mainLight[channel] * limitedRatio * tintRatio;
+  });
 }
 
 /** Adjusts `albedos` after the first, in place, so that the illumination is continuous where two paints meet. */
@@ -48,7 +74,10 @@ function reconcileAlbedos(
       const borderColors = measureBorderColors(analysis.grid, paints[first], paints[second]);
       if (!borderColors) continue;
 
-      albedos[second] = dividePixel(borderColors[1], dividePixel(borderColors[0], albedos[first]));
+      const continuousAlbedo = dividePixel(borderColors[1], dividePixel(borderColors[0], albedos[first]));
+      const { color } = paints[second].surface;
+      const mainLight = dividePixel(paints[0].surface.color, albedos[0]);
+      albedos[second] = dividePixel(color, limitLight(dividePixel(color, continuousAlbedo), mainLight));
       reconciledIndices.push(second);
     }
   }
@@ -80,7 +109,8 @@ export function createWallModel(
   return {
     paints: oldPaints.map(({ surface }, index) => ({ color: surface.color, albedo: albedos[index] })),
     paintMaps: oldPaints.length > 1 ? createPaintMaps(analysis, maskedCells, oldPaints, albedos) : null,
-    litIllumination: measureLitLuminance(oldPaints[0].surface) / getLuminance(albedos[0]),
+    litIllumination:
+      (measureLitLuminance(oldPaints[0].surface.cells) + BLACK_LEVEL) / getLuminance(albedos[0]),
     bounce,
     roomAlbedo: albedoHex ? albedos[0] : roomAlbedo,
     isRough: !albedoHex && measureLevelStep(analysis, maskedCells) > ROUGH_LEVEL_STEP,

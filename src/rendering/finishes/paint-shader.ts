@@ -52,9 +52,12 @@ float expandHighlight(float luminance) {
 float3 divideByPaint(float3 color, float3 oldColor, float3 referenceLight, float2 response) {
   float luminance = getLuminance(color), oldLuminance = getLuminance(oldColor);
   float shading = (luminance + BLACK_LEVEL) / (oldLuminance + BLACK_LEVEL);
-  float3 tint = clamp((color + TINT_FLOOR) / (min(oldColor * shading, 1.0) + TINT_FLOOR), 0.6, 1.6);
+  float3 tint = (color + TINT_FLOOR) / (min(oldColor * shading, 1.0) + TINT_FLOOR) - 1.0;
+  // Sheen and the tone curve desaturate the old paint. That is not light of the complementary color.
+  float3 towardGray = (oldLuminance + TINT_FLOOR) / (oldColor + TINT_FLOOR) - 1.0;
+  tint -= towardGray * max(dot(tint, towardGray), 0.0) / (dot(towardGray, towardGray) + 0.2);
   shading *= expandHighlight(luminance) / expandHighlight(oldLuminance);
-  return referenceLight * pow(shading, response.x) * mix(float3(1.0), tint, response.y);
+  return referenceLight * pow(shading, response.x) * (1.0 + response.y * clamp(tint, -0.4, 0.6));
 }`;
 
 const SINGLE_PAINT_SKSL = `
