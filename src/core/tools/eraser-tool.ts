@@ -1,5 +1,5 @@
 import type { StrokeShape } from '../design/types';
-import { appendMaskEdit, commitShape } from './marking';
+import { commitShape } from './marking';
 import { type PointerInput, PointerPath } from './pointer';
 import type { Tool, ToolGuide, ToolHost } from './types';
 
@@ -16,21 +16,14 @@ export class EraserTool implements Tool {
     path.recordInput(input);
     const stroke: StrokeShape = { kind: 'stroke', points: path.points, radius: brushSize / 2 / input.scale };
     this.stroke = path.isPressed ? stroke : undefined;
-    if (input.phase === 'cancel') {
-      host.previewContent(null);
-      return;
-    }
+    if (input.phase === 'cancel') return;
 
     if (!host.getActiveRegion()) {
       const [touchedRegion] = await host.findRegionsAt(input.point);
       if (touchedRegion) host.selectRegions([touchedRegion.id]);
     }
-    const region = host.getActiveRegion();
-    if (path.isPressed) {
-      // Waiting for a drag keeps the first finger of a pinch from changing the picture.
-      if (region && path.isDrag && !staysInsideEdges)
-        host.previewContent(appendMaskEdit(region, { operation: brushOperation, shape: stroke }));
-    } else if (!region && brushOperation === 'subtract') {
+    if (path.isPressed) return;
+    if (!host.getActiveRegion() && brushOperation === 'subtract') {
       host.showNotice('There is nothing to erase here. Mark a wall first.');
     } else {
       const shape = staysInsideEdges ? (await host.computeInsideEdges(stroke))?.shape : stroke;
@@ -39,6 +32,9 @@ export class EraserTool implements Tool {
   }
 
   getGuide(): ToolGuide {
-    return { stroke: this.stroke };
+    const { brushOperation, staysInsideEdges } = this.host.getOptions();
+    // Waiting for a drag keeps the first finger of a pinch from changing the picture.
+    const showsResult = this.path.isDrag && !staysInsideEdges;
+    return { stroke: this.stroke, strokeOperation: showsResult ? brushOperation : undefined };
   }
 }

@@ -16,7 +16,7 @@ export function getMarkingMode(host: ToolHost): MarkingMode {
   return resolveMarkingMode(host.getOptions().markingMode, host.getActiveRegion());
 }
 
-export function appendMaskEdit({ id, mask }: Region, edit: MaskEdit): ContentRecipe {
+function appendMaskEdit({ id, mask }: Region, edit: MaskEdit): ContentRecipe {
   return setMask(id, { ...mask, edits: [...mask.edits, edit] });
 }
 

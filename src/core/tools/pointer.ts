@@ -1,5 +1,5 @@
 import { computeDistance } from '../geometry/polyline';
-import type { ImagePoint } from '../geometry/types';
+import { createImagePoint, type ImagePoint } from '../geometry/types';
 
 export interface PointerInput {
   /** `cancel` means that a second finger or the system took over the gesture. */
@@ -17,6 +17,11 @@ const MAX_TAP_DISTANCE = 8;
 /** Viewport units between recorded points. */
 const MIN_POINT_SPACING = 2;
 
+/** Halves the size of a stored stroke, which every draft serializes again. */
+function roundToTenths({ x, y }: ImagePoint): ImagePoint {
+  return createImagePoint(Math.round(10 * x) / 10, Math.round(10 * y) / 10);
+}
+
 /** Records the path of one finger. */
 export class PointerPath {
   points: readonly ImagePoint[] = [];
@@ -29,7 +34,7 @@ export class PointerPath {
       this.points = [point];
       this.isDrag = false;
     } else if (computeDistance(point, this.points[this.points.length - 1]) * scale >= MIN_POINT_SPACING) {
-      this.points = [...this.points, point];
+      this.points = [...this.points, roundToTenths(point)];
       this.isDrag ||= computeDistance(point, this.points[0]) * scale > MAX_TAP_DISTANCE;
     }
   }

@@ -29,6 +29,8 @@ export interface ToolOptions {
 export interface ToolGuide {
   readonly outline?: { readonly points: readonly ImagePoint[]; readonly isClosed: boolean };
   readonly stroke?: StrokeShape;
+  /** Makes the canvas show the active region with `stroke` applied. */
+  readonly strokeOperation?: MaskOperation;
   readonly handles?: readonly ImagePoint[];
   readonly selectedHandleIndex?: number | null;
   /** Handles that insert a vertex. */

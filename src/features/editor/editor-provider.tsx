@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { showNotice } from '../../components/notices';
 import { showErrorNotice } from '../../components/use-async-action';
-import type { Design } from '../../core/design/types';
+import type { Design, RegionMask } from '../../core/design/types';
 import { createSceneLoader, SceneLoaderDisposedError } from '../../rendering/scene-loader';
 import { useLibrary } from '../../storage/library-context';
 import { useTextureSource } from '../textures/use-texture-source';
@@ -14,8 +14,16 @@ import { EditorStore } from './editor-store';
 import { createEditorSession, type EditorSession } from './session/editor-session';
 import { SessionContext, type SessionStatus } from './session/session-context';
 
+/** Recording a color writes the whole store, so it waits until the color has been drawn. */
+const RECENT_COLOR_DELAY_MILLISECONDS = 250;
+
 function reportToolError(error: unknown): void {
   if (!(error instanceof SceneLoaderDisposedError)) showErrorNotice(error, 'That didn’t work. Try again.');
+}
+
+function reportDamagedMask(editor: EditorStore, { base }: RegionMask): void {
+  const region = editor.state.getState().history.present.regions.find(({ mask }) => mask.base === base);
+  if (region) showNotice(`The outline of “${region.name}” is damaged. Delete that region and mark it again.`);
 }
 
 /** Provides the editor's store, and a session for each design that it opens. */
@@ -26,7 +34,11 @@ export function EditorProvider({ children }: { children: ReactNode }): ReactElem
     () =>
       new EditorStore({
         hasTexture,
-        onColorApplied: (color) => library.addRecentColor(color).catch(console.warn),
+        onColorApplied: (color) =>
+          setTimeout(
+            () => library.addRecentColor(color).catch(console.warn),
+            RECENT_COLOR_DELAY_MILLISECONDS,
+          ),
       }),
   );
   const openedDesign = useStore(editor.state, (state) => state.openedDesign);
@@ -41,7 +53,14 @@ export function EditorProvider({ children }: { children: ReactNode }): ReactElem
     if (!openedDesign) return undefined;
     let session: EditorSession | undefined;
     let isCurrent = true;
-    createSceneLoader({ readDesignFile: library.readDesignFile, readTexture }, openedDesign)
+    createSceneLoader(
+      {
+        readDesignFile: library.readDesignFile,
+        readTexture,
+        onDamagedMask: (mask) => reportDamagedMask(editor, mask),
+      },
+      openedDesign,
+    )
       .then((loader) => {
         if (!isCurrent) return loader.dispose();
         session = createEditorSession(
