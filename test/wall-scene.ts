@@ -53,7 +53,7 @@ export function createTexturedRegion(base, textureId, options = {}) {
 }
 
 /** Opens `photo` in the real renderer. Each of `files` is a mask or a texture 1 m wide. All are images or bytes. */
-export async function openPhoto(photo, files = {}) {
+export async function openPhoto(photo, files = {}, onDamagedMask = undefined) {
   const readFile = async (name) => {
     const file = { photo, ...files }[name];
     if (!file) throw new Error(`No file is named ${name}`);
@@ -61,6 +61,7 @@ export async function openPhoto(photo, files = {}) {
   };
   const loader = await createSceneLoader(
     {
+      onDamagedMask,
       readDesignFile: (_, path) => readFile(path),
       readTexture: async (id) => (files[id] ? { bytes: await readFile(id), widthMeters: 1 } : null),
     },

@@ -7,9 +7,10 @@ import type { Size } from '../core/geometry/types';
 import { getImageSize } from './image-sampling';
 import type { RasterMask } from './raster-mask';
 import { rasterizeMask } from './rasterize-mask';
+import { growToSizeClass } from './size-class';
 
-/** Limits the masks that nothing retains: undo history and decoded mask files. */
-const MAX_CACHED_BYTES = 24 * 2 ** 20;
+/** Limits the masks that nothing retains: undo history and decoded files. Their textures triple it. */
+const MAX_CACHED_BYTES = 12 * 2 ** 20;
 
 /** A node of the prefix tree over a base shape and its edits, which are immutable and compared by identity. */
 interface EditNode {
@@ -74,7 +75,7 @@ export class MaskCache {
       if (mask) this.storeMask(nodes[stepCount - 1], mask);
       appliedCount = stepCount;
     }
-    return mask;
+    return mask && edits.length === 0 ? this.padToSizeClass(mask, nodes[0]) : mask;
   }
 
   /** Disposes every mask that is not recently used, pinned or in `retainedMasks`. */
@@ -110,6 +111,15 @@ export class MaskCache {
       (key) => base.bounds[key] === file.bounds[key] && base.bounds[key] === visibleBounds?.[key],
     );
     return isUnchanged ? file : null;
+  }
+
+  /** Only a file can lack its padding. A reduced preview is returned as it is. */
+  private padToSizeClass(mask: RasterMask, key: CacheKey): RasterMask {
+    const { image, bounds } = mask;
+    const { width, height } = growToSizeClass(bounds, createRectangleAtOrigin(this.photoSize));
+    const isPadded = width === bounds.width && height === bounds.height;
+    if (isPadded || image.width() !== bounds.width || image.height() !== bounds.height) return mask;
+    return this.storeMask(key, rasterizeMask(mask, [], this.photoSize, new Map())!);
   }
 
   private async loadFile(shape: RasterShape): Promise<RasterMask> {

@@ -11,6 +11,8 @@ export interface RasterMask {
   readonly image: SkImage;
   /** Image pixels. */
   readonly bounds: Rectangle;
+  /** The part of `bounds` that is not padding, if the mask has any. */
+  readonly contentBounds?: Rectangle;
 }
 
 const COVERAGE_FORMAT = { colorType: ColorType.Alpha_8, alphaType: AlphaType.Premul };
@@ -21,8 +23,9 @@ const ALPHA_OFFSET = 3;
 
 /** Returns one byte of each pixel and overwrites `rgbaPixels`. It avoids a loop, which Hermes interprets. */
 function extractChannel(rgbaPixels: Uint8Array, channelOffset: number): Uint8Array {
+  if (channelOffset > 0) rgbaPixels.set(rgbaPixels.subarray(channelOffset));
   // Converting little-endian 32-bit words to bytes keeps the first byte of each word.
-  return new Uint8Array(new Uint32Array(rgbaPixels.copyWithin(0, channelOffset).buffer));
+  return new Uint8Array(new Uint32Array(rgbaPixels.buffer));
 }
 
 function readChannel(image: SkImage, channelOffset: number): Uint8Array {

@@ -22,6 +22,7 @@ import type { Rectangle, Size } from '../core/geometry/types';
 import { runInDisposalScope } from './disposal-scope';
 import { drawScaledImage } from './image-sampling';
 import { createRasterMask, readCoverage, renderCoverage, type RasterMask } from './raster-mask';
+import { growToSizeClass } from './size-class';
 
 /** One byte per pixel of `bounds`, whose edges are integers. */
 interface CoverageBuffer {
@@ -79,6 +80,8 @@ function drawEdit(
       const builder = track(Skia.PathBuilder.Make());
       builder.addPoly([...shape.points], shape.kind === 'polygon');
       builder.setFillType(FillType.EvenOdd);
+      // Skia would otherwise keep a texture of the path's coverage.
+      builder.setIsVolatile(true);
       if (shape.kind === 'stroke') {
         paint.setStyle(PaintStyle.Stroke);
         paint.setStrokeWidth(2 * shape.radius);
@@ -93,7 +96,7 @@ function drawEdit(
 /**
  * Applies `edits` to `previous`, an earlier result or null for an empty mask, and renders only the
  * pixels that they touch. `imageByPath` holds the image of each raster shape in `edits`.
- * Returns a new mask cropped to its bounds, whose image the caller disposes, or null when no added
+ * Returns a new mask cropped to a size class, whose image the caller disposes, or null when no added
  * shape intersects the photo.
  */
 export function rasterizeMask(
@@ -103,17 +106,21 @@ export function rasterizeMask(
   imageByPath: ReadonlyMap<string, SkImage>,
 ): RasterMask | null {
   const additions = edits.filter(({ operation }) => operation === 'add');
-  const addedBounds = getEditBounds(additions, createRectangleAtOrigin(photoSize));
-  const bounds = previous ? uniteRectangles(previous.bounds, addedBounds ?? previous.bounds) : addedBounds;
-  if (!bounds) return null;
+  const photoBounds = createRectangleAtOrigin(photoSize);
+  const addedBounds = getEditBounds(additions, photoBounds);
+  const previousBounds = previous?.contentBounds ?? previous?.bounds ?? addedBounds;
+  if (!previousBounds) return null;
+  const contentBounds = uniteRectangles(previousBounds, addedBounds ?? previousBounds);
+  const bounds = growToSizeClass(contentBounds, photoBounds);
 
   const previousBuffer = previous && {
     coverage: recentCoverageByMask.memo(previous),
     bounds: previous.bounds,
   };
   const buffer = resizeBuffer(previousBuffer, bounds);
-  const dirtyBounds = getEditBounds(edits, bounds);
-  if (dirtyBounds) {
+  const editBounds = getEditBounds(edits, contentBounds);
+  if (editBounds) {
+    const dirtyBounds = growToSizeClass(editBounds, bounds);
     const coverage = runInDisposalScope((track) =>
       renderCoverage(dirtyBounds, (canvas) => {
         if (previous) {
@@ -126,7 +133,7 @@ export function rasterizeMask(
     );
     copyOverlap({ coverage, bounds: dirtyBounds }, buffer);
   }
-  const mask = createRasterMask(buffer.coverage, bounds, bounds);
+  const mask = { ...createRasterMask(buffer.coverage, bounds, bounds), contentBounds };
   recentCoverageByMask.set(mask, buffer.coverage);
   return mask;
 }

@@ -1,5 +1,5 @@
 import { Skia } from '@shopify/react-native-skia';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createRgbaImage } from '../../test/rgba-image-fixture';
 import {
@@ -63,7 +63,10 @@ test('edits apply in order, polygons fill by the even-odd rule, and masks are cr
   expect(await Promise.all(points.map(([x, y]) => loader.getCoverage(mask, { x, y })))).toEqual([
     1, 0, 0, 1, 1, 0,
   ]);
-  expect((await loader.getMask(mask)).bounds).toEqual({ x: 0, y: 10, width: 125, height: 90 });
+  expect(await loader.getMask(mask)).toMatchObject({
+    contentBounds: { x: 0, y: 10, width: 125, height: 90 },
+    bounds: { x: 0, y: 10, width: 128, height: 128 },
+  });
   expect(await loader.getMask({ base: createBox(-30, 0, -5, 20), edits: [] })).toBeNull();
 });
 
@@ -137,7 +140,7 @@ test('a change of color, opacity, scale, rotation or brightness creates no image
   expect(imageSpy).not.toHaveBeenCalled();
 });
 
-test('the mask cache holds at most 24 MB beyond the masks in use', async () => {
+test('the mask cache holds at most 12 MB beyond the masks in use', async () => {
   const listLiveImages = watchImages();
   const bounds = { x: 0, y: 0, width: 2048, height: 1536 };
   const coverage = new Uint8Array(bounds.width * bounds.height);
@@ -149,7 +152,7 @@ test('the mask cache holds at most 24 MB beyond the masks in use', async () => {
     await loadMask(index);
     cache.collect(new Set([retainedMask]));
   }
-  expect(listLiveImages()).toHaveLength(1 + (24 * 2 ** 20) / coverage.length);
+  expect(listLiveImages()).toHaveLength(1 + (12 * 2 ** 20) / coverage.length);
   expect(listLiveImages()).toContain(retainedMask.image);
   cache.dispose();
 });
@@ -187,4 +190,36 @@ test('a missing, corrupt or truncated file rejects with DesignFileError', async 
     ).rejects.toThrow(DesignFileError);
   }
   expect((await renderRegions([])).width).toBe(WIDTH);
+});
+
+test('with onDamagedMask, the other regions render and the damaged one is reported once', async () => {
+  const onDamagedMask = jest.fn();
+  const { loader, renderRegions } = await openPhoto(ROOM, {}, onDamagedMask);
+  const damaged = createPaintedRegion(RAMP_SHAPE, '#4A7C59');
+  const image = await renderRegions([damaged, createPaintedRegion(createBox(140, 50, 160, 70), '#FF0000')]);
+  expect(getRgb(image, 150, 60)[1]).toBeLessThan(60);
+  expect(await loader.getMask(damaged.mask)).toBeNull();
+  expect(onDamagedMask.mock.calls).toEqual([[damaged.mask]]);
+});
+
+test.each([
+  [1, 1],
+  [3, 5],
+  [700, 2],
+  [2, 700],
+])('a %ix%i photo takes paint and texture', async (width, height) => {
+  const tile = createRgbaImage(1, 1, () => [255, 0, 0]);
+  const { renderRegions } = await openPhoto(
+    createRgbaImage(width, height, () => [200, 200, 200]),
+    { tile },
+  );
+  const base = createBox(0, 0, width, height);
+  for (const region of [createPaintedRegion(base, '#FF0000'), createTexturedRegion(base, 'tile')]) {
+    const [red, green] = getRgb(
+      await renderRegions([region], { whitePoint: { x: 0, y: 0 } }),
+      width - 1,
+      height - 1,
+    );
+    expect(red - green).toBeGreaterThan(100);
+  }
 });

@@ -22,6 +22,8 @@ export interface SceneSource {
   readTexture(
     textureId: string,
   ): Promise<{ readonly bytes: Uint8Array; readonly widthMeters: number } | null>;
+  /** When given, a mask with a missing or corrupt file is empty and is reported once, instead of rejecting. */
+  onDamagedMask?(regionMask: RegionMask): void;
 }
 
 /** The design's base image or one of its mask files is missing or corrupt. */
@@ -75,6 +77,7 @@ export async function createSceneLoader(
   );
   const sceneBuilder = new SceneBuilder(photo);
   const atlases = new SceneMemo<TextureAtlas | null>((atlas) => atlas?.image.dispose());
+  const damagedMasks = new WeakSet<RegionMask>();
   const mutex = new Mutex();
   let sceneMasks: RasterMask[] = [];
   let returnedMasks: RasterMask[] = [];
@@ -92,6 +95,18 @@ export async function createSceneLoader(
       assertNotDisposed();
       return result;
     });
+  }
+
+  async function loadMask(regionMask: RegionMask): Promise<RasterMask | null> {
+    if (damagedMasks.has(regionMask)) return null;
+    try {
+      return await maskCache.loadMask(regionMask);
+    } catch (error) {
+      if (!(error instanceof DesignFileError) || !source.onDamagedMask) throw error;
+      damagedMasks.add(regionMask);
+      source.onDamagedMask(regionMask);
+      return null;
+    }
   }
 
   async function loadAtlas(textureId: string, maxTileEdge: number): Promise<TextureAtlas | null> {
@@ -116,7 +131,7 @@ export async function createSceneLoader(
     for (const region of regions) {
       const { finish } = region;
       if (!region.visible || finish.type === 'none') continue;
-      const mask = await maskCache.loadMask(region.mask);
+      const mask = await loadMask(region.mask);
       if (!mask) continue;
       if (finish.type === 'color') {
         loadedRegions.push({ region, mask, finish });
@@ -142,13 +157,13 @@ export async function createSceneLoader(
     releaseMask: (maskPath) => maskCache.unpinFile(maskPath),
     getMask: (regionMask) =>
       runExclusive(async () => {
-        const mask = await maskCache.loadMask(regionMask);
+        const mask = await loadMask(regionMask);
         if (mask) returnedMasks = [...new Set([mask, ...returnedMasks])].slice(0, RETAINED_MASK_COUNT);
         return mask;
       }),
     getCoverage: (regionMask, point) =>
       runExclusive(async () => {
-        const mask = await maskCache.loadMask(regionMask);
+        const mask = await loadMask(regionMask);
         return mask ? sampleCoverage(mask, point) : 0;
       }),
     dispose: () => {

@@ -117,7 +117,7 @@ export class WallAnalyzer {
         shader.dispose();
       });
       // A mask smaller than a pixel of the analyzed copy still needs one cell.
-      const { x, y, width, height } = mask.bounds;
+      const { x, y, width, height } = mask.contentBounds ?? mask.bounds;
       coverage[
         Math.floor((y + height / 2) * scaleY) * grid.image.width + Math.floor((x + width / 2) * scaleX)
       ] ||= 1;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createRegion } from '../design/defaults';
 import { createWallProjection } from '../paint/texture-mapping';

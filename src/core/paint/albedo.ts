@@ -46,17 +46,12 @@ export function convertHexToAlbedo(hex: string): LinearColor {
 }
 
 /** Shrinks toward neutral: the camera's white balance has already removed most of the light's tint. */
-function estimateLightTint(
-  { outdoorLikelihood }: PhotoAnalysis,
-  { logColor }: Surface,
-  white: WhiteReference,
-): LinearColor {
-  const { whiteTintWeight, wallTintWeight, bounceTintWeight } = MODEL_PARAMETERS;
+function estimateLightTint({ logColor }: Surface, white: WhiteReference): LinearColor {
+  const { whiteTintWeight, wallTintWeight } = MODEL_PARAMETERS;
   const wallWarmth = logColor.warmth - WHITE_PAINT_WARMTH;
-  const neutralWallWeight =
+  const wallWeight =
     wallTintWeight / (1 + (Math.hypot(wallWarmth, logColor.magenta) / NEUTRAL_WALL_CHROMA) ** 4);
-  const whiteWeight = (1 - neutralWallWeight) * white.confidence * whiteTintWeight;
-  const wallWeight = neutralWallWeight + bounceTintWeight * (1 - outdoorLikelihood);
+  const whiteWeight = (1 - wallWeight) * white.confidence * whiteTintWeight;
   return createTint(
     whiteWeight * (white.warmth - WHITE_PAINT_WARMTH) + wallWeight * wallWarmth,
     whiteWeight * white.magenta + wallWeight * logColor.magenta,
@@ -90,7 +85,7 @@ export function estimateAlbedo(analysis: PhotoAnalysis, surface: Surface): Linea
     Math.max(blendedAlbedo, lowestAlbedo, litLuminance / maxIllumination),
     highestAlbedo,
   );
-  const tint = estimateLightTint(analysis, surface, { ...white, confidence });
+  const tint = estimateLightTint(surface, { ...white, confidence });
   return dividePixel(surface.color, scaleColor(tint, luminance / albedo));
 }
 

@@ -1,13 +1,13 @@
 import type { WhiteSample } from './albedo';
-import type { CellGrid } from './cell-grid';
+import type { Cell, CellGrid } from './cell-grid';
 import { invertMatrix, multiplyMatrices, type Matrix3 } from '../geometry/matrix3';
 import { clampValue } from '../clamp';
 import {
   convertLinearToLog,
   createColor,
   createTint,
+  estimateQuantile,
   getMedianColor,
-  getQuantile,
   scaleColor,
   type LinearColor,
 } from './linear-color';
@@ -47,11 +47,9 @@ function convertToCones(color: LinearColor): LinearColor {
 }
 
 function estimatePhotoWhite({ cells }: CellGrid, whiteSample: WhiteSample | null): LinearColor {
-  const whitenesses = cells.map(({ color }) => Math.min(color[0], color[1], color[2]));
-  const minWhiteness = getQuantile(whitenesses, 0.8);
-  const highlights = cells
-    .filter(({ index }) => whitenesses[index] >= minWhiteness)
-    .map(({ color }) => color);
+  const getWhiteness = ({ color }: Cell): number => Math.min(color[0], color[1], color[2]);
+  const minWhiteness = estimateQuantile(cells, getWhiteness, 0.8);
+  const highlights = cells.filter((cell) => getWhiteness(cell) >= minWhiteness).map(({ color }) => color);
   const { warmth, magenta } = convertLinearToLog(whiteSample?.color ?? getMedianColor(highlights));
   const weight = whiteSample ? 1 : HIGHLIGHT_TINT_WEIGHT;
   return createTint(

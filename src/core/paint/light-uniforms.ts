@@ -16,8 +16,6 @@ const BOUNCE_SATURATION = 0.6;
 const MAX_BOUNCE_ALBEDO = 0.9;
 /** The albedo at which half of `sheenContrast` applies. */
 const SHEEN_ALBEDO = 0.05;
-/** How strongly an overexposed light paint is darkened. At 1, albedo 1 would reach exactly white. */
-const EXPOSURE_COMPENSATION = 0.85;
 
 /** The inputs of the shader function `getIllumination`. Arrays have one entry per old paint. */
 export type LightUniforms = {
@@ -68,7 +66,7 @@ export function computeLightUniforms(
   const level = Math.sqrt(getLuminance(lights[0]) * wall.litIllumination) * getLuminance(bounceGain);
   const limitedLevel = Math.min(level, MAX_ILLUMINATION);
   const overexposure = Math.max(0, limitedLevel - 1) * getLuminance(newAlbedo);
-  const exposure = (2 ** brightness * limitedLevel) / level / (1 + EXPOSURE_COMPENSATION * overexposure);
+  const exposure = (2 ** brightness * limitedLevel) / level / (1 + overexposure);
   return {
     oldColors: paints.map(({ color }) => color),
     referenceLights: lights.map((light) => scaleColor(light, exposure)),

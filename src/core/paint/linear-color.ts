@@ -61,18 +61,29 @@ export function createTint(warmth: number, magenta: number): LinearColor {
   return setLuminance([Math.exp(warmth / 2), Math.exp(-magenta), Math.exp(-warmth / 2)], 1);
 }
 
-/** `values` is not empty, and `fraction` ranges from 0 to 1. */
-export function getQuantile(values: readonly number[], fraction: number): number {
-  return new Float64Array(values).sort()[Math.round(fraction * (values.length - 1))];
+/** Sorting is slow in Hermes, so a quantile of more values is taken from a sample of this size. */
+const MAX_SAMPLE_COUNT = 255;
+/** Successive multiples spread evenly over a list, whatever the period of its rows. */
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+
+/** `items` is not empty, and `fraction` ranges from 0 to 1. */
+export function estimateQuantile<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+  fraction: number,
+): number {
+  const { length } = items;
+  const values = new Float64Array(Math.min(length, MAX_SAMPLE_COUNT));
+  for (let index = 0; index < values.length; index++) {
+    values[index] = getValue(
+      items[length > MAX_SAMPLE_COUNT ? Math.floor(index * GOLDEN_RATIO * length) % length : index],
+    );
+  }
+  return values.sort()[Math.round(fraction * (values.length - 1))];
 }
 
 export function getMedianColor(colors: readonly LinearColor[]): LinearColor {
-  return createColor((channel) =>
-    getQuantile(
-      colors.map((color) => color[channel]),
-      0.5,
-    ),
-  );
+  return createColor((channel) => estimateQuantile(colors, (color) => color[channel], 0.5));
 }
 
 export function getWeightedMeanColor(

@@ -4,17 +4,17 @@
  */
 export const MODEL_PARAMETERS = {
   /** The colorless reflectance that an eggshell finish adds to its pigment. */
-  specularReflectance: 0.016,
+  specularReflectance: 0.017,
   /** The reflectance of the lightest wall paint, in its strongest channel. */
-  maxAlbedo: 0.77,
+  maxAlbedo: 0.76,
   /** The illumination of a wall's lit part when the photo shows no white reference. */
   typicalIllumination: 0.5,
   /** The share of the white reference in the log albedo. `typicalIllumination` supplies the rest. */
-  whiteLevelWeight: 0.9,
+  whiteLevelWeight: 0.91,
   /** The quantile of the brightness ratios around a wall that counts as white. */
-  whiteQuantile: 0.685,
+  whiteQuantile: 0.675,
   /** The weight of a bright sample on a large object. Ceilings and doors are lit differently; trim is not. */
-  largeObjectWeight: 0.24,
+  largeObjectWeight: 0.23,
   /** The weight of a sample that is no brighter than the wall. */
   dimSampleWeight: 0.22,
   /** Above 1, because thin trim is blurred in the analyzed copy and baseboards lie in shade. */
@@ -23,15 +23,13 @@ export const MODEL_PARAMETERS = {
   whiteTintWeight: 0.3,
   /** The share of a near-neutral wall's own tint that is attributed to the light. */
   wallTintWeight: 0.28,
-  /** The same share for any wall in a room, which colors its own light. */
-  bounceTintWeight: 0.02,
   /** The fraction of the light leaving a wall that returns to it. */
-  indoorBounce: 0.67,
+  indoorBounce: 0.68,
   outdoorBounce: 0.15,
   /** 0 when bounced light has the same shadows as direct light, 1 when it has none. */
-  bounceUniformity: 0.35,
+  bounceUniformity: 0.31,
   /** How quickly the local tint of the light is discounted as the old paint's log chroma grows. */
-  tintFalloff: 1.85,
+  tintFalloff: 1.3,
   /** The share of a black wall's log contrast that is sheen rather than shading. */
-  sheenContrast: 0.53,
+  sheenContrast: 0.49,
 };

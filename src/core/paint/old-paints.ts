@@ -1,4 +1,4 @@
-import { CELL_EDGE, getNearbyCells, getPixelColor, type Cell, type CellGrid } from './cell-grid';
+import { CELL_EDGE, getPixelColor, type Cell, type CellGrid } from './cell-grid';
 import { convertLinearToLog, getMedianColor, type LinearColor } from './linear-color';
 import { measurePaintDistance, TEXTURE_LIMITS } from './paint-distance';
 import type { PhotoAnalysis } from './photo-analysis';
@@ -88,25 +88,29 @@ export function createSinglePaint(grid: CellGrid, maskedCells: readonly MaskedCe
   return { surface: createSurface(grid, cells), cells };
 }
 
+/** The colors of the cells of `paint` that are within `ADJACENCY_RADIUS` of `other` in their row or column. */
+function listColorsNear({ cells, width }: CellGrid, paint: OldPaint, other: OldPaint): LinearColor[] {
+  const isNearByCell = new Uint8Array(cells.length);
+  for (const { index, column } of other.cells) {
+    for (let distance = 1; distance <= ADJACENCY_RADIUS; distance++) {
+      if (column >= distance) isNearByCell[index - distance] = 1;
+      if (column + distance < width) isNearByCell[index + distance] = 1;
+      if (index >= distance * width) isNearByCell[index - distance * width] = 1;
+      if (index + distance * width < cells.length) isNearByCell[index + distance * width] = 1;
+    }
+  }
+  return paint.cells.filter(({ index }) => isNearByCell[index]).map(({ color }) => color);
+}
+
 /** The colors of two paints where they meet, and so share their light. Null when they do not meet. */
 export function measureBorderColors(
   grid: CellGrid,
   first: OldPaint,
   second: OldPaint,
 ): [LinearColor, LinearColor] | null {
-  const firstIndices = new Set(
-    first.cells.filter(({ coverage }) => coverage >= 0.75).map(({ index }) => index),
-  );
-  const firstColors: LinearColor[] = [];
-  const secondColors: LinearColor[] = [];
-  for (const cell of second.cells) {
-    for (const neighbor of getNearbyCells(grid, cell, ADJACENCY_RADIUS)) {
-      if (!firstIndices.has(neighbor.index)) continue;
-      firstColors.push(neighbor.color);
-      secondColors.push(cell.color);
-    }
-  }
-  return firstColors.length > 0 ? [getMedianColor(firstColors), getMedianColor(secondColors)] : null;
+  const firstColors = listColorsNear(grid, first, second);
+  if (firstColors.length === 0) return null;
+  return [getMedianColor(firstColors), getMedianColor(listColorsNear(grid, second, first))];
 }
 
 function arePaintsDistinct({ grid, shadeLimits }: PhotoAnalysis, first: OldPaint, second: OldPaint): boolean {

@@ -1,5 +1,5 @@
 import type { RgbaImage } from '../geometry/types';
-import { getNearbyCells, type Cell } from './cell-grid';
+import { getNearbyCells } from './cell-grid';
 import { dividePixel, getMedianColor, type LinearColor, type LogColor } from './linear-color';
 import type { MaskedCell, OldPaint } from './old-paints';
 import { measurePaintDistance } from './paint-distance';
@@ -42,6 +42,24 @@ function labelCells(
   return labels;
 }
 
+/** Copies the nearest filled pixel of both maps into the others, which the mask's thin parts sample. */
+function fillTransparentPixels(presence: Uint32Array, illumination: Uint32Array, width: number): void {
+  const queue: number[] = [];
+  const copyPixel = (source: number, destination: number): void => {
+    if (presence[destination] !== 0) return;
+    presence[destination] = presence[source];
+    illumination[destination] = illumination[source];
+    queue.push(destination);
+  };
+  for (let index = 0; index < presence.length; index++) if (presence[index] !== 0) queue.push(index);
+  for (const index of queue) {
+    if (index % width > 0) copyPixel(index, index - 1);
+    if ((index + 1) % width > 0) copyPixel(index, index + 1);
+    if (index >= width) copyPixel(index, index - width);
+    if (index + width < presence.length) copyPixel(index, index + width);
+  }
+}
+
 export function createPaintMaps(
   analysis: PhotoAnalysis,
   maskedCells: readonly MaskedCell[],
@@ -50,19 +68,26 @@ export function createPaintMaps(
 ): PaintMaps {
   const { grid } = analysis;
   const labels = labelCells(analysis, maskedCells, paints);
-  const lightByCell = new Map<number, LinearColor>();
+  const lightByCell = new Array<LinearColor>(grid.cells.length);
   for (const { index, color } of maskedCells) {
-    if (labels[index] >= 0) lightByCell.set(index, dividePixel(color, albedos[labels[index]]));
+    if (labels[index] >= 0) lightByCell[index] = dividePixel(color, albedos[labels[index]]);
   }
 
-  const presence = new Uint8Array(grid.cells.length * 4);
-  const illumination = new Uint8Array(grid.cells.length * 4);
-  const filledCells: Cell[] = grid.cells.filter(({ index }) => labels[index] >= 0);
-  for (const cell of filledCells) {
+  const { width, height, cells } = grid;
+  const presence = new Uint8Array(cells.length * 4);
+  const illumination = new Uint8Array(cells.length * 4);
+  for (const cell of cells) {
+    if (labels[cell.index] < 0) continue;
     const offset = cell.index * 4;
-    const nearbyCells = getNearbyCells(grid, cell, PRESENCE_RADIUS).filter(({ index }) => labels[index] >= 0);
-    for (const { index } of nearbyCells) presence[offset + labels[index]] = 255;
-    const light = getMedianColor(nearbyCells.map(({ index }) => lightByCell.get(index)!));
+    const lights: LinearColor[] = [];
+    let isAmbiguous = false;
+    for (const { index } of getNearbyCells(grid, cell, PRESENCE_RADIUS)) {
+      if (labels[index] < 0) continue;
+      presence[offset + labels[index]] = 255;
+      lights.push(lightByCell[index]);
+      isAmbiguous ||= labels[index] !== labels[cell.index];
+    }
+    const light = isAmbiguous ? getMedianColor(lights) : lightByCell[cell.index];
     for (let channel = 0; channel < 3; channel++) {
       illumination[offset + channel] = Math.round(
         255 * Math.sqrt(Math.min(1, light[channel] / ILLUMINATION_MAP_RANGE)),
@@ -70,21 +95,7 @@ export function createPaintMaps(
     }
     presence[offset + 3] = illumination[offset + 3] = 255;
   }
-
-  // Breadth-first search copies the nearest labeled cell into all others, for the mask's thin parts.
-  const [presenceWords, illuminationWords] = [
-    new Uint32Array(presence.buffer),
-    new Uint32Array(illumination.buffer),
-  ];
-  for (const cell of filledCells) {
-    for (const neighbor of getNearbyCells(grid, cell, 1)) {
-      if (presenceWords[neighbor.index] !== 0) continue;
-      presenceWords[neighbor.index] = presenceWords[cell.index];
-      illuminationWords[neighbor.index] = illuminationWords[cell.index];
-      filledCells.push(neighbor);
-    }
-  }
-  const { width, height } = grid;
+  fillTransparentPixels(new Uint32Array(presence.buffer), new Uint32Array(illumination.buffer), width);
   return {
     presence: { width, height, pixels: presence },
     illumination: { width, height, pixels: illumination },

@@ -1,9 +1,9 @@
 import type { Cell, CellGrid } from './cell-grid';
 import {
   convertLinearToLog,
+  estimateQuantile,
   getLuminance,
   getMedianColor,
-  getQuantile,
   isClipped,
   type LinearColor,
   type LogColor,
@@ -141,10 +141,7 @@ function findAdjoiningWall(
 
 /** The luminance of the well-lit part of `cells`. */
 export function measureLitLuminance(cells: readonly Cell[]): number {
-  return getQuantile(
-    cells.map(({ color }) => getLuminance(color)),
-    0.85,
-  );
+  return estimateQuantile(cells, ({ color }) => getLuminance(color), 0.85);
 }
 
 /** A camera balances white for the sun, so a sunny surface is measured on its lit side only. */

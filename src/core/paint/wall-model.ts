@@ -4,8 +4,8 @@ import {
   BLACK_LEVEL,
   createColor,
   dividePixel,
+  estimateQuantile,
   getLuminance,
-  getQuantile,
   type LinearColor,
 } from './linear-color';
 
@@ -84,10 +84,9 @@ function reconcileAlbedos(
 }
 
 function measureLevelStep({ grid }: PhotoAnalysis, cells: readonly MaskedCell[]): number {
-  const steps = cells.map(({ index, logColor }) =>
-    Math.abs(logColor.level - grid.cells[Math.max(0, index - grid.width)].logColor.level),
-  );
-  return getQuantile(steps, 0.5);
+  const getStep = ({ index, logColor }: MaskedCell): number =>
+    Math.abs(logColor.level - grid.cells[Math.max(0, index - grid.width)].logColor.level);
+  return estimateQuantile(cells, getStep, 0.5);
 }
 
 /** `maskedCells` is not empty. `albedoHex` is the old paint when it is known, as in a template. */

@@ -4,7 +4,6 @@ import {
   createPaintedRegion,
   createRoom,
   getLab,
-  getRange,
   getRgb,
   HEIGHT,
   mapPixels,
