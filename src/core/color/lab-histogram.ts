@@ -6,12 +6,19 @@ export interface WeightedLab extends Lab {
   weight: number;
 }
 
+/** k-means keeps its current assignment in each color. */
+export interface HistogramColor extends WeightedLab {
+  centerIndex: number;
+  /** The squared ΔE76 from that center. */
+  squaredDistance: number;
+}
+
 /** Limits the standard error of a shade's share to 1.1 percentage points. */
 const MAX_SAMPLE_COUNT = 2048;
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 /** Samples `image` evenly, and returns the mean color of each occupied cell of a 32×32×32 sRGB grid. */
-export function buildLabHistogram({ pixels, width, height }: RgbaImage): WeightedLab[] {
+export function buildLabHistogram({ pixels, width, height }: RgbaImage): HistogramColor[] {
   const sampleCount = Math.min(width * height, MAX_SAMPLE_COUNT);
   const interval = (width * height) / sampleCount;
   /** 1-based positions in `sums`; 0 marks an empty cell. */
@@ -38,7 +45,7 @@ export function buildLabHistogram({ pixels, width, height }: RgbaImage): Weighte
   }
   const { round } = Math;
   return sums.map(({ red, green, blue, count }) => {
-    const color = { l: 0, a: 0, b: 0, weight: count };
+    const color = { l: 0, a: 0, b: 0, weight: count, centerIndex: 0, squaredDistance: 0 };
     convertRgbToLab(round(red / count), round(green / count), round(blue / count), color);
     return color;
   });

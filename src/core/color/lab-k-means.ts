@@ -1,6 +1,6 @@
 import type { Lab } from './lab';
 import { computeDeltaE76 } from './lab-difference';
-import type { WeightedLab } from './lab-histogram';
+import type { HistogramColor, WeightedLab } from './lab-histogram';
 
 /** `l`, `a` and `b` are the weighted mean of `members`. */
 export interface Cluster extends WeightedLab {
@@ -13,6 +13,10 @@ export interface Cluster extends WeightedLab {
 const MAX_ITERATION_COUNT = 8;
 /** ΔE76, one just-noticeable difference. Iteration ends when no center moves farther. */
 const CONVERGENCE_DISTANCE = 2.3;
+/** Weiszfeld's step falls short of the median. Any factor below 2 still converges. */
+const MEDIAN_RELAXATION = 1.8;
+
+const { sqrt } = Math;
 
 export function createCluster(members: readonly WeightedLab[]): Cluster {
   let weight = 0;
@@ -59,21 +63,40 @@ function splitClusters(colors: readonly WeightedLab[], maxClusterCount: number):
   return clusters;
 }
 
-function findNearestCenter<Center extends Lab>(centers: readonly Center[], { l, a, b }: Lab): Center {
-  let nearest = centers[0];
-  let minSquaredDistance = Infinity;
-  for (const center of centers) {
-    const deltaL = center.l - l;
-    if (deltaL * deltaL >= minSquaredDistance) continue;
-    const deltaA = center.a - a;
-    const deltaB = center.b - b;
-    const squaredDistance = deltaL * deltaL + deltaA * deltaA + deltaB * deltaB;
-    if (squaredDistance < minSquaredDistance) {
-      minSquaredDistance = squaredDistance;
-      nearest = center;
+/** Sets each color's `centerIndex` to that of its nearest center, and its `squaredDistance` from it. */
+function assignColors(colors: readonly HistogramColor[], centers: readonly Lab[]): void {
+  // No other center is nearer to a color within half the distance between its center and the closest one.
+  const squaredSafeRadii = centers.map(
+    (center) =>
+      Math.min(...centers.map((other) => (other === center ? Infinity : computeDeltaE76(center, other)))) **
+        2 /
+      4,
+  );
+  for (const color of colors) {
+    const { l, a, b } = color;
+    // Centers can have been dropped or merged since the last call.
+    const centerIndex = (color.centerIndex %= centers.length);
+    const previous = centers[centerIndex];
+    let deltaL = previous.l - l;
+    let deltaA = previous.a - a;
+    let deltaB = previous.b - b;
+    let minSquaredDistance = deltaL * deltaL + deltaA * deltaA + deltaB * deltaB;
+    if (minSquaredDistance >= squaredSafeRadii[centerIndex]) {
+      for (let index = centers.length - 1; index >= 0; index--) {
+        const center = centers[index];
+        deltaL = center.l - l;
+        if (index === centerIndex || deltaL * deltaL >= minSquaredDistance) continue;
+        deltaA = center.a - a;
+        deltaB = center.b - b;
+        const squaredDistance = deltaL * deltaL + deltaA * deltaA + deltaB * deltaB;
+        if (squaredDistance < minSquaredDistance) {
+          minSquaredDistance = squaredDistance;
+          color.centerIndex = index;
+        }
+      }
     }
+    color.squaredDistance = minSquaredDistance;
   }
-  return nearest;
 }
 
 /**
@@ -81,42 +104,39 @@ function findNearestCenter<Center extends Lab>(centers: readonly Center[], { l, 
  * (Weiszfeld). A center that is nearest to no color is dropped.
  */
 export function moveCenters(
-  colors: readonly WeightedLab[],
+  colors: readonly HistogramColor[],
   centers: readonly Lab[],
   statistic: 'mean' | 'median',
 ): WeightedLab[] {
-  const accumulators = centers.map(({ l, a, b }) => ({
-    l,
-    a,
-    b,
-    weight: 0,
-    divisor: 0,
-    sumL: 0,
-    sumA: 0,
-    sumB: 0,
-  }));
-  for (const color of colors) {
-    const nearest = findNearestCenter(accumulators, color);
+  assignColors(colors, centers);
+  const isMean = statistic === 'mean';
+  const sums = centers.map(() => ({ weight: 0, divisor: 0, l: 0, a: 0, b: 0 }));
+  for (const { l, a, b, weight, centerIndex, squaredDistance } of colors) {
+    const sum = sums[centerIndex];
     // The 1 stands for the spread within a histogram cell, and prevents a division by zero.
-    const factor = statistic === 'mean' ? color.weight : color.weight / (1 + computeDeltaE76(color, nearest));
-    nearest.weight += color.weight;
-    nearest.divisor += factor;
-    nearest.sumL += factor * color.l;
-    nearest.sumA += factor * color.a;
-    nearest.sumB += factor * color.b;
+    const factor = isMean ? weight : weight / (1 + sqrt(squaredDistance));
+    sum.weight += weight;
+    sum.divisor += factor;
+    sum.l += factor * l;
+    sum.a += factor * a;
+    sum.b += factor * b;
   }
-  return accumulators
-    .filter(({ weight }) => weight > 0)
-    .map(({ sumL, sumA, sumB, divisor, weight }) => ({
-      l: sumL / divisor,
-      a: sumA / divisor,
-      b: sumB / divisor,
-      weight,
-    }));
+  const relaxation = isMean ? 1 : MEDIAN_RELAXATION;
+  return sums
+    .map((sum, index) => {
+      const { l, a, b } = centers[index];
+      return {
+        l: l + relaxation * (sum.l / sum.divisor - l),
+        a: a + relaxation * (sum.a / sum.divisor - a),
+        b: b + relaxation * (sum.b / sum.divisor - b),
+        weight: sum.weight,
+      };
+    })
+    .filter(({ weight }) => weight > 0);
 }
 
 /** Deterministic weighted k-means. `colors` must be distinct and not empty. */
-export function runKMeans(colors: readonly WeightedLab[], maxClusterCount: number): Cluster[] {
+export function runKMeans(colors: readonly HistogramColor[], maxClusterCount: number): Cluster[] {
   let centers: readonly Lab[] = splitClusters(colors, maxClusterCount);
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
     const previous = centers;
@@ -124,7 +144,8 @@ export function runKMeans(colors: readonly WeightedLab[], maxClusterCount: numbe
     if (centers.every((center, index) => computeDeltaE76(center, previous[index]) < CONVERGENCE_DISTANCE))
       break;
   }
-  const groups = centers.map(({ l, a, b }) => ({ l, a, b, members: [] as WeightedLab[] }));
-  for (const color of colors) findNearestCenter(groups, color).members.push(color);
-  return groups.filter(({ members }) => members.length > 0).map(({ members }) => createCluster(members));
+  assignColors(colors, centers);
+  const groups = centers.map((): HistogramColor[] => []);
+  for (const color of colors) groups[color.centerIndex].push(color);
+  return groups.filter((members) => members.length > 0).map(createCluster);
 }
