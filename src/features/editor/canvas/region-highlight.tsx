@@ -1,8 +1,8 @@
 import { Picture } from '@shopify/react-native-skia';
-import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useState } from 'react';
 
 import { useSkiaResource } from '../../../components/use-skia-resource';
-import type { Region, RegionMask } from '../../../core/design/types';
+import type { RegionMask } from '../../../core/design/types';
 import type { SceneLoader } from '../../../rendering/scene-loader';
 import { recordSelectionHighlight } from './selection-highlight';
 
@@ -10,20 +10,24 @@ const PAINTED_OUTLINE_MILLISECONDS = 900;
 
 interface RegionHighlightProps {
   loader: SceneLoader;
-  region: Region;
+  mask: RegionMask;
+  hasFinish: boolean;
   /** Viewport units per image pixel. */
   scale: number;
   isHidden: boolean;
+  /** Called once the highlight is that of `mask`. */
+  onDraw?: (mask: RegionMask) => void;
 }
 
 /** A Skia node that marks a selected region. On a finish it shows only briefly, so that the edges can be judged. */
-export function RegionHighlight({
+export const RegionHighlight = memo(function RegionHighlight({
   loader,
-  region: { mask, finish },
+  mask,
+  hasFinish,
   scale,
   isHidden,
+  onDraw,
 }: RegionHighlightProps): ReactElement | null {
-  const hasFinish = finish.type !== 'none';
   const [atMaskChange, setAtMaskChange] = useState({ mask, hasFinish });
   const [expiredMask, setExpiredMask] = useState<RegionMask | null>(null);
   if (atMaskChange.mask !== mask) setAtMaskChange({ mask, hasFinish });
@@ -38,11 +42,14 @@ export function RegionHighlight({
   // After Remove paint only the outline remains, and the wall looks as photographed.
   const isFilled = !hasFinish && expiredMask !== mask;
   const isVisible = !hasFinish || expiredMask !== mask;
-  const { resource: picture } = useSkiaResource(
+  const { resource: picture, isStale } = useSkiaResource(
     useCallback(async () => {
       const rasterMask = isVisible ? await loader.getMask(mask) : null;
       return rasterMask && recordSelectionHighlight(rasterMask, scale, isFilled);
     }, [isFilled, isVisible, loader, mask, scale]),
   );
+  useEffect(() => {
+    if (!isStale) onDraw?.(mask);
+  }, [isStale, mask, onDraw]);
   return isVisible && !isHidden && picture ? <Picture picture={picture} /> : null;
-}
+});

@@ -6,15 +6,11 @@ import type { SelectionBarrier } from '../../../core/design/types';
 import type { ImagePoint } from '../../../core/geometry/types';
 import type { ViewTransform } from '../../../core/geometry/viewport';
 import type { ToolGuide } from '../../../core/tools/types';
+import { formatSvgPath } from './svg-path';
 
 const GUIDE_COLOR = '#1A73E8';
 const SHADOW_COLOR = 'rgba(0, 0, 0, 0.55)';
 const STROKE_COLOR = 'rgba(26, 115, 232, 0.25)';
-
-function formatSvgPath(points: readonly ImagePoint[], isClosed: boolean): string {
-  // The first point repeats so that a single point gets round caps.
-  return `M${[points[0], ...points].map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}${isClosed ? 'Z' : ''}`;
-}
 
 interface ToolGuideLayerProps {
   guide: ToolGuide;

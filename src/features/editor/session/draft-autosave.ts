@@ -3,7 +3,7 @@ import { type EditorStore, hasUnsavedChanges } from '../editor-store';
 import type { MaskFiles } from './mask-files';
 
 /** Long enough for the edit to be drawn before its mask is encoded. */
-const AUTOSAVE_DELAY_MILLISECONDS = 150;
+const AUTOSAVE_DELAY_MILLISECONDS = 300;
 
 export interface DraftAutosave {
   /** Writes the draft at once. Never rejects. */
