@@ -6,6 +6,8 @@ import { renderCoverage } from './raster-mask';
 import type { SceneLoader } from './scene-loader';
 
 const GRID_EDGE = 64;
+/** Of 255. Reducing a mask leaves a few levels of rounding error under it. */
+const MIN_CELL_COVERAGE = 16;
 /** Grid cells. A position scores by the region's coverage at these distances along both axes. */
 const SAMPLE_OFFSETS = [-6, -4, -2, -1, 1, 2, 4, 6];
 /** Weights a position near another label, so that it is chosen only when the region has no other. */
@@ -21,7 +23,7 @@ interface Candidate {
 function listCandidates(coverage: Uint8Array, grid: Size, photo: Size, center: ImagePoint): Candidate[] {
   const candidates: Candidate[] = [];
   coverage.forEach((cellCoverage, index) => {
-    if (cellCoverage === 0) return;
+    if (cellCoverage < MIN_CELL_COVERAGE) return;
     const [column, row] = [index % grid.width, Math.floor(index / grid.width)];
     let neighborCoverage = cellCoverage;
     for (const offset of SAMPLE_OFFSETS) {

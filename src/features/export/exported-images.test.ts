@@ -12,8 +12,8 @@ import { renderComparison } from '../../rendering/export/comparison-sheet';
 import { encodeExport } from '../../rendering/export/page';
 import { renderSheetPage } from '../../rendering/export/painter-sheet';
 import { renderSideBySide } from '../../rendering/export/side-by-side';
+import { findLabelPositions } from '../../rendering/label-positions';
 import type { SceneLoader } from '../../rendering/scene-loader';
-import { findMarkerPositions } from './painter-sheet/marker-positions';
 import { loadSheetAssets } from './painter-sheet/sheet-assets';
 
 // A wide photo covers little of a page, which keeps the CPU shader's work small.
@@ -132,12 +132,21 @@ test('twelve paints with the longest names fit one sheet, each with its exact sw
 });
 
 test('a marker stands on the part of its region that later regions leave visible', async () => {
-  const positions = await findMarkerPositions(loader, [
+  const regions = [
     createFinishedRegion('covered', 'oak', { x: 201, y: 30, width: 30, height: 30 }),
     createFinishedRegion('wall', 'oak', { x: 0, y: 0, ...PHOTO_SIZE }),
     createFinishedRegion('panel', 'oak', { x: 0, y: 0, width: 360, height: 120 }),
-  ]);
+  ];
+  const positions = await findLabelPositions(loader, regions, { width: 30, height: 30 });
   expect(Math.hypot(positions.get('panel')!.x - 180, positions.get('panel')!.y - 60)).toBeLessThan(25);
   expect(positions.get('wall')!.x).toBeGreaterThan(380);
   expect(positions.has('covered')).toBe(false);
+});
+
+test('the labels of narrow neighboring regions do not overlap', async () => {
+  const regions = [0, 40].map((x) =>
+    createFinishedRegion(`strip-${x}`, 'oak', { x, y: 0, width: 40, height: PHOTO_SIZE.height }),
+  );
+  const [first, second] = (await findLabelPositions(loader, regions, { width: 100, height: 40 })).values();
+  expect(Math.abs(first.y - second.y)).toBeGreaterThanOrEqual(40);
 });

@@ -9,11 +9,20 @@ import { useLayoutSize } from '../../../components/use-layout-size';
 import { clampValue } from '../../../core/clamp';
 import type { Region } from '../../../core/design/types';
 import type { ImagePoint, Size } from '../../../core/geometry/types';
-import { convertToViewportPoint, type ViewTransform } from '../../../core/geometry/viewport';
+import {
+  computeViewTransform,
+  convertToViewportPoint,
+  FITTED_CAMERA,
+  type ViewTransform,
+} from '../../../core/geometry/viewport';
+import { getImageSize } from '../../../rendering/image-sampling';
+import { findLabelPositions } from '../../../rendering/label-positions';
 import { useEditor, useEditorState } from '../editor-context';
 import { getActiveRegion } from '../editor-store';
 import { useSession, useToolState } from '../session/session-context';
-import { findMaskAnchor } from './mask-anchor';
+
+/** Viewport units. Fits a name of two words. */
+const LABEL_WIDTH = 96;
 
 interface PlacementProps {
   viewTransform: DerivedValue<ViewTransform>;
@@ -22,24 +31,16 @@ interface PlacementProps {
 
 function SurfaceLabel({
   region,
+  anchor,
   viewTransform,
   viewportSize,
-}: PlacementProps & { region: Region }): ReactElement | null {
+}: PlacementProps & { region: Region; anchor: ImagePoint }): ReactElement {
   const colors = useThemeColors();
   const editor = useEditor();
-  const { loader } = useSession();
-  const [anchor, setAnchor] = useState<ImagePoint | null>(null);
   const [size, handleLayout] = useLayoutSize();
 
-  useEffect(() => {
-    loader.getMask(region.mask).then(
-      (mask) => setAnchor(mask && findMaskAnchor(mask)),
-      () => setAnchor(null),
-    );
-  }, [loader, region.mask]);
-
   const positionStyle = useAnimatedStyle(() => {
-    if (!anchor || !size) return { opacity: 0 };
+    if (!size) return { opacity: 0 };
     const { x, y } = convertToViewportPoint(anchor, viewTransform.get());
     const isInView = x >= 0 && x <= viewportSize.width;
     const left = x - size.width / 2;
@@ -52,7 +53,6 @@ function SurfaceLabel({
     };
   });
 
-  if (!anchor) return null;
   return (
     <Animated.View onLayout={handleLayout} style={[styles.label, positionStyle]}>
       <Touchable onPress={() => editor.selectRegions([region.id])} style={styles.target}>
@@ -73,10 +73,28 @@ export function SurfaceLabels({
 }: PlacementProps & { regions: readonly Region[] }): ReactElement[] | null {
   const isMoveTool = useToolState(({ toolId, auxiliaryToolId }) => toolId === 'move' && !auxiliaryToolId);
   const hasSelection = useEditorState((state) => getActiveRegion(state) !== null);
-  if (!isMoveTool || hasSelection) return null;
-  return regions
-    .filter(({ visible, finish }) => visible && finish.type === 'none')
-    .map((region) => <SurfaceLabel key={region.id} region={region} {...placementProps} />);
+  const isVisible = isMoveTool && !hasSelection && regions.some(({ finish }) => finish.type === 'none');
+  const { loader } = useSession();
+  const [anchorByRegionId, setAnchorByRegionId] = useState<ReadonlyMap<string, ImagePoint> | null>(null);
+  const { viewportSize } = placementProps;
+
+  useEffect(() => {
+    if (!isVisible) return;
+    const { scale } = computeViewTransform(FITTED_CAMERA, getImageSize(loader.photo), viewportSize);
+    const labelSize = { width: LABEL_WIDTH / scale, height: MIN_TARGET_SIZE / scale };
+    const visibleRegions = regions.filter(({ visible }) => visible);
+    findLabelPositions(loader, visibleRegions, labelSize).then(setAnchorByRegionId, () =>
+      setAnchorByRegionId(null),
+    );
+  }, [isVisible, loader, regions, viewportSize]);
+
+  if (!isVisible) return null;
+  return regions.flatMap((region) => {
+    const anchor = region.visible && region.finish.type === 'none' && anchorByRegionId?.get(region.id);
+    return anchor
+      ? [<SurfaceLabel key={region.id} region={region} anchor={anchor} {...placementProps} />]
+      : [];
+  });
 }
 
 const styles = StyleSheet.create({
