@@ -1,18 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { encodeAseFile } from '../test/ase-fixture';
+import { chooseCatalogFile } from './support/catalogs';
 import { getButton, tapButton } from './support/editor';
 import { createPalette, expectAlert } from './support/palettes';
 import { listStoredFiles } from './support/stored-files';
 import { expect, test } from './support/test';
-
-async function chooseCatalogFile(page: Page, name: string, content: string | Buffer) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    tapButton(page, 'Import catalog'),
-  ]);
-  await fileChooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
-}
 
 async function countCatalogFiles(page: Page) {
   return (await listStoredFiles(page, 'documents')).filter((path) => path.startsWith('catalogs/')).length;
@@ -33,7 +26,7 @@ test('catalog import: preview, search, nearest match, and codes that outlive the
     '\uFEFFAcme paints;;\r\n\r\nNAME;Code;Hex\r\nCrème;AC 0042;#F0E4C8\r\n;;\r\nTypo;AC 1;#12\r\nMoss;AC 7008;4a7c59\r\n',
   );
   await expect(page.getByText('1 row skipped')).toBeVisible();
-  await expect(page.getByText('Row 6: The hex color is not like #4A7C59.')).toBeVisible();
+  await expect(page.getByText('Row 6: The hex color needs 6 digits, like #4A7C59.')).toBeVisible();
   await page.getByLabel('Brand').fill('Acme');
   await expect(page.getByText('Acme · AC 0042 · #F0E4C8')).toBeVisible();
   expect(await countCatalogFiles(page)).toBe(0);
@@ -65,7 +58,7 @@ test('catalog import: preview, search, nearest match, and codes that outlive the
 
   await tapButton(page, 'Back');
   await tapButton(page, 'Paint catalogs');
-  await tapButton(page, 'Options for Acme 2027');
+  await tapButton(page, 'More actions for Acme 2027');
   await tapButton(page, 'Delete catalog');
   await tapButton(page, 'Delete');
   await expect.poll(() => countCatalogFiles(page)).toBe(1);

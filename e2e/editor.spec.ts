@@ -8,6 +8,7 @@ import {
   locateImagePoints,
   openPhoto,
   readCanvasColors,
+  saveNewDesign,
   tapButton,
   tapImage,
   tapTab,
@@ -120,6 +121,29 @@ test('two taps turn a navy wall off-white, and opacity, light and the Eraser adj
   await expect.poll(readWall).toEqual(original);
 });
 
+test('a typed color is applied by every way out of the finish panel', async ({ page }) => {
+  await openPhoto(page);
+  await drawPolygon(page);
+  await saveNewDesign(page);
+  // As on a phone, a dispatched click leaves the focus in the field.
+  async function typeHexAndClick(hex: string, buttonName: string) {
+    await page.getByLabel('Hex color').fill(hex);
+    await page.getByLabel('Color name').fill(`Before ${buttonName}`);
+    await getButton(page, buttonName).dispatchEvent('click');
+  }
+
+  await tapButton(page, 'More colors');
+  for (const [buttonName, hex] of Object.entries({ Regions: '#4A7C59', Done: '#BC7257' })) {
+    await typeHexAndClick(hex, buttonName);
+    await expect(getButton(page, `Wall 1, finish: Before ${buttonName}`)).toBeVisible();
+    await tapButton(page, 'More colors');
+  }
+  await typeHexAndClick('#27364F', 'Save');
+  await expect(getButton(page, 'Paint details')).toContainText('Before Save');
+  await typeHexAndClick('#A3B09A', 'Back');
+  await expect(page.getByRole('dialog', { name: 'Save your changes?' })).toBeVisible();
+});
+
 test('a pinch zooms without marking, and a mouse draws a lasso', async ({ page }) => {
   await openPhoto(page);
   await tapTab(page, 'Lasso');
@@ -150,11 +174,9 @@ test('the region panel paints several regions, hides, renames and reorders', asy
   }
   await tapButton(page, 'Regions');
   await page.getByRole('checkbox', { name: 'Include Wall 1' }).tap();
-  await tapButton(page, 'Done');
   await page.getByRole('radio', { name: 'Navy', exact: true }).tap();
   await expect.poll(readIsDark).toEqual([true, true]);
 
-  await tapButton(page, 'Regions');
   await tapButton(page, 'Hide Wall 1');
   await expect.poll(readIsDark).toEqual([false, true]);
   await tapButton(page, 'More actions for Wall 2');

@@ -88,9 +88,9 @@ test('palettes: add by hex, picker and catalog, edit, reorder, rename and delete
       handles.map((box) => ({ x: box!.x + box!.width / 2, y: box!.y + box!.height / 2 })),
     );
     await expectPaletteColors(page, ['#C8C8C8', 'N-1 · #2F3E55', 'Acme · A-12 · #4A7C59']);
-    await tapButton(page, 'Options for Moss');
+    await tapButton(page, 'More actions for Moss');
     await tapButton(page, 'Move up');
-    await tapButton(page, 'Options for Light gray');
+    await tapButton(page, 'More actions for Light gray');
     await tapButton(page, 'Delete color');
     await expectPaletteColors(page, ['Acme · A-12 · #4A7C59', 'N-1 · #2F3E55']);
     await page.goto('/palettes');
@@ -98,11 +98,11 @@ test('palettes: add by hex, picker and catalog, edit, reorder, rename and delete
     await expectPaletteColors(page, ['Acme · A-12 · #4A7C59', 'N-1 · #2F3E55']);
   });
 
-  await tapButton(page, 'Options for Hall');
+  await tapButton(page, 'More actions for Hall');
   await tapButton(page, 'Rename');
   await page.getByRole('textbox', { name: 'Name' }).fill('Stairs / 🏠');
   await page.keyboard.press('Enter');
-  await tapButton(page, 'Options for Stairs / 🏠');
+  await tapButton(page, 'More actions for Stairs / 🏠');
   await tapButton(page, 'Delete palette');
   await tapButton(page, 'Delete');
   await expect(page.getByText('No palettes yet')).toBeVisible();

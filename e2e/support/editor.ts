@@ -13,6 +13,10 @@ export function tapButton(page: Page, name: string | RegExp) {
   return getButton(page, name).tap();
 }
 
+export function getRadio(page: Page, name: string) {
+  return page.getByRole('radio', { name, exact: true });
+}
+
 /** Also chooses a tool in the editor. */
 export function tapTab(page: Page, name: string) {
   return page.getByRole('tab', { name, exact: true }).tap();

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconGlyph } from './icon';
 import { Text } from './text';
@@ -43,14 +43,13 @@ export function Button({
       style={[styles.control, styles.labeled, background && { backgroundColor: colors[background] }, style]}
       {...props}
     >
-      {isBusy ? (
-        <ActivityIndicator aria-hidden color={colors[foreground]} />
-      ) : (
-        icon && <Icon icon={icon} color={foreground} size={20} />
-      )}
-      <Text variant="label" color={foreground} style={styles.label}>
-        {label}
-      </Text>
+      <View style={[styles.content, isBusy && styles.hidden]}>
+        {icon && <Icon icon={icon} color={foreground} size={20} />}
+        <Text variant="label" color={foreground} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+      {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} style={StyleSheet.absoluteFill} />}
     </Touchable>
   );
 }
@@ -91,6 +90,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.control,
   },
-  labeled: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  labeled: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  content: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  // A busy button keeps its size, so its neighbors do not move.
+  hidden: { opacity: 0 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

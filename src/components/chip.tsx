@@ -32,7 +32,7 @@ export function Chip({ label, icon, isSelected, role = 'radio', ...props }: Chip
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', paddingVertical: 2 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

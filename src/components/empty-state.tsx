@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type IconGlyph } from './icon';
 import { Text } from './text';
 import { SPACING } from './theme';
+import { useWindowLayout } from './use-window-layout';
 
 interface EmptyStateProps {
   title: string;
@@ -16,9 +17,11 @@ interface EmptyStateProps {
 
 /** Fills a screen that has no content, or that failed, and says what to do next. */
 export function EmptyState({ title, message, icon, illustration, children }: EmptyStateProps): ReactElement {
+  // Large text needs the illustration's room to keep the buttons in view.
+  const { hasLargeText } = useWindowLayout();
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      {illustration}
+      {!hasLargeText && illustration}
       {icon && <Icon icon={icon} color="secondaryText" size={40} />}
       <Text role="heading" variant="title" style={styles.text}>
         {title}

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import { FixedBar } from './fixed-bar';
 import { playSelectionHaptic } from './haptics';
 import { Icon, type IconGlyph } from './icon';
 import { Text } from './text';
 import { SPACING, useThemeColors } from './theme';
 import { Touchable } from './touchable';
+import { useWindowLayout } from './use-window-layout';
 
 export interface IconTab<Value> {
   value: Value;
@@ -23,6 +25,7 @@ interface IconTabsProps<Value> {
 /** A bar of labeled icons at the bottom of a screen. It scrolls when large text makes it too wide. */
 export function IconTabs<Value>({ label, tabs, value, onChange }: IconTabsProps<Value>): ReactElement {
   const colors = useThemeColors();
+  const { hasLargeText } = useWindowLayout();
   return (
     <ScrollView
       horizontal
@@ -31,7 +34,7 @@ export function IconTabs<Value>({ label, tabs, value, onChange }: IconTabsProps<
       style={[styles.bar, { borderTopColor: colors.hairline }]}
       contentContainerStyle={styles.list}
     >
-      <View role="tablist" aria-label={label} style={styles.list}>
+      <FixedBar role="tablist" aria-label={label} style={styles.list}>
         {tabs.map((tab) => {
           const isSelected = tab.value === value;
           const color = isSelected ? 'accent' : 'secondaryText';
@@ -44,7 +47,11 @@ export function IconTabs<Value>({ label, tabs, value, onChange }: IconTabsProps<
                 playSelectionHaptic();
                 onChange(tab.value);
               }}
-              style={[styles.tab, { borderTopColor: isSelected ? colors.accent : 'transparent' }]}
+              style={[
+                styles.tab,
+                hasLargeText && styles.spacedTab,
+                { borderTopColor: isSelected ? colors.accent : 'transparent' },
+              ]}
             >
               <Icon icon={tab.icon} color={color} />
               <Text variant="tab" color={color}>
@@ -53,7 +60,7 @@ export function IconTabs<Value>({ label, tabs, value, onChange }: IconTabsProps<
             </Touchable>
           );
         })}
-      </View>
+      </FixedBar>
     </ScrollView>
   );
 }
@@ -70,4 +77,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xs + 2,
     borderTopWidth: 2,
   },
+  spacedTab: { paddingHorizontal: SPACING.xs + 2 },
 });

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { type ColorToken, useThemeColors } from './theme';
@@ -12,11 +12,11 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ icon: Glyph, color = 'text', size = 22 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ icon: Glyph, color = 'text', size = 22 }: IconProps): ReactElement {
   const colors = useThemeColors();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} strokeWidth={1.6} />
     </View>
   );
-}
+});

@@ -15,7 +15,7 @@ export function MenuButton({
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton label={`Options for ${title}`} icon={Ellipsis} onPress={() => setIsOpen(true)} />
+      <IconButton label={`More actions for ${title}`} icon={Ellipsis} onPress={() => setIsOpen(true)} />
       {isOpen && <ActionSheet title={title} actions={actions} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement, type ReactNode, useId, useLayoutEffect, useRef, useState } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Pressable,
   type StyleProp,
@@ -91,6 +92,8 @@ function OverlayFrame({ label, alignment, style, onClose, children }: OverlayPro
 /** A modal panel over a scrim. Its children get the contexts that are above `OverlayHost`. */
 export function Overlay(props: OverlayProps): null {
   const id = useId();
+  // KeyboardAvoidingView misses a keyboard that is already open. This runs before a field of the overlay mounts.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useLayoutEffect(() => {
     useOverlayElements.setState((elements) => new Map(elements).set(id, <OverlayFrame {...props} />), true);
   }, [id, props]);

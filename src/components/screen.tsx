@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from './button';
+import { FixedBar } from './fixed-bar';
 import { Text } from './text';
 import { SPACING, useThemeColors } from './theme';
 
@@ -34,19 +35,13 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
       <SafeAreaView edges={isTab ? ['top', 'left', 'right'] : undefined} style={styles.fill}>
-        <View style={[styles.header, isTab && styles.tabHeader]}>
+        <FixedBar style={[styles.header, isTab && styles.tabHeader]}>
           {!isTab && <IconButton label="Back" icon={ArrowLeft} onPress={() => onBack()} />}
-          <Text
-            role="heading"
-            variant={isTab ? 'display' : 'title'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-            style={styles.title}
-          >
+          <Text role="heading" variant={isTab ? 'display' : 'title'} numberOfLines={1} style={styles.title}>
             {title}
           </Text>
           {actions}
-        </View>
+        </FixedBar>
         <View style={styles.fill}>{children}</View>
       </SafeAreaView>
     </KeyboardAvoidingView>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Text } from './text';
-import { SPACING, useThemeColors } from './theme';
+import { MAX_FONT_SCALE, SPACING, useThemeColors } from './theme';
 import { Touchable } from './touchable';
 
 interface SegmentedControlProps<Value> {
@@ -34,7 +34,11 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.tab, { borderBottomColor: isSelected ? colors.accent : 'transparent' }]}
           >
-            <Text variant="label" color={isSelected ? 'accent' : 'secondaryText'} maxFontSizeMultiplier={1.5}>
+            <Text
+              variant="label"
+              color={isSelected ? 'accent' : 'secondaryText'}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from './button';
+import { FixedBar } from './fixed-bar';
 import { Overlay } from './overlay';
 import { Text } from './text';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from './theme';
@@ -27,12 +28,12 @@ export function Sheet({ title, isTall = false, footer, onClose, children }: Shee
       onClose={onClose}
       style={[styles.sheet, isTall && styles.fill]}
     >
-      <View style={styles.header}>
+      <FixedBar style={styles.header}>
         <Text role="heading" variant="title" numberOfLines={2} style={styles.fill}>
           {title}
         </Text>
         <IconButton label="Close" icon={X} onPress={onClose} />
-      </View>
+      </FixedBar>
       {isTall ? (
         <View style={styles.fill}>{children}</View>
       ) : (
@@ -40,7 +41,9 @@ export function Sheet({ title, isTall = false, footer, onClose, children }: Shee
           {children}
         </ScrollView>
       )}
-      <SafeAreaView edges={['bottom']}>{footer && <View style={styles.footer}>{footer}</View>}</SafeAreaView>
+      <SafeAreaView edges={['bottom']}>
+        {footer && <FixedBar style={styles.footer}>{footer}</FixedBar>}
+      </SafeAreaView>
     </Overlay>
   );
 }

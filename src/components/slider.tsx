@@ -2,8 +2,20 @@ import NativeSlider from '@react-native-community/slider';
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { clampValue } from '../core/clamp';
 import { Text } from './text';
 import { MIN_TARGET_SIZE, SPACING, useThemeColors } from './theme';
+
+const STEP_COUNT_BY_KEY: Partial<Record<string, number>> = {
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  PageDown: -10,
+  PageUp: 10,
+  Home: -Infinity,
+  End: Infinity,
+};
 
 interface SliderProps {
   label: string;
@@ -16,7 +28,7 @@ interface SliderProps {
   isCompact?: boolean;
   /** Called during a drag. */
   onPreview?: (value: number) => void;
-  /** Called once when a drag ends, and on each screen-reader adjustment. */
+  /** Called once when a drag ends, and on each key press or screen-reader adjustment. */
   onChange: (value: number) => void;
 }
 
@@ -57,6 +69,13 @@ export function Slider({
         aria-valuemax={maximum}
         aria-valuenow={shownValue}
         accessibilityLabel={label}
+        tabIndex={0}
+        onKeyDown={(event) => {
+          const stepCount = STEP_COUNT_BY_KEY[event.nativeEvent.key];
+          if (stepCount === undefined) return;
+          event.preventDefault();
+          handleValueChange(clampValue(value + stepCount * step, minimum, maximum));
+        }}
         // The library reads a value of 0 as unset, so its range is shifted to start at 0.
         value={(drag?.startValue ?? value) - minimum}
         maximumValue={maximum - minimum}

@@ -1,15 +1,20 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import {
   type StyleProp,
   StyleSheet,
   TextInput,
   type TextInputProps,
+  useWindowDimensions,
   View,
   type ViewStyle,
 } from 'react-native';
 
+import { ErrorText } from './error-text';
 import { Text } from './text';
-import { MIN_TARGET_SIZE, RADIUS, SPACING, TYPOGRAPHY, useThemeColors } from './theme';
+import { MAX_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING, TYPOGRAPHY, useThemeColors } from './theme';
+
+/** Points, at the default text size. */
+const MIN_FIELD_WIDTH = 84;
 
 type TextFieldProps = Omit<TextInputProps, 'style'> & {
   label: string;
@@ -17,16 +22,32 @@ type TextFieldProps = Omit<TextInputProps, 'style'> & {
   style?: StyleProp<ViewStyle>;
 };
 
-export function TextField({ label, error, style, ...props }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  error,
+  style,
+  value,
+  onChangeText,
+  ...props
+}: TextFieldProps): ReactElement {
   const colors = useThemeColors();
+  const minWidth = MIN_FIELD_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.content);
+  // Inside an Overlay, `value` arrives one commit after a keystroke, and TextInput would revert the text meanwhile.
+  const [draft, setDraft] = useState({ value, text: value });
+  if (draft.value !== value) setDraft({ value, text: value });
   return (
-    <View style={[styles.field, style]}>
+    <View style={[styles.field, { minWidth }, style]}>
       <Text aria-hidden variant="caption" color="secondaryText">
         {label}
       </Text>
       <TextInput
         aria-label={label}
-        maxFontSizeMultiplier={2}
+        value={draft.text}
+        onChangeText={(text) => {
+          setDraft({ value, text });
+          onChangeText?.(text);
+        }}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.content}
         placeholderTextColor={colors.secondaryText}
         style={[
           styles.input,
@@ -35,16 +56,18 @@ export function TextField({ label, error, style, ...props }: TextFieldProps): Re
         ]}
         {...props}
       />
-      {error ? (
-        <Text role="alert" variant="caption" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      <ErrorText message={error} />
     </View>
   );
 }
 
+/** Fields side by side. They wrap when large text would not fit. */
+export function FieldRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.row}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   field: { gap: SPACING.xs },
   input: {
     minHeight: MIN_TARGET_SIZE,

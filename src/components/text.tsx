@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { MaxFontScaleContext } from './fixed-bar';
 import { type ColorToken, TYPOGRAPHY, useThemeColors } from './theme';
 
 type TextProps = NativeTextProps & { variant?: keyof typeof TYPOGRAPHY; color?: ColorToken };
@@ -9,7 +10,7 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Text
   const colors = useThemeColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
       style={[TYPOGRAPHY[variant], { color: colors[color] }, style]}
       {...props}
     />

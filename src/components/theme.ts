@@ -1,7 +1,8 @@
 import { LibreFranklin_400Regular } from '@expo-google-fonts/libre-franklin/400Regular';
 import { LibreFranklin_600SemiBold } from '@expo-google-fonts/libre-franklin/600SemiBold';
 import { Newsreader_500Medium } from '@expo-google-fonts/newsreader/500Medium';
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
+import { create } from 'zustand';
 
 const LIGHT_COLORS = {
   background: '#FFFFFF',
@@ -57,7 +58,18 @@ export const RADIUS = { picture: 2, control: 4, sheet: 12 } as const;
 export const MIN_TARGET_SIZE = 44;
 /** The width of forms, lists and sheets on a tablet. */
 export const MAX_CONTENT_WIDTH = 560;
+export const SIDE_PANEL_WIDTH = 380;
+export const MAX_FONT_SCALE = { content: 2, bar: 1.4 } as const;
 
-export function useThemeColors(): ThemeColors {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+function getThemeColors(): ThemeColors {
+  return Appearance.getColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
 }
+
+/**
+ * All components share one listener. react-native-web's `useColorScheme` resubscribes on every render,
+ * so a child that its parent renders during a change misses that change.
+ */
+export const useThemeColors: () => ThemeColors = create<ThemeColors>((setState) => {
+  Appearance.addChangeListener(() => setState(getThemeColors(), true));
+  return getThemeColors();
+});

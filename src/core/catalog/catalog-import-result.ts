@@ -46,7 +46,7 @@ export class CatalogCollector {
 
   skipEntry(position: number, reason: string): void {
     if (++this.skippedCount > MAX_CATALOG_COLOR_COUNT) {
-      throw new UserFacingError(`More than 50,000 entries in this file can't be used. ${reason}`);
+      throw new UserFacingError(`More than 50,000 entries in this file can’t be used. ${reason}`);
     }
     const positions = this.positionsByReason.get(reason);
     if (positions) positions.push(position);

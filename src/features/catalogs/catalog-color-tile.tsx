@@ -10,16 +10,16 @@ import { describeColor, formatColorDetails } from '../../core/color/describe-col
 import { estimateLightReflectance } from '../../core/color/light-reflectance';
 import type { PaintColor } from '../../core/color/types';
 
-export const CATALOG_COLUMN_COUNT = 3;
-
 interface CatalogColorTileProps {
   color: PaintColor;
+  columnCount: number;
   isSelected: boolean;
   onSelect: (color: PaintColor) => void;
 }
 
 export const CatalogColorTile = memo(function CatalogColorTile({
   color,
+  columnCount,
   isSelected,
   onSelect,
 }: CatalogColorTileProps): ReactElement {
@@ -39,7 +39,7 @@ export const CatalogColorTile = memo(function CatalogColorTile({
         playSelectionHaptic();
         onSelect(color);
       }}
-      style={styles.tile}
+      style={[styles.tile, { width: `${100 / columnCount}%` }]}
     >
       <View style={[styles.ring, { borderColor: isSelected ? themeColors.text : 'transparent' }]}>
         <ColorPatch hex={color.hex} style={styles.patch} />
@@ -55,7 +55,7 @@ export const CatalogColorTile = memo(function CatalogColorTile({
 });
 
 const styles = StyleSheet.create({
-  tile: { width: `${100 / CATALOG_COLUMN_COUNT}%`, paddingBottom: SPACING.sm },
+  tile: { paddingBottom: SPACING.sm },
   ring: { padding: 2, borderWidth: 2, borderRadius: RADIUS.control },
   patch: { height: 52 },
   text: { paddingHorizontal: SPACING.xs },

@@ -7,7 +7,14 @@ import { IconButton } from '../../components/button';
 import { ChipRow } from '../../components/chip-row';
 import { Icon } from '../../components/icon';
 import { Text } from '../../components/text';
-import { MIN_TARGET_SIZE, RADIUS, SPACING, TYPOGRAPHY, useThemeColors } from '../../components/theme';
+import {
+  MAX_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+  TYPOGRAPHY,
+  useThemeColors,
+} from '../../components/theme';
 import { COLOR_FAMILIES } from '../../core/color/color-family';
 import type { CatalogSearch } from './use-catalog-search';
 
@@ -41,7 +48,7 @@ export function CatalogFilters({
           placeholder="Name, code or hex"
           placeholderTextColor={colors.secondaryText}
           value={filter.query}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.content}
           autoCapitalize="none"
           autoCorrect={false}
           autoComplete="off"

@@ -2,9 +2,10 @@ import type { ReactElement, Ref } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../components/theme';
+import { useWindowLayout } from '../../components/use-window-layout';
 import { isSamePaint } from '../../core/color/paint-color';
 import type { PaintColor } from '../../core/color/types';
-import { CATALOG_COLUMN_COUNT, CatalogColorTile } from './catalog-color-tile';
+import { CatalogColorTile } from './catalog-color-tile';
 
 interface CatalogGridProps {
   ref?: Ref<FlatList<PaintColor>>;
@@ -26,13 +27,20 @@ export function CatalogGrid({
   selectedColor,
   onSelect,
 }: CatalogGridProps): ReactElement {
+  const columnCount = useWindowLayout().hasLargeText ? 2 : 3;
   return (
     <FlatList
+      key={columnCount}
       ref={ref}
       data={colors}
-      numColumns={CATALOG_COLUMN_COUNT}
+      numColumns={columnCount}
       renderItem={({ item }) => (
-        <CatalogColorTile color={item} isSelected={isSamePaint(item, selectedColor)} onSelect={onSelect} />
+        <CatalogColorTile
+          color={item}
+          columnCount={columnCount}
+          isSelected={isSamePaint(item, selectedColor)}
+          onSelect={onSelect}
+        />
       )}
       ListHeaderComponent={header}
       initialNumToRender={6}

@@ -7,7 +7,7 @@ import { showNotice } from '../../components/notices';
 import { Sheet } from '../../components/sheet';
 import { ColorPatch } from '../../components/swatch';
 import { Text } from '../../components/text';
-import { TextField } from '../../components/text-field';
+import { FieldRow, TextField } from '../../components/text-field';
 import { SPACING } from '../../components/theme';
 import { useAsyncAction } from '../../components/use-async-action';
 import { describeSkippedCount, describeSkippedEntries } from '../../core/catalog/describe-skipped-entries';
@@ -58,7 +58,7 @@ export function CatalogImportSheet({
         />
       }
     >
-      <View style={styles.fields}>
+      <FieldRow>
         <TextField
           label="Catalog name"
           value={name}
@@ -78,7 +78,7 @@ export function CatalogImportSheet({
             style={styles.fill}
           />
         )}
-      </View>
+      </FieldRow>
       {skipped.length > 0 && (
         <View style={styles.skipped}>
           <Text variant="label" color="danger">
@@ -122,7 +122,6 @@ export function CatalogImportSheet({
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: SPACING.sm },
   fill: { flex: 1 },
   skipped: { gap: SPACING.xs },
   sample: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },

@@ -8,6 +8,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/button';
 import { requestConfirmation, requestName } from '../../components/dialogs';
+import { ErrorText } from '../../components/error-text';
 import { ListRow } from '../../components/list-row';
 import { MenuButton } from '../../components/menu-button';
 import { Screen } from '../../components/screen';
@@ -103,11 +104,7 @@ export function CatalogsScreen(): ReactElement {
           isBusy={picking.isRunning}
           onPress={() => picking.run()}
         />
-        {refusalReason ? (
-          <Text role="alert" aria-live="assertive" color="danger">
-            {refusalReason}
-          </Text>
-        ) : null}
+        <ErrorText variant="body" message={refusalReason} />
         <Text variant="caption" color="secondaryText">
           Many brands offer an Adobe swatch file (.ase) on their website. A CSV file works too, with name,
           code, and hex or R, G, B columns. Up to 50,000 colors and 20 MB.

@@ -24,7 +24,7 @@ type ChooserView = (typeof VIEWS)[number];
 /** Points. In a lower panel, opening a view scrolls the hex field out of the way. */
 const MIN_TALL_PANEL_HEIGHT = 340;
 
-export type ColorChooserHandle = Pick<ColorEntry, 'commitColor' | 'typedIdentity'>;
+export type ColorChooserHandle = Pick<ColorEntry, 'commitColor' | 'commitTypedText' | 'typedIdentity'>;
 
 interface ColorChooserProps {
   ref?: Ref<ColorChooserHandle>;
@@ -135,6 +135,6 @@ export function ColorChooser({
 const styles = StyleSheet.create({
   panel: { flex: 1 },
   controls: { gap: SPACING.xs },
-  navigation: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACING.lg },
+  navigation: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACING.md },
   views: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
 });

@@ -3,10 +3,11 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ErrorText } from '../../components/error-text';
 import { Icon } from '../../components/icon';
 import { Text } from '../../components/text';
 import { TextField } from '../../components/text-field';
-import { SPACING } from '../../components/theme';
+import { MAX_FONT_SCALE, SPACING } from '../../components/theme';
 import { Touchable } from '../../components/touchable';
 import { clampValue } from '../../core/clamp';
 import { describeColor } from '../../core/color/describe-color';
@@ -15,7 +16,9 @@ import type { PaintColor } from '../../core/color/types';
 import { PaintIdentityFields } from './paint-identity-fields';
 import type { ColorEntry } from './use-color-entry';
 
+/** Points, at the default text size. */
 const HEX_FIELD_WIDTH = 108;
+const MIN_SUMMARY_WIDTH = 80;
 
 interface ColorEntryFieldsProps {
   color: PaintColor | null;
@@ -32,11 +35,7 @@ export function ColorEntryFields({
   isInitiallyExpanded,
 }: ColorEntryFieldsProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
-  const { fontScale } = useWindowDimensions();
-
-  function commitUnlessEmpty(): void {
-    if (entry.hexText !== '') entry.commitColor();
-  }
+  const widthScale = clampValue(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE.content);
 
   return (
     <View style={styles.fields}>
@@ -55,15 +54,15 @@ export function ColorEntryFields({
             setIsExpanded(true);
           }}
           onSubmitEditing={entry.commitColor}
-          onBlur={commitUnlessEmpty}
-          style={{ width: HEX_FIELD_WIDTH * clampValue(fontScale, 1, 1.75) }}
+          onBlur={entry.commitTypedText}
+          style={{ width: HEX_FIELD_WIDTH * widthScale, marginRight: SPACING.md }}
         />
         <Touchable
           aria-label="Paint details"
           aria-expanded={isExpanded}
           accessibilityHint={color ? describeColor(color) : undefined}
           onPress={() => setIsExpanded(!isExpanded)}
-          style={styles.summary}
+          style={[styles.summary, { minWidth: MIN_SUMMARY_WIDTH * widthScale }]}
         >
           <Text variant="label" numberOfLines={1}>
             {color ? describeColor(color) : 'No color yet'}
@@ -79,16 +78,12 @@ export function ColorEntryFields({
         </Touchable>
         <View style={styles.actions}>{actions}</View>
       </View>
-      {entry.hexError ? (
-        <Text role="alert" variant="caption" color="danger">
-          {entry.hexError}
-        </Text>
-      ) : null}
+      <ErrorText message={entry.hexError} />
       {isExpanded && (
         <PaintIdentityFields
           identity={entry.identity}
           onChange={entry.setIdentity}
-          onCommit={commitUnlessEmpty}
+          onCommit={entry.commitTypedText}
         />
       )}
     </View>
@@ -97,9 +92,9 @@ export function ColorEntryFields({
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'flex-end' },
-  actions: { flexDirection: 'row', gap: SPACING.xs },
-  summary: { flex: 1, justifyContent: 'center', paddingLeft: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
+  actions: { flexDirection: 'row', marginRight: -SPACING.md },
+  summary: { flex: 1, justifyContent: 'center' },
   caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   captionText: { flexShrink: 1 },
 });

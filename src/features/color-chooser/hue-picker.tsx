@@ -1,10 +1,14 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ColorPicker, { BrightnessSlider, HueSlider, SaturationSlider } from 'reanimated-color-picker';
 
+import { FixedBar } from '../../components/fixed-bar';
 import { Text } from '../../components/text';
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../components/theme';
+import { MAX_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../components/theme';
+
+/** Points, at the default text size. */
+const LABEL_WIDTH = 64;
 
 interface HuePickerProps {
   hex: string;
@@ -21,9 +25,10 @@ function ChannelSlider({
 }): ReactElement {
   // The slider previews on touch-down but reports no end if a scroll view then takes the touch. This gesture claims it first.
   const gestures = useMemo(() => [Gesture.Pan().minDistance(0)], []);
+  const labelWidth = LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.bar);
   return (
-    <View style={styles.row}>
-      <Text aria-hidden variant="caption" style={styles.label}>
+    <FixedBar style={styles.row}>
+      <Text aria-hidden variant="caption" style={{ minWidth: labelWidth }}>
         {label}
       </Text>
       <Slider
@@ -32,7 +37,7 @@ function ChannelSlider({
         gestures={gestures}
         style={styles.slider}
       />
-    </View>
+    </FixedBar>
   );
 }
 
@@ -67,6 +72,5 @@ export function HuePicker({ hex, onPreview, onChange }: HuePickerProps): ReactEl
 const styles = StyleSheet.create({
   picker: { gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  label: { minWidth: 64 },
   slider: { flex: 1, borderRadius: RADIUS.picture },
 });

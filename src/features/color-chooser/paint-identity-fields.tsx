@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { TextField } from '../../components/text-field';
-import { SPACING } from '../../components/theme';
+import { FieldRow, TextField } from '../../components/text-field';
 import { MAX_PAINT_LABEL_LENGTH, type PaintIdentity } from '../../core/color/paint-color';
 
-const FIELDS = [
+export const PAINT_IDENTITY_FIELDS = [
   { key: 'brand', label: 'Brand', flex: 3, autoCapitalize: 'words' },
   { key: 'name', label: 'Color name', flex: 4, autoCapitalize: 'words' },
   { key: 'code', label: 'Code', flex: 3, autoCapitalize: 'characters' },
@@ -25,8 +23,8 @@ export function PaintIdentityFields({
   onCommit,
 }: PaintIdentityFieldsProps): ReactElement {
   return (
-    <View style={styles.row}>
-      {FIELDS.map(({ key, label, flex, autoCapitalize }) => (
+    <FieldRow>
+      {PAINT_IDENTITY_FIELDS.map(({ key, label, flex, autoCapitalize }) => (
         <TextField
           key={key}
           label={label}
@@ -42,8 +40,6 @@ export function PaintIdentityFields({
           style={{ flex }}
         />
       ))}
-    </View>
+    </FieldRow>
   );
 }
-
-const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm } });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../components/text';
-import { TextField } from '../../components/text-field';
+import { ErrorText } from '../../components/error-text';
+import { FieldRow, TextField } from '../../components/text-field';
 import { SPACING } from '../../components/theme';
 import { createPaintColor } from '../../core/color/paint-color';
 import type { PaintColor } from '../../core/color/types';
@@ -28,7 +28,7 @@ export function PickerView({ color, entry, onPreview, onChange }: PickerViewProp
         onPreview={(hex) => onPreview(createPaintColor(hex, identity))}
         onChange={(hex) => onChange(createPaintColor(hex, identity))}
       />
-      <View style={styles.row}>
+      <FieldRow>
         {CHANNEL_LABELS.map((label, channelIndex) => (
           <TextField
             key={label}
@@ -43,22 +43,17 @@ export function PickerView({ color, entry, onPreview, onChange }: PickerViewProp
                 entry.channelTexts.map((text, index) => (index === channelIndex ? newText : text)),
               )
             }
-            onBlur={() => entry.channelTexts.every(Boolean) && entry.commitColor()}
+            onBlur={entry.commitTypedText}
             style={styles.field}
           />
         ))}
-      </View>
-      {entry.channelError ? (
-        <Text role="alert" variant="caption" color="danger">
-          {entry.channelError}
-        </Text>
-      ) : null}
+      </FieldRow>
+      <ErrorText message={entry.channelError} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   view: { gap: SPACING.sm, marginTop: SPACING.xs },
-  row: { flexDirection: 'row', gap: SPACING.sm },
   field: { flex: 1 },
 });

@@ -37,7 +37,6 @@ export function SwatchesView({ color, photoShades, onChange }: SwatchesViewProps
   const selection = { selectedHex: color?.hex, onSelect: selectColor };
   return (
     <View>
-      <SwatchSection title="Recent colors" colors={recentColors} {...selection} />
       {palette && (
         <SwatchSection
           title={palettes.length > 1 ? 'Palettes' : palette.name}
@@ -55,6 +54,7 @@ export function SwatchesView({ color, photoShades, onChange }: SwatchesViewProps
         </SwatchSection>
       )}
       <SwatchSection title="Suggested from your photo" colors={photoSuggestions} {...selection} />
+      <SwatchSection title="Recent colors" colors={recentColors} {...selection} />
       <SwatchSection title="Wall colors" colors={WALL_COLORS} {...selection} />
     </View>
   );

@@ -27,6 +27,8 @@ export interface ColorEntry {
   setIdentity(identity: PaintIdentity): void;
   /** Applies the typed text and returns the resulting color, or shows the reason and returns null. */
   commitColor(): PaintColor | null;
+  /** As `commitColor`, but empty fields are no error. */
+  commitTypedText(): void;
 }
 
 /** The text of the hex, RGB, brand, name and code fields. */
@@ -69,5 +71,8 @@ export function useColorEntry(
     setChannelTexts: (channelTexts) => setDraft({ baseColor: color, typedIdentity, channelTexts }),
     setIdentity: (newIdentity) => setDraft({ ...draft, typedIdentity: newIdentity }),
     commitColor,
+    commitTypedText: () => {
+      if ((draft.channelTexts ?? [hexText]).every(Boolean)) commitColor();
+    },
   };
 }

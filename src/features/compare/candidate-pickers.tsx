@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
   chip: { maxWidth: '100%' },
   side: { flexDirection: 'row', alignItems: 'center' },
-  sideLabel: { minWidth: 36 },
+  sideLabel: { minWidth: 48 },
   sideChips: { flex: 1, paddingLeft: SPACING.page },
 });

@@ -2,16 +2,18 @@ import { Stack } from 'expo-router';
 import Columns from 'lucide-react-native/icons/columns-2';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
+import { FixedBar } from '../../components/fixed-bar';
 import { navigateBack, Screen } from '../../components/screen';
 import { SegmentedControl } from '../../components/segmented-control';
-import { SPACING, useThemeColors } from '../../components/theme';
+import { SIDE_PANEL_WIDTH, SPACING, useThemeColors } from '../../components/theme';
 import { useAsyncAction } from '../../components/use-async-action';
 import { useLayoutSize } from '../../components/use-layout-size';
+import { useWindowLayout } from '../../components/use-window-layout';
 import type { Design } from '../../core/design/types';
 import { FITTED_CAMERA } from '../../core/geometry/viewport';
 import {
@@ -32,7 +34,6 @@ import { GridPicker, PairPicker } from './candidate-pickers';
 import { ComparisonGrid } from './comparison-grid';
 import { DividedComparison } from './divided-comparison';
 
-const SIDE_PANEL_WIDTH = 300;
 const MODES = {
   grid: { ComparisonView: ComparisonGrid, Picker: GridPicker },
   divider: { ComparisonView: DividedComparison, Picker: PairPicker },
@@ -48,8 +49,7 @@ function Comparison({ design: { name, content, width, height } }: { design: Desi
   const platform = usePlatform();
   const { loader } = useSession();
   const getTextureName = useTextureNames();
-  const windowSize = useWindowDimensions();
-  const isLandscape = windowSize.width > windowSize.height;
+  const { hasSidePanel } = useWindowLayout();
   const [bounds, handleLayout] = useLayoutSize();
   const camera = useSharedValue(FITTED_CAMERA);
   const [settledCamera, setSettledCamera] = useState(FITTED_CAMERA);
@@ -98,7 +98,7 @@ function Comparison({ design: { name, content, width, height } }: { design: Desi
     >
       {/* A swipe pans the pictures or moves the divider. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
-      <View style={[styles.fill, isLandscape && styles.row]}>
+      <View style={[styles.fill, hasSidePanel && styles.row]}>
         <View onLayout={handleLayout} style={[styles.stage, { backgroundColor: colors.canvas }]}>
           {bounds && (
             <ComparisonView
@@ -111,17 +111,15 @@ function Comparison({ design: { name, content, width, height } }: { design: Desi
             />
           )}
         </View>
-        <ScrollView
-          alwaysBounceVertical={false}
-          style={isLandscape ? styles.sidePanel : styles.bottomPanel}
-          contentContainerStyle={styles.controls}
-        >
-          <SegmentedControl label="Layout" options={MODE_OPTIONS} value={mode} onChange={setMode} />
-          <Picker
-            candidates={allCandidates}
-            selectedIds={selectedIds}
-            onChange={mode === 'grid' ? setGridIds : setPairIds}
-          />
+        <ScrollView alwaysBounceVertical={false} style={hasSidePanel ? styles.sidePanel : styles.bottomPanel}>
+          <FixedBar style={styles.controls}>
+            <SegmentedControl label="Layout" options={MODE_OPTIONS} value={mode} onChange={setMode} />
+            <Picker
+              candidates={allCandidates}
+              selectedIds={selectedIds}
+              onChange={mode === 'grid' ? setGridIds : setPairIds}
+            />
+          </FixedBar>
         </ScrollView>
       </View>
     </Screen>

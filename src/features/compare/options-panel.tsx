@@ -1,24 +1,25 @@
 import { router } from 'expo-router';
 import { type ReactElement, useRef } from 'react';
-import { ScrollView, type ScrollViewInstance, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/button';
 import { Text } from '../../components/text';
 import { SPACING } from '../../components/theme';
+import { useWindowLayout } from '../../components/use-window-layout';
 import type { DesignContent } from '../../core/design/types';
 import { listCandidates, MIN_COMPARED_COUNT } from '../../core/handover/comparison';
-import { ColorStrip } from '../editor/panels/color-strip';
+import { ColorStrip, type ColorStripProps } from '../editor/panels/color-strip';
 import { Panel, type PanelProps } from '../editor/panels/panel';
 import { SaveVariantTile, VariantTile } from './variant-tiles';
 
 /** A grid in the side panel, and under the canvas one line that shows the newest option. */
 function VariantList({ content }: { content: DesignContent }): ReactElement {
-  const { width, height } = useWindowDimensions();
+  const { hasSidePanel } = useWindowLayout();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const tiles = content.variants.map((variant) => (
     <VariantTile key={variant.id} content={content} variant={variant} />
   ));
-  if (width > height) return <View style={styles.grid}>{tiles}</View>;
+  if (hasSidePanel) return <>{tiles}</>;
   return (
     <ScrollView
       ref={scrollViewRef}
@@ -37,7 +38,8 @@ export function OptionsPanel({
   content,
   onOpenFinishPanel,
   onClose,
-}: PanelProps & { content: DesignContent; onOpenFinishPanel: () => void }): ReactElement {
+}: PanelProps & ColorStripProps & { content: DesignContent }): ReactElement {
+  const { hasSidePanel } = useWindowLayout();
   const heading = (
     <View style={styles.heading}>
       <Text role="heading" variant="heading" numberOfLines={1} style={styles.fill}>
@@ -54,8 +56,8 @@ export function OptionsPanel({
   return (
     <Panel heading={heading} onClose={onClose}>
       <ScrollView alwaysBounceVertical={false}>
-        <ColorStrip isGrid={false} onOpenFinishPanel={onOpenFinishPanel} />
-        <View style={styles.row}>
+        <ColorStrip onOpenFinishPanel={onOpenFinishPanel} />
+        <View style={[styles.row, hasSidePanel && styles.grid]}>
           <SaveVariantTile content={content} />
           {content.variants.length === 0 ? (
             <Text color="secondaryText" style={styles.hint}>
@@ -73,8 +75,8 @@ export function OptionsPanel({
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
-  row: { flexDirection: 'row', gap: SPACING.sm, paddingLeft: SPACING.md, paddingTop: SPACING.sm },
-  hint: { flex: 1, alignSelf: 'center', paddingLeft: SPACING.sm, paddingRight: SPACING.page },
-  grid: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  tiles: { paddingRight: SPACING.sm },
+  row: { flexDirection: 'row', paddingLeft: SPACING.lg, paddingTop: SPACING.sm },
+  hint: { flex: 1, alignSelf: 'center', paddingLeft: SPACING.md, paddingRight: SPACING.page },
+  grid: { flexWrap: 'wrap' },
+  tiles: { paddingRight: SPACING.lg },
 });

@@ -2,13 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Text } from '../../components/text';
-import { SPACING, TYPOGRAPHY } from '../../components/theme';
-
-const MAX_FONT_SCALE = 1.4;
+import { MAX_FONT_SCALE, SPACING, TYPOGRAPHY } from '../../components/theme';
 
 export function useCaptionHeight(): number {
   return (
-    SPACING.sm + TYPOGRAPHY.heading.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE)
+    SPACING.sm + TYPOGRAPHY.heading.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.bar)
   );
 }
 
@@ -19,7 +17,7 @@ export function PictureCaption({ name }: { name: string }): ReactElement {
       aria-hidden
       variant="heading"
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
       style={styles.caption}
     >
       {name}

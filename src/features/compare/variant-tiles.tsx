@@ -8,8 +8,9 @@ import { playSelectionHaptic, playSuccessHaptic } from '../../components/haptics
 import { Icon } from '../../components/icon';
 import { showNotice } from '../../components/notices';
 import { Text } from '../../components/text';
-import { MIN_TARGET_SIZE, RADIUS, SPACING, useThemeColors } from '../../components/theme';
+import { MAX_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING, useThemeColors } from '../../components/theme';
 import { Touchable } from '../../components/touchable';
+import { useWindowLayout } from '../../components/use-window-layout';
 import type { DesignContent, FinishVariant } from '../../core/design/types';
 import {
   applyVariant,
@@ -23,6 +24,8 @@ import { useTextureNames } from '../export/use-texture-names';
 import { VariantMenu } from './variant-menu';
 import { VariantThumbnail } from './variant-thumbnail';
 
+/** Three fill the side panel. */
+const TILE_WIDTH = 115;
 const PICTURE_HEIGHT = 88;
 const RING_WIDTH = 2;
 const MENU_ICON_SIZE = 16;
@@ -32,6 +35,7 @@ export function SaveVariantTile({ content }: { content: DesignContent }): ReactE
   const colors = useThemeColors();
   const editor = useEditor();
   const getTextureName = useTextureNames();
+  const { hasSidePanel } = useWindowLayout();
   const canSave = explainSaveRefusal(content) === null;
 
   function handlePress(): void {
@@ -47,10 +51,19 @@ export function SaveVariantTile({ content }: { content: DesignContent }): ReactE
     <Touchable
       aria-label="Save as option"
       onPress={handlePress}
-      style={[styles.saveTile, { backgroundColor: canSave ? colors.accent : colors.fill }]}
+      style={[
+        styles.saveTile,
+        hasSidePanel && styles.gridSaveTile,
+        { backgroundColor: canSave ? colors.accent : colors.fill },
+      ]}
     >
       <Icon icon={Plus} color={foreground} />
-      <Text variant="caption" color={foreground} maxFontSizeMultiplier={1.4} style={styles.centered}>
+      <Text
+        variant="caption"
+        color={foreground}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+        style={styles.centered}
+      >
         Save as option
       </Text>
     </Touchable>
@@ -81,7 +94,12 @@ export function VariantTile({
         <View style={[styles.ring, { borderColor: isApplied ? colors.text : 'transparent' }]}>
           <VariantThumbnail content={content} variant={variant} />
         </View>
-        <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.name}>
+        <Text
+          variant="caption"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+          style={styles.name}
+        >
           {variant.name}
         </Text>
       </Touchable>
@@ -101,14 +119,15 @@ const styles = StyleSheet.create({
   saveTile: {
     width: 72,
     height: PICTURE_HEIGHT - 4 * RING_WIDTH,
-    marginTop: 2 * RING_WIDTH,
+    margin: 2 * RING_WIDTH,
     padding: SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.control,
   },
+  gridSaveTile: { width: TILE_WIDTH - 4 * RING_WIDTH },
   centered: { textAlign: 'center' },
-  tile: { width: 112, minHeight: PICTURE_HEIGHT + MIN_TARGET_SIZE },
+  tile: { width: TILE_WIDTH, minHeight: PICTURE_HEIGHT + MIN_TARGET_SIZE },
   ring: {
     height: PICTURE_HEIGHT,
     padding: RING_WIDTH,

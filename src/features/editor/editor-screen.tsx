@@ -1,11 +1,12 @@
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback, useRef } from 'react';
 
 import { Button, IconButton } from '../../components/button';
-import { Screen } from '../../components/screen';
+import { navigateBack, Screen } from '../../components/screen';
 import { SPACING } from '../../components/theme';
 import type { Design } from '../../core/design/types';
+import type { ColorChooserHandle } from '../color-chooser/color-chooser';
 import { ShareButton } from '../export/share-button';
 import { useEditorState } from './editor-context';
 import { hasUnsavedChanges } from './editor-store';
@@ -24,10 +25,20 @@ function Editor({ design }: { design: Design }): ReactElement {
   const needsSave = useEditorState((state) => hasUnsavedChanges(state) || !state.isSaved);
   const save = useSaveDesign();
   useUnsavedChangesPrompt(save.run);
+  // On a phone, a tap on a button does not blur a field, so each way out of the finish panel applies its text.
+  const chooserRef = useRef<ColorChooserHandle>(null);
+  const commitTypedText = useCallback(() => chooserRef.current?.commitTypedText(), []);
+
+  function leaveEditor(): void {
+    commitTypedText();
+    // The unsaved-changes prompt takes effect with the next render.
+    requestAnimationFrame(navigateBack);
+  }
 
   return (
     <Screen
       title={design.name}
+      onBack={leaveEditor}
       actions={
         <>
           <IconButton
@@ -37,17 +48,21 @@ function Editor({ design }: { design: Design }): ReactElement {
             onPress={() => tools.undoEdit()}
           />
           <IconButton label="Redo" icon={Redo} disabled={!canRedo} onPress={() => tools.redoEdit()} />
-          <ShareButton designName={design.name} />
+          <ShareButton designName={design.name} onOpen={commitTypedText} />
           <Button
             label="Save"
+            isBusy={save.isRunning}
             variant={needsSave ? 'accent' : 'plain'}
             style={{ paddingHorizontal: SPACING.sm }}
-            onPress={() => save.run()}
+            onPress={() => {
+              commitTypedText();
+              void save.run();
+            }}
           />
         </>
       }
     >
-      <EditorWorkspace design={design} />
+      <EditorWorkspace design={design} chooserRef={chooserRef} onLeavePanel={commitTypedText} />
     </Screen>
   );
 }

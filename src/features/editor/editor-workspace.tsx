@@ -1,55 +1,78 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, useCallback, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, type RefObject, useCallback, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useThemeColors } from '../../components/theme';
+import { SIDE_PANEL_WIDTH, useThemeColors } from '../../components/theme';
 import { useHardwareBack } from '../../components/use-hardware-back';
 import { useLayoutSize } from '../../components/use-layout-size';
+import { useWindowLayout } from '../../components/use-window-layout';
 import type { Design } from '../../core/design/types';
 import type { LightPreview } from '../../core/paint/light-preview';
+import type { ColorChooserHandle } from '../color-chooser/color-chooser';
 import { OptionsPanel } from '../compare/options-panel';
 import { CanvasCaption } from './canvas/canvas-caption';
 import { DesignCanvas } from './canvas/design-canvas';
-import { useEditorState } from './editor-context';
+import { useEditor, useEditorState } from './editor-context';
 import { getActiveRegion } from './editor-store';
 import { ColorStrip } from './panels/color-strip';
 import { FinishPanel } from './panels/finish-panel';
 import { LightPanel } from './panels/light-panel';
+import { RegionList } from './panels/region-list';
 import { RegionPanel } from './panels/region-panel';
 import { ToolBar } from './panels/tool-bar';
 import { ToolOptions } from './panels/tool-options';
+import { usePanelNavigation } from './panels/use-panel-navigation';
 import { type PanelId, ViewBar } from './panels/view-bar';
 
-const SIDE_PANEL_WIDTH = 380;
 /** Under the canvas, at the default text size. */
-const PANEL_HEIGHTS: Record<PanelId, number> = { finish: 350, regions: 280, light: 224, options: 270 };
+const PANEL_HEIGHTS: Record<PanelId, number> = { finish: 380, regions: 350, light: 224, options: 286 };
+/** A fraction of the window's height, at the default text size. */
+const MAX_PANEL_HEIGHT_RATIO = 0.5;
+
+interface EditorWorkspaceProps {
+  design: Design;
+  chooserRef: RefObject<ColorChooserHandle | null>;
+  onLeavePanel: () => void;
+}
 
 /** The canvas and, under or beside it, the tools or one panel. */
-export function EditorWorkspace({ design: latestDesign }: { design: Design }): ReactElement {
+export function EditorWorkspace({
+  design: latestDesign,
+  chooserRef,
+  onLeavePanel,
+}: EditorWorkspaceProps): ReactElement {
   // Edits made on a screen above the editor are drawn when the user returns.
   const isFocused = useIsFocused();
   const [design, setDesign] = useState(latestDesign);
   if (isFocused && design !== latestDesign) setDesign(latestDesign);
   const colors = useThemeColors();
-  const { width, height, fontScale } = useWindowDimensions();
-  const isLandscape = width > height;
+  const editor = useEditor();
+  const { height, fontScale, hasSidePanel, hasTallSidePanel, isShort } = useWindowLayout();
   const activeRegion = useEditorState(getActiveRegion);
   const [viewportSize, handleLayout] = useLayoutSize();
-  const [requestedPanelId, setPanelId] = useState<PanelId | null>(null);
-  const panelId = requestedPanelId === 'finish' && !activeRegion ? null : requestedPanelId;
-  if (panelId !== requestedPanelId) setPanelId(panelId);
+  const { panelId, finishTab, openPanel, openFinishPanel, closePanel } = usePanelNavigation(
+    activeRegion !== null,
+    onLeavePanel,
+  );
   const [lightPreview, setLightPreview] = useState<LightPreview>('photographed');
   // "Before" ends with the next edit, whose result would otherwise be hidden.
   const [designAtBefore, setDesignAtBefore] = useState<Design | null>(null);
   const showsOriginal = designAtBefore === design;
   const showResult = useCallback(() => setDesignAtBefore(null), []);
+  const toggleOriginal = useCallback(() => {
+    const currentDesign = editor.state.getState().design;
+    setDesignAtBefore((shownDesign) => (shownDesign === currentDesign ? null : currentDesign));
+  }, [editor]);
 
-  const closePanel = (): void => setPanelId(null);
   useHardwareBack(isFocused && panelId !== null, closePanel);
 
-  const bottomPanelStyle = panelId && { height: PANEL_HEIGHTS[panelId] * Math.sqrt(fontScale) };
+  const bottomPanelStyle = panelId && {
+    height: Math.min(PANEL_HEIGHTS[panelId], height * MAX_PANEL_HEIGHT_RATIO) * Math.cbrt(fontScale),
+  };
+  // On a small phone, the photo needs the bar's room while the user judges a finish.
+  const showsViewBar = panelId !== 'finish' || hasSidePanel || !isShort;
   return (
-    <View style={[styles.fill, isLandscape && styles.row]}>
+    <View style={[styles.fill, hasSidePanel && styles.row]}>
       <View style={[styles.fill, { backgroundColor: colors.canvas }]}>
         <View onLayout={handleLayout} style={styles.fill}>
           {viewportSize && (
@@ -63,16 +86,25 @@ export function EditorWorkspace({ design: latestDesign }: { design: Design }): R
           )}
           <CanvasCaption lightPreview={lightPreview} />
         </View>
-        <ViewBar
-          panelId={panelId}
-          showsOriginal={showsOriginal}
-          onPanelChange={setPanelId}
-          onToggleOriginal={() => setDesignAtBefore(showsOriginal ? null : design)}
-        />
+        {showsViewBar && (
+          <ViewBar
+            panelId={panelId}
+            showsOriginal={showsOriginal}
+            onPanelChange={openPanel}
+            onToggleOriginal={toggleOriginal}
+          />
+        )}
       </View>
-      <View style={isLandscape ? styles.sidePanel : [styles.bottomPanel, bottomPanelStyle]}>
-        {panelId === 'finish' && activeRegion && <FinishPanel region={activeRegion} onClose={closePanel} />}
-        {panelId === 'regions' && <RegionPanel onClose={closePanel} />}
+      <View style={hasSidePanel ? styles.sidePanel : [styles.bottomPanel, bottomPanelStyle]}>
+        {panelId === 'finish' && activeRegion && (
+          <FinishPanel
+            region={activeRegion}
+            initialTab={finishTab}
+            chooserRef={chooserRef}
+            onClose={closePanel}
+          />
+        )}
+        {panelId === 'regions' && <RegionPanel onOpenFinishPanel={openFinishPanel} onClose={closePanel} />}
         {panelId === 'light' && (
           <LightPanel
             lightPreview={lightPreview}
@@ -81,19 +113,17 @@ export function EditorWorkspace({ design: latestDesign }: { design: Design }): R
           />
         )}
         {panelId === 'options' && (
-          <OptionsPanel
-            content={design.content}
-            onOpenFinishPanel={() => setPanelId('finish')}
-            onClose={closePanel}
-          />
+          <OptionsPanel content={design.content} onOpenFinishPanel={openFinishPanel} onClose={closePanel} />
         )}
         {panelId === null && (
           <>
-            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.toolPanel}>
-              <ColorStrip
-                isGrid={isLandscape && height > 600}
-                onOpenFinishPanel={() => setPanelId('finish')}
-              />
+            {hasTallSidePanel && <RegionList />}
+            <ScrollView
+              alwaysBounceVertical={false}
+              style={hasTallSidePanel && styles.toolsUnderList}
+              contentContainerStyle={styles.toolPanel}
+            >
+              <ColorStrip onOpenFinishPanel={openFinishPanel} />
               <ToolOptions />
             </ScrollView>
             <ToolBar />
@@ -109,5 +139,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   sidePanel: { width: SIDE_PANEL_WIDTH },
   bottomPanel: { maxHeight: '72%' },
+  toolsUnderList: { flexGrow: 0 },
   toolPanel: { flexGrow: 1, justifyContent: 'space-between', overflow: 'hidden' },
 });

@@ -8,13 +8,26 @@ import { useSession } from '../editor/session/session-context';
 import { ShareSheet } from './share-sheet';
 
 /** Shares the open design, including its unsaved changes. */
-export function ShareButton({ designName }: { designName: string }): ReactElement {
+export function ShareButton({
+  designName,
+  onOpen,
+}: {
+  designName: string;
+  onOpen: () => void;
+}): ReactElement {
   const editor = useEditor();
   const { loader, tools } = useSession();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton label="Share" icon={Share} onPress={() => setIsOpen(true)} />
+      <IconButton
+        label="Share"
+        icon={Share}
+        onPress={() => {
+          onOpen();
+          setIsOpen(true);
+        }}
+      />
       {isOpen && (
         <ShareSheet
           designName={designName}

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
+import { FixedBar } from '../../components/fixed-bar';
 import { showNotice } from '../../components/notices';
 import { navigateBack, Screen } from '../../components/screen';
 import { Text } from '../../components/text';
@@ -19,6 +20,7 @@ import { useLibrary, usePalettes } from '../../storage/library-context';
 import { PaletteColorList } from './palette-color-list';
 import { PaletteColorSheet } from './palette-color-sheet';
 import { PaletteMenu } from './palette-menu';
+import { SwatchStrip } from './swatch-strip';
 import { useAddToPalette } from './use-add-to-palette';
 
 export function PaletteScreen(): ReactElement {
@@ -58,13 +60,14 @@ export function PaletteScreen(): ReactElement {
           />
         ) : (
           <>
+            <SwatchStrip colors={palette.colors} style={styles.strip} />
             <Text variant="caption" color="secondaryText" style={styles.count}>
               {formatCount(colorCount, 'color')}
             </Text>
             <PaletteColorList palette={palette} onEdit={setEditedColor} />
           </>
         )}
-        <View style={styles.footer}>
+        <FixedBar style={styles.footer}>
           <Button
             label="From camera"
             icon={Camera}
@@ -80,13 +83,12 @@ export function PaletteScreen(): ReactElement {
             onPress={() => runUnlessFull(() => setIsAdding(true))}
             style={styles.button}
           />
-        </View>
+        </FixedBar>
       </View>
       {isAdding && (
         <PaletteColorSheet
           title="Add color"
           confirmLabel="Add to palette"
-
           onConfirm={async (color) => (await addToPalette(paletteId, [color], 'manual')) > 0}
           onClose={() => setIsAdding(false)}
         />
@@ -108,6 +110,7 @@ export function PaletteScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  strip: { height: 64, marginHorizontal: SPACING.page, marginTop: SPACING.xs },
   count: { paddingHorizontal: SPACING.page, paddingVertical: SPACING.sm },
   footer: {
     flexDirection: 'row',
@@ -116,5 +119,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.page,
     paddingVertical: SPACING.md,
   },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

@@ -7,6 +7,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../components/floating-button';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
 import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, SPACING } from '../../components/theme';
@@ -98,7 +99,7 @@ export function PalettesScreen(): ReactElement {
             ListHeaderComponent={<View style={styles.tools}>{toolButtons}</View>}
             contentContainerStyle={styles.list}
           />
-          <View style={styles.floating}>{createButton}</View>
+          <FloatingButton label="New palette" onPress={() => creation.run()} />
         </>
       )}
     </Screen>
@@ -106,7 +107,7 @@ export function PalettesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACING.page / 2, paddingBottom: MIN_TARGET_SIZE + 2 * SPACING.page },
+  list: { paddingHorizontal: SPACING.page / 2, paddingBottom: FLOATING_BUTTON_CLEARANCE },
   tools: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -120,5 +121,4 @@ const styles = StyleSheet.create({
   caption: { paddingTop: SPACING.sm, paddingRight: MIN_TARGET_SIZE },
   menu: { position: 'absolute', right: 0, bottom: SPACING.page / 2 },
   illustration: { width: 220, height: 120, marginBottom: SPACING.lg },
-  floating: { position: 'absolute', right: SPACING.page, bottom: SPACING.page },
 });

@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -30,6 +31,7 @@ export function RootLayout(): ReactElement {
   const library = useLibrary();
   const isMotionReduced = useReducedMotion();
 
+  useEffect(() => hideSplashScreen(), []);
   useEffect(() => {
     const { notice } = library.loadReport;
     if (notice)

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Chip } from '../../components/chip';
+import { FixedBar } from '../../components/fixed-bar';
 import { SPACING } from '../../components/theme';
 import {
   TEXTURE_CATEGORIES,
@@ -24,7 +25,7 @@ export function CategoryChips({
   style,
 }: CategoryChipsProps): ReactElement {
   return (
-    <View role="radiogroup" aria-label="Category" style={[styles.chips, style]}>
+    <FixedBar role="radiogroup" aria-label="Category" style={[styles.chips, style]}>
       {TEXTURE_CATEGORIES.map((category) => (
         <Chip
           key={category}
@@ -33,10 +34,10 @@ export function CategoryChips({
           onPress={() => onChange(category)}
         />
       ))}
-    </View>
+    </FixedBar>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
 });

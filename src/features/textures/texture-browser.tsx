@@ -6,13 +6,15 @@ import { ChipRow } from '../../components/chip-row';
 import { playSelectionHaptic } from '../../components/haptics';
 import { Icon } from '../../components/icon';
 import { Text } from '../../components/text';
-import { RADIUS, SPACING, useThemeColors } from '../../components/theme';
+import { MAX_FONT_SCALE, RADIUS, SPACING, useThemeColors } from '../../components/theme';
 import { Touchable } from '../../components/touchable';
+import { useWindowLayout } from '../../components/use-window-layout';
 import {
   MATERIAL_CATEGORIES,
   TEXTURE_CATEGORY_LABELS,
   type TextureCategory,
 } from '../../core/texture/categories';
+import { CategoryChips } from './category-chips';
 import { TextureThumbnail } from './texture-thumbnail';
 import { useCreateTexture } from './use-create-texture';
 import { isUserTexture, useCategoryTextures, useTexture, useTextureCreationListener } from './use-textures';
@@ -23,18 +25,20 @@ const CATEGORY_OPTIONS = (['custom', ...MATERIAL_CATEGORIES] as const).map((valu
   label: TEXTURE_CATEGORY_LABELS[value],
 }));
 const TILE_WIDTH = 76;
-const PICTURE_WIDTH = 68;
+/** Three fill the side panel. */
+const LARGE_TILE_WIDTH = 115;
 const PICTURE_ASPECT_RATIO = 1.1;
 
 interface TileProps {
   label: string;
+  width: number;
   /** Undefined for a tile that is a command. */
   isSelected?: boolean;
   onPress: () => void;
   children: ReactElement;
 }
 
-function Tile({ label, isSelected, onPress, children }: TileProps): ReactElement {
+function Tile({ label, width, isSelected, onPress, children }: TileProps): ReactElement {
   const colors = useThemeColors();
   return (
     <Touchable
@@ -42,14 +46,14 @@ function Tile({ label, isSelected, onPress, children }: TileProps): ReactElement
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.tile}
+      style={{ width }}
     >
       <View style={[styles.ring, { borderColor: isSelected ? colors.text : 'transparent' }]}>{children}</View>
       <Text
         variant="caption"
         color={isSelected ? 'text' : 'secondaryText'}
         numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
         style={styles.caption}
       >
         {label}
@@ -64,9 +68,11 @@ interface TextureBrowserProps {
   onSelect: (textureId: string) => void;
 }
 
-/** A row of categories over a row of their textures. */
+/** The categories over their textures: two scrolling rows, or grids in a tall side panel. */
 export function TextureBrowser({ selectedTextureId, onSelect }: TextureBrowserProps): ReactElement {
   const colors = useThemeColors();
+  const { hasTallSidePanel, hasLargeText } = useWindowLayout();
+  const tileWidth = hasTallSidePanel || hasLargeText ? LARGE_TILE_WIDTH : TILE_WIDTH;
   const selectedTexture = useTexture(selectedTextureId);
   // A chosen category lasts until the selection changes from outside, as it does on Undo or with another region.
   const [choice, setChoice] = useState<{ category: TextureCategory; textureId: string | null } | null>(null);
@@ -89,49 +95,62 @@ export function TextureBrowser({ selectedTextureId, onSelect }: TextureBrowserPr
 
   function revealSelectedTile(): void {
     const selectedIndex = textures.findIndex(({ id }) => id === selectedTextureId);
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedIndex - 2) * TILE_WIDTH, animated: false });
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedIndex - 2) * tileWidth, animated: false });
   }
+
+  function selectCategory(newCategory: TextureCategory): void {
+    setChoice({ category: newCategory, textureId: selectedTextureId });
+  }
+
+  const tiles = (
+    <View role="radiogroup" aria-label="Texture" style={[styles.row, hasTallSidePanel && styles.grid]}>
+      {textures.map(({ id, name }) => (
+        <Tile
+          key={id}
+          label={name}
+          width={tileWidth}
+          isSelected={id === selectedTextureId}
+          onPress={() => selectTexture(id)}
+        >
+          <TextureThumbnail textureId={id} size="100%" aspectRatio={PICTURE_ASPECT_RATIO} />
+        </Tile>
+      ))}
+      <Tile label="Create texture" width={tileWidth} onPress={startCreation}>
+        <View style={[styles.createPicture, { backgroundColor: colors.fill }]}>
+          <Icon icon={Plus} />
+        </View>
+      </Tile>
+      {textures.length === 0 && (
+        <Text variant="caption" color="secondaryText" style={styles.emptyHint}>
+          Photograph a wallpaper, a tile or any other surface to try it on this wall.
+        </Text>
+      )}
+    </View>
+  );
 
   return (
     <View style={styles.browser}>
-      <ChipRow
-        label="Category"
-        options={CATEGORY_OPTIONS}
-        value={category}
-        onChange={(newCategory) => setChoice({ category: newCategory, textureId: selectedTextureId })}
-      />
-      <ScrollView
-        key={category}
-        ref={scrollViewRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        onContentSizeChange={revealSelectedTile}
-        style={styles.scroller}
-        contentContainerStyle={styles.tiles}
-      >
-        <View role="radiogroup" aria-label="Texture" style={styles.row}>
-          {textures.map(({ id, name }) => (
-            <Tile
-              key={id}
-              label={name}
-              isSelected={id === selectedTextureId}
-              onPress={() => selectTexture(id)}
-            >
-              <TextureThumbnail textureId={id} size={PICTURE_WIDTH} aspectRatio={PICTURE_ASPECT_RATIO} />
-            </Tile>
-          ))}
-        </View>
-        <Tile label="Create texture" onPress={startCreation}>
-          <View style={[styles.createPicture, { backgroundColor: colors.fill }]}>
-            <Icon icon={Plus} />
-          </View>
-        </Tile>
-        {textures.length === 0 && (
-          <Text variant="caption" color="secondaryText" style={styles.emptyHint}>
-            Photograph a wallpaper, a tile or any other surface to try it on this wall.
-          </Text>
-        )}
-      </ScrollView>
+      {hasTallSidePanel ? (
+        <>
+          <CategoryChips value={category} onChange={selectCategory} />
+          {tiles}
+        </>
+      ) : (
+        <>
+          <ChipRow label="Category" options={CATEGORY_OPTIONS} value={category} onChange={selectCategory} />
+          <ScrollView
+            key={category}
+            ref={scrollViewRef}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            onContentSizeChange={revealSelectedTile}
+            style={styles.scroller}
+            contentContainerStyle={styles.tiles}
+          >
+            {tiles}
+          </ScrollView>
+        </>
+      )}
       {sourceSheet}
     </View>
   );
@@ -140,13 +159,14 @@ export function TextureBrowser({ selectedTextureId, onSelect }: TextureBrowserPr
 const styles = StyleSheet.create({
   browser: { gap: SPACING.xs, paddingHorizontal: SPACING.page },
   scroller: { marginHorizontal: -SPACING.page },
-  tiles: { paddingHorizontal: SPACING.page - (TILE_WIDTH - PICTURE_WIDTH) / 2 },
-  row: { flexDirection: 'row' },
-  tile: { width: TILE_WIDTH },
+  tiles: { paddingHorizontal: SPACING.page },
+  // The negative margin offsets the tiles' selection rings.
+  row: { flexDirection: 'row', marginHorizontal: -SPACING.xs },
+  grid: { flexWrap: 'wrap' },
   ring: { padding: 2, borderWidth: 2, borderRadius: RADIUS.control },
   caption: { textAlign: 'center', minHeight: 32 },
   createPicture: {
-    width: PICTURE_WIDTH,
+    width: '100%',
     aspectRatio: PICTURE_ASPECT_RATIO,
     alignItems: 'center',
     justifyContent: 'center',

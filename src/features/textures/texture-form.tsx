@@ -2,7 +2,7 @@ import { usePreventRemove } from 'expo-router';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/button';
 import { requestConfirmation } from '../../components/dialogs';
@@ -11,8 +11,9 @@ import { showNotice } from '../../components/notices';
 import { navigateBack, Screen } from '../../components/screen';
 import { Text } from '../../components/text';
 import { TextField } from '../../components/text-field';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../components/theme';
+import { MAX_CONTENT_WIDTH, SIDE_PANEL_WIDTH, SPACING } from '../../components/theme';
 import { useAsyncAction } from '../../components/use-async-action';
+import { useWindowLayout } from '../../components/use-window-layout';
 import { MAX_NAME_LENGTH } from '../../core/design/defaults';
 import type { RgbaImage } from '../../core/geometry/types';
 import { TEXTURE_CATEGORY_LABELS, type TextureCategory } from '../../core/texture/categories';
@@ -26,14 +27,13 @@ import { TiledPreview } from './tiled-preview';
 /** What a phone's main camera frames from a step away. The editor's Scale slider covers a quarter to four times this. */
 const ASSUMED_PHOTO_WIDTH_METERS = 1;
 const PREVIEW_WIDTH_IN_PHOTOS = 2;
-const SIDE_PANEL_WIDTH = 360;
 /** Every user texture is in My textures, so the form names the absence of a material. */
 const CATEGORY_LABELS = { ...TEXTURE_CATEGORY_LABELS, custom: 'Other' };
 
 /** Names and saves a texture made from the square `photo`, and then leaves the screen. */
 export function TextureForm({ photo }: { photo: RgbaImage }): ReactElement {
   const library = useLibrary();
-  const { width, height } = useWindowDimensions();
+  const { hasSidePanel } = useWindowLayout();
   const [name, setName] = useState('');
   const [category, setCategory] = useState<TextureCategory>('custom');
   const [isBlended, setIsBlended] = useState(true);
@@ -80,7 +80,7 @@ export function TextureForm({ photo }: { photo: RgbaImage }): ReactElement {
         />
       }
     >
-      <View style={[styles.fill, width > height && styles.row]}>
+      <View style={[styles.fill, hasSidePanel && styles.row]}>
         <TiledPreview
           loadTile={loadTile}
           getColumnCount={(tileWidth) => (PREVIEW_WIDTH_IN_PHOTOS * photo.width) / tileWidth}
@@ -89,7 +89,7 @@ export function TextureForm({ photo }: { photo: RgbaImage }): ReactElement {
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          style={[styles.panel, width > height && styles.sidePanel]}
+          style={[styles.panel, hasSidePanel && styles.sidePanel]}
           contentContainerStyle={styles.fields}
         >
           <TextField

@@ -63,7 +63,7 @@ export function TextureMenu({ texture }: { texture: UserTexture }): ReactElement
       actions={[
         { label: 'Rename', icon: Pencil, onPress: () => void renameAction.run() },
         {
-          label: 'Delete',
+          label: 'Delete texture',
           icon: Trash,
           isDestructive: true,
           onPress: () => void confirmDeletionAction.run(),

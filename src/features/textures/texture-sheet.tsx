@@ -29,7 +29,7 @@ export function TextureSheet({ texture, onClose }: { texture: Texture; onClose: 
         style={[styles.preview, { height: height / 2 }]}
       />
       <Text variant="caption" color="secondaryText">
-        About 2.5 m (8 ft) of wall. To try it, open a design, tap a wall, then More colors and Texture.
+        About 2.5 m (8 ft) of wall. To try it, open a design, tap a wall, then Textures.
       </Text>
     </Sheet>
   );

@@ -1,14 +1,16 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../components/floating-button';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
 import { MIN_TARGET_SIZE, SPACING } from '../../components/theme';
 import { Touchable } from '../../components/touchable';
+import { useWindowLayout } from '../../components/use-window-layout';
 import type { TextureCategory } from '../../core/texture/categories';
 import { CategoryChips } from './category-chips';
 import { TextureMenu } from './texture-menu';
@@ -48,7 +50,8 @@ export function TexturesScreen(): ReactElement {
   const [category, setCategory] = useState<TextureCategory>('brick');
   const textures = useCategoryTextures(category);
   const { startCreation, sourceSheet } = useCreateTexture();
-  const columnCount = Math.max(2, Math.round(useWindowDimensions().width / TARGET_COLUMN_WIDTH));
+  const { width, hasLargeText } = useWindowLayout();
+  const columnCount = Math.max(hasLargeText ? 1 : 2, Math.round(width / TARGET_COLUMN_WIDTH));
   useTextureCreationListener(() => setCategory('custom'));
 
   const createButton = (
@@ -74,7 +77,7 @@ export function TexturesScreen(): ReactElement {
             renderItem={({ item }) => <TextureTile texture={item} columnCount={columnCount} />}
             contentContainerStyle={styles.list}
           />
-          <View style={styles.floating}>{createButton}</View>
+          <FloatingButton label="Create texture" onPress={startCreation} />
         </>
       )}
       {sourceSheet}
@@ -87,11 +90,10 @@ const styles = StyleSheet.create({
   list: {
     paddingHorizontal: SPACING.page - SPACING.sm,
     paddingTop: SPACING.xs,
-    paddingBottom: MIN_TARGET_SIZE + 2 * SPACING.page,
+    paddingBottom: FLOATING_BUTTON_CLEARANCE,
   },
   tile: { paddingHorizontal: SPACING.sm, marginBottom: SPACING.md },
   caption: { marginVertical: SPACING.sm },
   captionBesideMenu: { paddingRight: MIN_TARGET_SIZE - SPACING.sm },
   menu: { position: 'absolute', right: 0, bottom: 0 },
-  floating: { position: 'absolute', right: SPACING.page, bottom: SPACING.page },
 });

@@ -1,26 +1,28 @@
+import BrickWall from 'lucide-react-native/icons/brick-wall';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { Icon } from '../../../components/icon';
+import { FixedBar } from '../../../components/fixed-bar';
 import { Swatch } from '../../../components/swatch';
 import { Text } from '../../../components/text';
 import { SPACING, useThemeColors } from '../../../components/theme';
-import { Touchable } from '../../../components/touchable';
+import { useWindowLayout } from '../../../components/use-window-layout';
 import { describeColor } from '../../../core/color/describe-color';
 import type { PaintColor } from '../../../core/color/types';
 import { WALL_COLORS } from '../../../core/color/wall-colors';
-import type { Region } from '../../../core/design/types';
+import type { Finish } from '../../../core/design/types';
+import { formatCount } from '../../../core/format-count';
 import { useRecentColors } from '../../../storage/library-context';
 import { useEditor, useEditorState } from '../editor-context';
 import { getSelectedRegions } from '../editor-store';
+import { BarButton } from './bar-button';
 import { useFinishName } from './finish-chip';
+import type { FinishTab } from './finish-panel';
 
-interface ColorStripProps {
-  /** Lays the swatches out as a grid, for a side panel. */
-  isGrid: boolean;
-  onOpenFinishPanel: () => void;
+export interface ColorStripProps {
+  onOpenFinishPanel: (tab: FinishTab) => void;
 }
 
 function listStripColors(recentColors: readonly PaintColor[]): PaintColor[] {
@@ -30,48 +32,67 @@ function listStripColors(recentColors: readonly PaintColor[]): PaintColor[] {
   ];
 }
 
-function RegionColors({
-  region: { finish },
-  title,
-  isGrid,
-  onOpenFinishPanel,
-}: ColorStripProps & { region: Region; title: string }): ReactElement {
+const StripSwatch = memo(function StripSwatch({
+  color,
+  isSelected,
+}: {
+  color: PaintColor;
+  isSelected: boolean;
+}): ReactElement {
   const editor = useEditor();
+  return (
+    <Swatch
+      hex={color.hex}
+      label={describeColor(color)}
+      isSelected={isSelected}
+      onPress={() => editor.applyColor(color)}
+    />
+  );
+});
+
+function SelectionColors({
+  finish,
+  title,
+  onOpenFinishPanel,
+}: ColorStripProps & { finish: Finish; title: string }): ReactElement {
+  const { hasTallSidePanel } = useWindowLayout();
   const finishName = useFinishName(finish);
   const recentColors = useRecentColors();
   // The order is fixed while a region is selected, so swatches do not move under the finger.
   const [stripColors] = useState(() => listStripColors(recentColors));
-  return (
-    <View>
-      <Text variant="caption" numberOfLines={1} style={styles.title}>
-        {title}
-        <Text
-          variant="caption"
-          color="secondaryText"
-        >{`  ·  ${finish.type === 'none' ? 'Pick a color' : finishName}`}</Text>
-      </Text>
-      <View style={styles.row}>
-        <ScrollView horizontal={!isGrid} showsHorizontalScrollIndicator={false}>
-          <View role="radiogroup" aria-label="Colors" style={[styles.swatches, isGrid && styles.grid]}>
-            {stripColors.map((color) => (
-              <Swatch
-                key={color.hex}
-                hex={color.hex}
-                label={describeColor(color)}
-                isSelected={finish.type === 'color' && finish.color.hex === color.hex}
-                onPress={() => editor.applyColor(color)}
-              />
-            ))}
-          </View>
-        </ScrollView>
-        <Touchable onPress={onOpenFinishPanel} style={styles.moreButton}>
-          <Icon icon={SwatchBook} />
-          <Text variant="tab" maxFontSizeMultiplier={1.4}>
-            More colors
-          </Text>
-        </Touchable>
-      </View>
+  const swatches = (
+    <View role="radiogroup" aria-label="Colors" style={[styles.swatches, hasTallSidePanel && styles.grid]}>
+      {stripColors.map((color) => (
+        <StripSwatch
+          key={color.hex}
+          color={color}
+          isSelected={finish.type === 'color' && finish.color.hex === color.hex}
+        />
+      ))}
     </View>
+  );
+  return (
+    <>
+      <View style={styles.header}>
+        <View accessible aria-live="polite" style={styles.labels}>
+          <Text variant="caption" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+            {finish.type === 'none' ? 'Pick a color' : finishName}
+          </Text>
+        </View>
+        <BarButton label="More colors" icon={SwatchBook} onPress={() => onOpenFinishPanel('color')} />
+        <BarButton label="Textures" icon={BrickWall} onPress={() => onOpenFinishPanel('texture')} />
+      </View>
+      {hasTallSidePanel ? (
+        swatches
+      ) : (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          {swatches}
+        </ScrollView>
+      )}
+    </>
   );
 }
 
@@ -81,35 +102,35 @@ export function ColorStrip(props: ColorStripProps): ReactElement {
   const regions = useEditorState(useShallow(getSelectedRegions));
   const activeRegion = regions.at(-1);
   return (
-    <View style={[styles.strip, { borderBottomColor: colors.hairline }]}>
+    <FixedBar style={[styles.strip, { borderColor: colors.hairline }]}>
       {activeRegion ? (
-        <RegionColors
+        <SelectionColors
           key={activeRegion.id}
-          region={activeRegion}
-          title={regions.map(({ name }) => name).join(', ')}
+          finish={activeRegion.finish}
+          title={regions.length > 1 ? formatCount(regions.length, 'region') : activeRegion.name}
           {...props}
         />
       ) : (
-        <Text variant="heading" maxFontSizeMultiplier={1.4} style={styles.prompt}>
+        <Text variant="heading" style={styles.prompt}>
           Choose a wall, then a color.
         </Text>
       )}
-    </View>
+    </FixedBar>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { minHeight: 82, justifyContent: 'center', borderBottomWidth: StyleSheet.hairlineWidth },
-  prompt: { textAlign: 'center' },
-  title: { paddingHorizontal: SPACING.md, paddingVertical: 2 },
-  row: { flexDirection: 'row', alignItems: 'flex-start' },
-  swatches: { flexDirection: 'row', paddingLeft: SPACING.sm },
-  grid: { flexWrap: 'wrap' },
-  moreButton: {
-    alignItems: 'center',
-    gap: 2,
-    paddingTop: SPACING.xs,
-    paddingLeft: SPACING.sm,
-    paddingRight: SPACING.md,
+  strip: {
+    minHeight: 100,
+    justifyContent: 'center',
+    paddingBottom: SPACING.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: StyleSheet.hairlineWidth,
   },
+  prompt: { textAlign: 'center' },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, paddingHorizontal: SPACING.page },
+  labels: { flex: 1 },
+  // The padding allows for the swatches' selection rings.
+  swatches: { flexDirection: 'row', paddingHorizontal: SPACING.page - SPACING.xs },
+  grid: { flexWrap: 'wrap', paddingBottom: SPACING.sm },
 });

@@ -50,7 +50,6 @@ export function ColorTab({
           <IconButton
             label="Color Capture"
             icon={Camera}
-
             onPress={() => router.push('/color-capture?target=region')}
           />
         </Fragment>

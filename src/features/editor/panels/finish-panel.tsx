@@ -1,7 +1,8 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, type RefObject, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/button';
+import { FixedBar } from '../../../components/fixed-bar';
 import { SegmentedControl } from '../../../components/segmented-control';
 import { SPACING, useThemeColors } from '../../../components/theme';
 import { useIsKeyboardVisible } from '../../../components/use-is-keyboard-visible';
@@ -15,30 +16,41 @@ import { ContentSlider } from './content-slider';
 import { Panel, type PanelProps } from './panel';
 import { TextureTab } from './texture-tab';
 
-const TABS = [
+export type FinishTab = 'color' | 'texture';
+
+const TABS: readonly { value: FinishTab; label: string }[] = [
   { value: 'color', label: 'Color' },
   { value: 'texture', label: 'Texture' },
 ];
 
+interface FinishPanelProps extends PanelProps {
+  region: Region;
+  initialTab: FinishTab;
+  chooserRef: RefObject<ColorChooserHandle | null>;
+}
+
 /** The finish sheet. It shows the finish of `region` and changes that of every selected region. */
-export function FinishPanel({ region: { finish }, onClose }: PanelProps & { region: Region }): ReactElement {
+export function FinishPanel({
+  region: { finish },
+  initialTab,
+  chooserRef,
+  onClose,
+}: FinishPanelProps): ReactElement {
   const colors = useThemeColors();
   const editor = useEditor();
   const regionIds = useEditorState((state) => state.selectedRegionIds);
   const isKeyboardVisible = useIsKeyboardVisible();
-  const [tab, setTab] = useState(finish.type === 'texture' ? 'texture' : 'color');
-  const chooserRef = useRef<ColorChooserHandle>(null);
+  const [tab, setTab] = useState(initialTab);
 
-  // A field that is unmounted while it has focus gets no blur event, which would lose its text.
-  function closePanel(): void {
-    chooserRef.current?.commitColor();
-    onClose();
+  function openTab(newTab: FinishTab): void {
+    chooserRef.current?.commitTypedText();
+    setTab(newTab);
   }
 
   return (
     <Panel
-      heading={<SegmentedControl label="Finish" options={TABS} value={tab} onChange={setTab} />}
-      onClose={closePanel}
+      heading={<SegmentedControl label="Finish" options={TABS} value={tab} onChange={openTab} />}
+      onClose={onClose}
     >
       {tab === 'color' ? (
         <ColorTab ref={chooserRef} color={finish.type === 'color' ? finish.color : null} />
@@ -46,7 +58,7 @@ export function FinishPanel({ region: { finish }, onClose }: PanelProps & { regi
         <TextureTab finish={finish.type === 'texture' ? finish : null} />
       )}
       {!isKeyboardVisible && (
-        <View style={[styles.footer, { borderTopColor: colors.hairline }]}>
+        <FixedBar style={[styles.footer, { borderTopColor: colors.hairline }]}>
           {finish.type !== 'none' && (
             <ContentSlider
               isCompact
@@ -58,23 +70,25 @@ export function FinishPanel({ region: { finish }, onClose }: PanelProps & { regi
               createRecipe={(opacity) => setOpacity(regionIds, opacity)}
             />
           )}
-          <Button
-            variant="plain"
-            label="Remove paint"
-            disabled={finish.type === 'none'}
-            onPress={() => editor.updateContent(removeFinish(regionIds))}
-            style={styles.textButton}
-          />
-          <Button
-            variant="danger"
-            label="Delete region"
-            onPress={() => {
-              onClose();
-              editor.updateContent(deleteRegions(regionIds));
-            }}
-            style={styles.textButton}
-          />
-        </View>
+          <View style={styles.buttons}>
+            <Button
+              variant="plain"
+              label="Remove paint"
+              disabled={finish.type === 'none'}
+              onPress={() => editor.updateContent(removeFinish(regionIds))}
+              style={styles.textButton}
+            />
+            <Button
+              variant="danger"
+              label="Delete region"
+              onPress={() => {
+                onClose();
+                editor.updateContent(deleteRegions(regionIds));
+              }}
+              style={styles.textButton}
+            />
+          </View>
+        </FixedBar>
       )}
     </Panel>
   );
@@ -91,5 +105,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
+  buttons: { flexDirection: 'row', gap: SPACING.md },
   textButton: { paddingHorizontal: 0, backgroundColor: 'transparent' },
 });

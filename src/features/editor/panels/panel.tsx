@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/button';
+import { FixedBar } from '../../../components/fixed-bar';
 import { Text } from '../../../components/text';
 import { SPACING } from '../../../components/theme';
 
@@ -17,7 +18,7 @@ export function Panel({
 }: PanelProps & { heading: ReactNode; children: ReactNode }): ReactElement {
   return (
     <View style={styles.fill}>
-      <View style={styles.header}>
+      <FixedBar style={styles.header}>
         <View style={styles.fill}>
           {typeof heading === 'string' ? (
             <Text role="heading" variant="heading" numberOfLines={1}>
@@ -28,7 +29,7 @@ export function Panel({
           )}
         </View>
         <Button variant="plain" label="Done" onPress={onClose} />
-      </View>
+      </FixedBar>
       {children}
     </View>
   );

@@ -4,7 +4,7 @@ import MousePointer from 'lucide-react-native/icons/mouse-pointer-2';
 import PaintBucket from 'lucide-react-native/icons/paint-bucket';
 import Pentagon from 'lucide-react-native/icons/pentagon';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { type IconTab, IconTabs } from '../../../components/icon-tabs';
 import { useSession, useToolState } from '../session/session-context';
@@ -19,8 +19,8 @@ const TOOLS: readonly IconTab<ToolId>[] = [
   { value: 'move', label: 'Move/select', icon: MousePointer },
 ];
 
-export function ToolBar(): ReactElement {
+export const ToolBar = memo(function ToolBar(): ReactElement {
   const { tools } = useSession();
   const toolId = useToolState((state) => state.toolId);
   return <IconTabs label="Tools" tabs={TOOLS} value={toolId} onChange={(value) => tools.setTool(value)} />;
-}
+});

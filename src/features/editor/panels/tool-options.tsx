@@ -1,11 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/button';
 import { Chip } from '../../../components/chip';
+import { FixedBar } from '../../../components/fixed-bar';
 import { Slider } from '../../../components/slider';
 import { Text } from '../../../components/text';
-import { MIN_TARGET_SIZE, SPACING } from '../../../components/theme';
+import { MAX_FONT_SCALE, MIN_TARGET_SIZE, SPACING, TYPOGRAPHY } from '../../../components/theme';
+import { useWindowLayout } from '../../../components/use-window-layout';
 import { getLastRequest } from '../../../core/design/masks';
 import type { SelectionRequest } from '../../../core/design/types';
 import { resolveMarkingMode } from '../../../core/tools/marking';
@@ -35,6 +37,8 @@ const SELECTION_HINTS: Record<SelectionRequest['tool'], Record<MarkingMode, stri
     subtract: 'Tap to remove a similar color.',
   },
 };
+const NEXT_WALL_HINT = 'Tap another wall, or fix this one with Add or Subtract.';
+const TAPE_HINT = 'Drag where the wall ends. Tap a tape to peel it off.';
 
 /** The rows keep their height when a control appears, so the photo never moves under a finger. */
 function OptionRows({
@@ -46,16 +50,17 @@ function OptionRows({
   toggle?: ReactNode;
   children?: ReactNode;
 }): ReactElement {
+  const { hasLargeText } = useWindowLayout();
   return (
-    <View style={styles.rows}>
-      <View style={styles.row}>
+    <FixedBar style={styles.rows}>
+      <View style={[styles.row, hasLargeText && styles.largeHintRow]}>
         <Text variant="caption" color="secondaryText" style={styles.hint}>
           {hint}
         </Text>
         {toggle}
       </View>
       {children && <View style={styles.row}>{children}</View>}
-    </View>
+    </FixedBar>
   );
 }
 
@@ -98,9 +103,10 @@ function SelectionOptions({ tool }: { tool: SelectionRequest['tool'] }): ReactEl
   );
   const region = useEditorState(getActiveRegion);
   const request = region && getLastRequest(region.mask);
+  const hint = region && markingMode === 'new' ? NEXT_WALL_HINT : SELECTION_HINTS[tool][markingMode];
   return (
     <OptionRows
-      hint={isTaping ? 'Drag along an edge. Tap to peel off.' : SELECTION_HINTS[tool][markingMode]}
+      hint={isTaping ? TAPE_HINT : hint}
       toggle={<Chip role="checkbox" label="Masking tape" isSelected={isTaping} onPress={toggleTape} />}
     >
       <MarkingModes />
@@ -188,7 +194,7 @@ function EraserOptions(): ReactElement {
 }
 
 /** The hint and the options of the active tool. */
-export function ToolOptions(): ReactElement {
+export const ToolOptions = memo(function ToolOptions(): ReactElement {
   const toolId = useToolState((state) => state.toolId);
   switch (toolId) {
     case 'smart':
@@ -207,10 +213,10 @@ export function ToolOptions(): ReactElement {
     case 'move':
       return <OptionRows hint="Tap a surface to select it." toggle={<DeletePointButton toolId="move" />} />;
   }
-}
+});
 
 const styles = StyleSheet.create({
-  rows: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
+  rows: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.xs },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -220,7 +226,8 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     minHeight: MIN_TARGET_SIZE,
   },
-  hint: { flex: 1, minWidth: 160 },
+  largeHintRow: { minHeight: 3 * TYPOGRAPHY.caption.lineHeight * MAX_FONT_SCALE.bar },
+  hint: { flex: 1, minWidth: 140 },
   chips: { flexDirection: 'row', gap: SPACING.xs },
   textButton: { paddingHorizontal: 0 },
   doneButton: { minWidth: 88 },

@@ -1,13 +1,15 @@
 import Columns from 'lucide-react-native/icons/columns-2';
 import Layers from 'lucide-react-native/icons/layers';
 import Sun from 'lucide-react-native/icons/sun';
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconGlyph } from '../../../components/icon';
+import { FixedBar } from '../../../components/fixed-bar';
+import type { IconGlyph } from '../../../components/icon';
 import { Text } from '../../../components/text';
 import { RADIUS, SPACING, useThemeColors } from '../../../components/theme';
 import { Touchable } from '../../../components/touchable';
+import { BarButton } from './bar-button';
 
 export type PanelId = 'finish' | 'regions' | 'light' | 'options';
 
@@ -25,7 +27,7 @@ interface ViewBarProps {
 }
 
 /** The foot of the canvas: panels about the whole picture, and the Before/After toggle. */
-export function ViewBar({
+export const ViewBar = memo(function ViewBar({
   panelId,
   showsOriginal,
   onPanelChange,
@@ -33,29 +35,17 @@ export function ViewBar({
 }: ViewBarProps): ReactElement {
   const colors = useThemeColors();
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.content}
-    >
-      {PANEL_BUTTONS.map(({ id, label, icon }) => {
-        const color = id === panelId ? 'accent' : 'text';
-        return (
-          <Touchable
+    <FixedBar style={styles.bar}>
+      <View style={styles.buttons}>
+        {PANEL_BUTTONS.map(({ id, ...button }) => (
+          <BarButton
             key={id}
-            aria-expanded={id === panelId}
+            {...button}
+            isExpanded={id === panelId}
             onPress={() => onPanelChange(id === panelId ? null : id)}
-            style={styles.button}
-          >
-            <Icon icon={icon} color={color} size={18} />
-            <Text variant="caption" color={color} maxFontSizeMultiplier={1.4}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+          />
+        ))}
+      </View>
       <Touchable
         role="switch"
         aria-label="Before/After"
@@ -67,25 +57,20 @@ export function ViewBar({
           const isCurrent = showsOriginal === (index === 0);
           return (
             <View key={label} style={[styles.segment, isCurrent && { backgroundColor: colors.background }]}>
-              <Text
-                variant="caption"
-                color={isCurrent ? 'text' : 'secondaryText'}
-                maxFontSizeMultiplier={1.4}
-              >
+              <Text variant="caption" color={isCurrent ? 'text' : 'secondaryText'}>
                 {label}
               </Text>
             </View>
           );
         })}
       </Touchable>
-    </ScrollView>
+    </FixedBar>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.md },
-  button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', paddingLeft: SPACING.page, paddingRight: SPACING.sm },
+  buttons: { flexDirection: 'row', gap: SPACING.md },
   toggle: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
   segment: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs + 2, borderRadius: RADIUS.control },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ChipRow } from '../../../components/chip-row';
-import { SPACING } from '../../../components/theme';
+import { FieldRow } from '../../../components/text-field';
 import { EMPTY_CONTENT } from '../../../core/design/defaults';
 import type { PainterBrief } from '../../../core/design/types';
 import { updateBrief } from '../../../core/handover/brief-edits';
@@ -52,7 +52,7 @@ export function EstimateFields({ drafts, brief, format }: FormProps): ReactEleme
           onChange={(location) => changeBrief({ location })}
         />
       </View>
-      <View style={styles.row}>
+      <FieldRow>
         {AMOUNT_FIELDS.map(({ key, label, dimension, flex }) => (
           <DraftField
             key={key}
@@ -69,9 +69,7 @@ export function EstimateFields({ drafts, brief, format }: FormProps): ReactEleme
             style={{ flex }}
           />
         ))}
-      </View>
+      </FieldRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: SPACING.sm } });

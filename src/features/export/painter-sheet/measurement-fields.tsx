@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ErrorText } from '../../../components/error-text';
 import { Text } from '../../../components/text';
+import { FieldRow } from '../../../components/text-field';
 import { SPACING } from '../../../components/theme';
 import type { Region } from '../../../core/design/types';
 import { BLANK_MEASUREMENT, updateMeasurement } from '../../../core/handover/brief-edits';
@@ -37,7 +39,7 @@ export function MeasurementFields({
           {netArea !== null && netArea > 0 && `  ·  ${formatQuantity(netArea, 'area', format)} to paint`}
         </Text>
       </Text>
-      <View style={styles.row}>
+      <FieldRow>
         {LENGTH_FIELDS.map(({ key, label }) => (
           <DraftField
             key={key}
@@ -53,8 +55,8 @@ export function MeasurementFields({
             style={styles.field}
           />
         ))}
-      </View>
-      <View style={styles.row}>
+      </FieldRow>
+      <FieldRow>
         {COUNT_FIELDS.map(({ key, label }) => (
           <DraftField
             key={key}
@@ -71,11 +73,9 @@ export function MeasurementFields({
             style={styles.field}
           />
         ))}
-      </View>
+      </FieldRow>
       {netArea !== null && netArea <= 0 && (
-        <Text role="alert" variant="caption" color="danger">
-          The doors and windows cover the whole area, so it isn’t counted. Check these numbers.
-        </Text>
+        <ErrorText message="The doors and windows cover the whole area, so it isn’t counted. Check these numbers." />
       )}
     </View>
   );
@@ -83,6 +83,5 @@ export function MeasurementFields({
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.sm, paddingTop: SPACING.xs },
-  row: { flexDirection: 'row', gap: SPACING.sm },
   field: { flex: 1 },
 });

@@ -2,16 +2,18 @@ import { useLocales } from 'expo-localization';
 import PaintRoller from 'lucide-react-native/icons/paint-roller';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/button';
 import { ChipRow } from '../../../components/chip-row';
 import { EmptyState } from '../../../components/empty-state';
+import { FixedBar } from '../../../components/fixed-bar';
 import { showNotice } from '../../../components/notices';
 import { navigateBack, Screen } from '../../../components/screen';
-import { SPACING, useThemeColors } from '../../../components/theme';
+import { SIDE_PANEL_WIDTH, SPACING, useThemeColors } from '../../../components/theme';
 import { useAsyncAction } from '../../../components/use-async-action';
 import { useSkiaResource } from '../../../components/use-skia-resource';
+import { useWindowLayout } from '../../../components/use-window-layout';
 import type { Design } from '../../../core/design/types';
 import { hasVisibleFinish } from '../../../core/handover/finish-schedule';
 import { createSheetPages } from '../../../core/handover/sheet-pages';
@@ -28,7 +30,6 @@ import { SheetPreview } from './sheet-preview';
 import { useFieldDrafts } from './use-field-drafts';
 import { useSheetAssets } from './use-sheet-assets';
 
-const SIDE_PANEL_WIDTH = 400;
 /** A fraction of the window's height. It leaves the first paint in view. */
 const PREVIEW_HEIGHT_RATIO = 0.62;
 
@@ -38,8 +39,7 @@ function PainterSheet({ design: { name, content } }: { design: Design }): ReactE
   const library = useLibrary();
   const getTextureName = useTextureNames();
   const drafts = useFieldDrafts();
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const { height, hasSidePanel } = useWindowLayout();
 
   const [locale] = useLocales();
   const { unitSystem } = content.painterBrief;
@@ -74,15 +74,15 @@ function PainterSheet({ design: { name, content } }: { design: Design }): ReactE
       isStale={pageImage.isStale || !assets}
       hasFailed={Boolean(assetError ?? pageImage.error)}
       onRetry={reloadAssets}
-      style={isLandscape ? styles.fill : { height: height * PREVIEW_HEIGHT_RATIO }}
+      style={hasSidePanel ? styles.fill : { height: height * PREVIEW_HEIGHT_RATIO }}
     />
   );
   return (
     <View style={[styles.fill, styles.row]}>
-      {isLandscape && preview}
-      <View style={isLandscape ? styles.sidePanel : styles.fill}>
+      {hasSidePanel && preview}
+      <View style={hasSidePanel ? styles.sidePanel : styles.fill}>
         <FormScrollView>
-          {!isLandscape && preview}
+          {!hasSidePanel && preview}
           <View style={styles.form}>
             <SheetForm
               entries={pages.flatMap(({ entries }) => entries)}
@@ -92,7 +92,7 @@ function PainterSheet({ design: { name, content } }: { design: Design }): ReactE
             />
           </View>
         </FormScrollView>
-        <View style={[styles.footer, { borderTopColor: colors.hairline }]}>
+        <FixedBar style={[styles.footer, { borderTopColor: colors.hairline }]}>
           {pages.length > 1 && (
             <ChipRow
               label="Page"
@@ -109,7 +109,7 @@ function PainterSheet({ design: { name, content } }: { design: Design }): ReactE
             disabled={!assets}
             onPress={() => assets && sharing.run(assets)}
           />
-        </View>
+        </FixedBar>
       </View>
     </View>
   );

@@ -79,7 +79,7 @@ export function SheetForm({
             <Section
               key={regions[0].id}
               title={title}
-              summary={[...application, quantity?.purchase ?? 'Add details (optional)'].join(' · ')}
+              summary={[...application, quantity?.purchase ?? 'Add sizes for a quantity'].join(' · ')}
               leading={<ColorPatch hex={material.color.hex} style={StyleSheet.absoluteFill} />}
               isExpanded={expandedId === regions[0].id}
               onToggle={() => toggleSection(regions[0].id)}
