@@ -35,7 +35,7 @@ const MIN_STRAIGHT_LENGTH = 10;
 /** The width of the band along a barrier in which the outline is exact. */
 const BARRIER_WIDTH = 6;
 /** The spacing of the neighborhood statistics. */
-const NEIGHBORHOOD_SPACING = 2;
+const NEIGHBORHOOD_SPACING = 3;
 
 type Polyline = readonly ImagePoint[];
 

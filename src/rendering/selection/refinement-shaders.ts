@@ -24,7 +24,7 @@ float3 convertToLogColor(float3 color) {
 export const createNeighborhoodShader = defineShader(`${COMMON_SKSL}
 uniform float isColorPass;
 
-const int SAMPLE_COUNT = 32;
+const int SAMPLE_COUNT = 24;
 const float MAX_RADIUS = 9.0;
 // A rotation by the golden angle spreads the samples evenly.
 const float2x2 ROTATION = float2x2(-0.737369, 0.675490, -0.675490, -0.737369);
@@ -66,6 +66,33 @@ uniform float pixelSize;
 
 const float2x2 ROTATION = float2x2(0.5, 0.866025, -0.866025, 0.5);
 
+// Deep inside the outline only a clearly different color is an object; outside it, only a close match is wall.
+float estimateWallFraction(float2 position, float depth, float variation) {
+  float interior = smoothstep(0.0, 2.0, depth);
+  float3 wall = convertToLogColor(wallColor.eval(position).rgb);
+  float3 difference = convertToLogColor(photo.eval(position).rgb) - wall;
+  // A darker pixel is often a contact shadow.
+  float3 channelWeights = float3(difference.x < 0.0 ? mix(0.6, 0.3, interior) : 1.0, 1.0, 1.0);
+  float ownDistance = length(channelWeights * difference);
+  float tolerance = mix(0.12, 0.35, interior) + mix(1.0, 8.0, interior) * variation;
+  // Trim is usually lighter than its wall.
+  if (difference.x > 0.0) tolerance *= mix(0.5, 1.0, smoothstep(-0.5, 0.0, depth));
+  float fraction = 1.0;
+  if (ownDistance > 0.3 * tolerance) {
+    // A mixed pixel lies between the most and the least wall-like colors around it.
+    float2 distanceRange = float2(ownDistance, max(ownDistance, tolerance));
+    float2 offset = float2(max(1.5 * pixelSize, 0.6 * cellSize), 0.0);
+    for (int index = 0; index < 6; index++) {
+      offset = ROTATION * offset;
+      float sampleDistance = length(channelWeights * (convertToLogColor(photo.eval(position + offset).rgb) - wall));
+      distanceRange = float2(min(distanceRange.x, sampleDistance), max(distanceRange.y, sampleDistance));
+    }
+    float wallPresence = 1.0 - smoothstep(0.5, 0.6, distanceRange.x / max(tolerance, 0.5 * distanceRange.y));
+    fraction = wallPresence * saturate((0.85 - ownDistance / distanceRange.y) / 0.4);
+  }
+  return fraction;
+}
+
 half4 main(float2 position) {
   float3 guideSample = guide.eval(position).rgb;
   float3 neighborhood = statistics.eval(position).rgb;
@@ -74,26 +101,11 @@ half4 main(float2 position) {
   float depth = 0.6 * log((guideSample.r + 0.004) / (1.004 - guideSample.r));
   float outlineCoverage = saturate(0.5 + depth * cellSize / (1.5 * pixelSize));
 
-  // Inside the outline a darker pixel is more likely a contact shadow than an object.
-  float3 wall = convertToLogColor(wallColor.eval(position).rgb);
-  float3 difference = convertToLogColor(photo.eval(position).rgb) - wall;
-  float interior = smoothstep(0.0, 2.0, depth);
-  float3 channelWeights = float3(1.0 - 0.6 * interior * step(difference.x, 0.0), 1.0, 1.0);
-  float ownDistance = length(channelWeights * difference);
-
-  // The least wall-like color nearby is what a mixed pixel is mixed with.
-  float objectDistance = max(ownDistance, mix(0.12, 0.45, interior) + mix(2.0, 8.0, interior) * variation);
-  float2 offset = float2(max(1.5 * pixelSize, 0.6 * cellSize), 0.0);
-  for (int index = 0; index < 6; index++) {
-    offset = ROTATION * offset;
-    objectDistance = max(objectDistance, length(channelWeights * (convertToLogColor(photo.eval(position + offset).rgb) - wall)));
-  }
-  float colorCoverage = saturate((0.92 - ownDistance / objectDistance) / 0.5);
-
   // Wall-colored pixels outside the outline count only beside a contrasting object, and reach far only
   // where the outline is irregular, as around leaves.
-  float contrast = smoothstep(0.1, 0.2, neighborhood.g - 1.5 * variation);
-  float reach = max(smoothstep(-1.3, -0.7, depth), smoothstep(0.0, 0.06, neighborhood.b) * (1.0 - guideSample.g));
-  float coverage = colorCoverage * max(outlineCoverage, smoothstep(0.3, 0.7, contrast * reach));
+  float contrast = smoothstep(0.08, 0.16, neighborhood.g - 1.5 * variation);
+  float reach = max(smoothstep(-1.2, -0.6, depth), smoothstep(0.0, 0.06, neighborhood.b) * (1.0 - guideSample.g));
+  float coverage = max(outlineCoverage, smoothstep(0.4, 0.6, contrast * reach));
+  if (coverage > 0.0) coverage *= estimateWallFraction(position, depth, variation);
   return half4(mix(coverage, outlineCoverage, guideSample.b));
 }`);

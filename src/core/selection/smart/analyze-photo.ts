@@ -49,6 +49,8 @@ export function* analyzePhoto(
   const image = yield* convertToLogColor(workingCopy);
   const stripeFlags = yield* removeStripes(image);
   const detectedLines = yield* detectLines(image);
+  const cornerCandidates = findCornerCandidates(image, detectedLines);
+  yield;
   const lineMap = rasterizeLines([...detectedLines, ...barriers], image);
   const labelMap = yield* computeSuperpixels(image, lineMap);
   const graph = yield* measureRegions({ ...image, ...lineMap, ...labelMap, stripeFlags });
@@ -81,6 +83,6 @@ export function* analyzePhoto(
     surfaceIds: segmentGraph.regions.map((region) => findRoot(region).label),
     layouts: measureLayouts(labelMap, segments, segmentByLabel),
     cutEdges: createCutEdges(segments, bridges),
-    cornerCandidates: findCornerCandidates(image, detectedLines),
+    cornerCandidates,
   };
 }

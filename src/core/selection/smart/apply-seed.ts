@@ -9,8 +9,8 @@ import fittedWeights from './weights.json';
 
 // Measured with `npm run evaluate:selection`.
 /** The first tap is cautious, because a leak costs more trust than a second tap. */
-const FIRST_SEED_MIN_LOG_ODDS = 0.75;
-const LATER_SEED_MIN_LOG_ODDS = -0.5;
+const FIRST_SEED_MIN_LOG_ODDS = 0.9;
+const LATER_SEED_MIN_LOG_ODDS = -0.6;
 /** The weight of a surface's mean in the log odds of its segments. */
 const SURFACE_POOLING = 0.2;
 /** Log odds per unit of `selectionThreshold`. */

@@ -1,4 +1,4 @@
-import { getChromaGain } from './log-color-image';
+import { getContrastGain } from './log-color-image';
 import type { Boundary } from './region-graph';
 import type fittedWeights from './weights.json';
 
@@ -9,6 +9,8 @@ export type BoundaryWeights = typeof fittedWeights.boundary;
 const VISIBLE_STEP = 0.03;
 /** The growth of VISIBLE_STEP for each log unit of texture. */
 const TEXTURE_MASKING = 3;
+/** The same for each log unit of the shading step. */
+const SHADING_MASKING = 0.7;
 
 const { abs, exp, log, max, min, sqrt } = Math;
 
@@ -34,9 +36,14 @@ function measureSharedTexture({ first, second }: Boundary): number {
 
 /** The number of cracks between two superpixels whose step is lost in the texture around it. */
 export function measureInvisibleLength(boundary: Boundary): number {
-  const contrast =
-    measureCoherentStep(boundary) / (VISIBLE_STEP + TEXTURE_MASKING * measureSharedTexture(boundary));
-  return (boundary.length - boundary.lineLength) * exp(-contrast * contrast);
+  // The steep ramp of a soft shadow or of a lamp's glow hides a step, as texture does.
+  const masking =
+    TEXTURE_MASKING * measureSharedTexture(boundary) +
+    (SHADING_MASKING * abs(boundary.signedShadingSum)) / boundary.length;
+  const contrast = measureCoherentStep(boundary) / (VISIBLE_STEP + masking);
+  // A horizontal crack counts half, because a ceiling line can fade completely.
+  const weight = 1 - boundary.horizontalLength / boundary.length / 2;
+  return weight * (boundary.length - boundary.lineLength) * exp(-contrast * contrast);
 }
 
 /**
@@ -54,8 +61,8 @@ export function scoreBoundary(boundary: Boundary, weights: BoundaryWeights): num
   const firstGreen = first.greenMagentaSum / first.area;
   const secondRedBlue = second.redBlueSum / second.area;
   const secondGreen = second.greenMagentaSum / second.area;
-  const firstGain = getChromaGain(first.luminanceSum / first.area);
-  const secondGain = getChromaGain(second.luminanceSum / second.area);
+  const firstGain = getContrastGain(first.luminanceSum / first.area);
+  const secondGain = getContrastGain(second.luminanceSum / second.area);
   const redBlueDifference = firstGain * firstRedBlue - secondGain * secondRedBlue;
   const greenDifference = firstGain * firstGreen - secondGain * secondGreen;
   const chromaDifference =

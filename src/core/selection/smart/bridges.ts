@@ -13,10 +13,10 @@ const FRAME_SIMILARITY = -2;
 /** Pixels between two scanned rows or columns. */
 const SCAN_STRIDE = 3;
 
-/** Two segments that continue each other's color on opposite sides of something thin. */
+/** Two segments that continue each other's color, directly or on opposite sides of something thin. */
 export interface Bridge {
-  readonly first: number;
-  readonly second: number;
+  readonly larger: Patch;
+  readonly smaller: Patch;
   /** Pixels along the occluder, weighted by the similarity of the colors. */
   length: number;
 }
@@ -38,11 +38,13 @@ export function* findBridges(
 ): SlicedTask<Bridge[]> {
   const bridgeByPair = new Map<number, Bridge>();
 
-  function extendBridge(first: number, second: number, length: number): void {
-    const key = Math.min(first, second) * superpixels.length + Math.max(first, second);
+  function extendBridge(first: Patch, second: Patch, length: number): void {
+    const larger = first.area > second.area ? first : second;
+    const smaller = larger === first ? second : first;
+    const key = larger.index * superpixels.length + smaller.index;
     const bridge = bridgeByPair.get(key);
     if (bridge) bridge.length += length;
-    else bridgeByPair.set(key, { first, second, length });
+    else bridgeByPair.set(key, { larger, smaller, length });
   }
 
   function scanLine(firstPixel: number, stride: number, pixelCount: number): void {
@@ -54,7 +56,6 @@ export function* findBridges(
       const superpixel = superpixels[label];
       runs.push({ superpixel: superpixels[previousLabel], end: position });
       previousLabel = label;
-      let hasOccluder = false;
       for (
         let index = runs.length - 1;
         index >= 0 && position - runs[index].end <= MAX_OCCLUDER_WIDTH;
@@ -63,17 +64,18 @@ export function* findBridges(
         const other = runs[index].superpixel;
         if (segmentByLabel[other.index] === segmentByLabel[label]) break;
         const similarity = computeSimilarity(superpixel, other);
-        if (similarity > 0) {
-          const isFrame = stride > 1 && lineNumbers[2 * (firstPixel + position * stride) + 1] > 0;
-          if (hasOccluder)
-            extendBridge(
-              segmentByLabel[label].index,
-              segmentByLabel[other.index].index,
-              SCAN_STRIDE * (isFrame ? FRAME_SIMILARITY : similarity),
-            );
-          break;
+        if (similarity <= 0) continue;
+        const isColumn = stride > 1;
+        const isOnLine = lineNumbers[2 * (firstPixel + position * stride) + Number(isColumn)] > 0;
+        const hasOccluder = runs[index].end < position;
+        if (hasOccluder || !isOnLine) {
+          extendBridge(
+            segmentByLabel[label],
+            segmentByLabel[other.index],
+            SCAN_STRIDE * (isColumn && isOnLine ? FRAME_SIMILARITY : similarity),
+          );
         }
-        hasOccluder = true;
+        break;
       }
     }
   }

@@ -1,25 +1,41 @@
+import { clampValue } from '../../clamp';
 import type { Bridge } from './bridges';
 import type { CutEdge } from './minimum-cut';
 import type { Patch } from './patches';
 
 // The penalty for one pixel of outline, in pixels of area. Measured with `npm run evaluate:selection`.
 /** Where the photo shows no edge: an outline there looks torn. */
-const INVISIBLE_PENALTY = 30;
+const INVISIBLE_PENALTY = 40;
 const WEAK_BOUNDARY_PENALTY = 1;
-const BRIDGE_PENALTY = 12;
+/** For leaving out the smaller segment of a bridge. */
+const BRIDGE_PENALTY = 15;
+
+// A mostly invisible boundary also costs a multiple of the area behind it, which no score outweighs.
+const MIN_INVISIBLE_SHARE = 0.2;
+const CONTINUITY_GAIN = 4;
+/** Pixels. A short gap in an edge proves nothing, and a long one suffices however long the edge is. */
+const [MIN_SHARE_LENGTH, MAX_SHARE_LENGTH] = [35, 90];
 
 /** The penalties for selecting only one of two segments. */
 export function createCutEdges(segments: readonly Patch[], bridges: readonly Bridge[]): CutEdge[] {
-  const edges = bridges.map(({ first, second, length }) => ({
-    first,
-    second,
+  const edges = bridges.map(({ larger, smaller, length }) => ({
+    first: larger.index,
+    second: smaller.index,
     capacity: BRIDGE_PENALTY * length,
+    reverseCapacity: 0,
   }));
-  for (const { index, links } of segments) {
-    for (const { neighbor, cost, invisibleLength, weakLength } of links) {
-      const capacity = INVISIBLE_PENALTY * invisibleLength + WEAK_BOUNDARY_PENALTY * weakLength;
-      if (index < neighbor.index && cost < Infinity && capacity >= 1)
-        edges.push({ first: index, second: neighbor.index, capacity });
+  for (const segment of segments) {
+    for (const { neighbor, cost, length, invisibleLength, weakLength } of segment.links) {
+      if (segment.index > neighbor.index || cost === Infinity) continue;
+      const penalty = INVISIBLE_PENALTY * invisibleLength + WEAK_BOUNDARY_PENALTY * weakLength;
+      const invisibleShare = invisibleLength / clampValue(length, MIN_SHARE_LENGTH, MAX_SHARE_LENGTH);
+      const continuity = CONTINUITY_GAIN * Math.max(0, invisibleShare - MIN_INVISIBLE_SHARE);
+      edges.push({
+        first: segment.index,
+        second: neighbor.index,
+        capacity: penalty + continuity * neighbor.area,
+        reverseCapacity: penalty + continuity * segment.area,
+      });
     }
   }
   return edges;

@@ -169,6 +169,7 @@ function convertFitToLine({ points, slope, intercept }: LineFit, isSteep: boolea
     slope: slope / STRIP_WIDTH,
     start: points[0].strip * STRIP_WIDTH,
     end: (points[points.length - 1].strip + 1) * STRIP_WIDTH,
+    contrast: Math.abs(points.reduce((sum, { contrast }) => sum + contrast, 0)) / points.length,
     isBarrier: false,
   };
 }

@@ -10,6 +10,8 @@ export interface Line {
   readonly slope: number;
   readonly start: number;
   readonly end: number;
+  /** The mean luminance step across it, in log units. */
+  readonly contrast: number;
   readonly isBarrier: boolean;
 }
 
@@ -33,6 +35,7 @@ export function createBarrierLine(first: Point, second: Point): Line {
     slope,
     start: Math.min(first[major], second[major]),
     end: Math.max(first[major], second[major]),
+    contrast: 0,
     isBarrier: true,
   };
 }

@@ -15,8 +15,8 @@ export interface LogColorImage extends Size {
 const BLACK_OFFSET = 35;
 const LOGARITHM_BY_BYTE = Float32Array.from({ length: 256 }, (_, byte) => Math.log(1 + byte / BLACK_OFFSET));
 
-/** The factor that restores most of the chroma that BLACK_OFFSET removes at `luminance`, for comparing light with shade. */
-export function getChromaGain(luminance: number): number {
+/** The factor that restores most of the chroma and contrast that BLACK_OFFSET removes at `luminance`. */
+export function getContrastGain(luminance: number): number {
   return 1 / (1 - 0.85 * Math.exp(-luminance));
 }
 

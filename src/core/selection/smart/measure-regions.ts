@@ -10,6 +10,8 @@ const MAX_TEXTURE_STEP = 0.1;
 /** Pixels from which a line counts fully. */
 const LONG_LINE_LENGTH = 80;
 
+const { log, sqrt } = Math;
+
 interface RegionSource extends LogColorImage, Superpixels, LineMap {
   readonly stripeFlags: Uint8Array;
 }
@@ -41,21 +43,27 @@ function measureCrack(
   const beforeStep = luminance[index - stride] - before;
   const centerStep = step - afterStep - beforeStep;
   const absoluteStep = step < 0 ? -step : step;
+  const redBlueStep = redBlue[afterIndex] - redBlue[beforeIndex];
+  const greenStep = greenMagenta[afterIndex] - greenMagenta[beforeIndex];
 
   boundary.length++;
-  boundary.logStepSum += Math.log(0.01 + absoluteStep);
+  boundary.logStepSum += log(
+    0.01 + sqrt(step * step + (redBlueStep * redBlueStep + greenStep * greenStep) / 2),
+  );
   boundary.ridgeSum +=
     (afterStep < 0 ? -afterStep : afterStep) +
     (centerStep < 0 ? -centerStep : centerStep) +
     (beforeStep < 0 ? -beforeStep : beforeStep) -
     absoluteStep;
   boundary.signedLuminanceSum += sign * step;
-  boundary.signedRedBlueSum += sign * (redBlue[afterIndex] - redBlue[beforeIndex]);
-  boundary.signedGreenMagentaSum += sign * (greenMagenta[afterIndex] - greenMagenta[beforeIndex]);
+  boundary.signedRedBlueSum += sign * redBlueStep;
+  boundary.signedGreenMagentaSum += sign * greenStep;
   if (countBefore > 3 && countAfter > 3) {
-    // The change over the outer four pixel intervals, scaled to the inner three.
-    boundary.signedShadingSum +=
-      sign * 0.75 * (luminance[index + 3 * stride] - luminance[index - 4 * stride] - step);
+    // Shading continues on both sides, unlike the far edge of thin trim. Two intervals are scaled to three.
+    const afterSlope = luminance[index + 3 * stride] - after;
+    const beforeSlope = before - luminance[index - 4 * stride];
+    if (afterSlope * beforeSlope > 0)
+      boundary.signedShadingSum += sign * 1.5 * (afterSlope / beforeSlope < 1 ? afterSlope : beforeSlope);
   }
   if (isTop) {
     boundary.horizontalLength++;
@@ -66,7 +74,9 @@ function measureCrack(
 
   const lineNumber = source.lineNumbers[2 * index + (isTop ? 1 : 0)];
   if (lineNumber === 0) return;
-  const { start, end, isBarrier } = source.lines[lineNumber - 1];
+  const { start, end, contrast, isBarrier } = source.lines[lineNumber - 1];
+  // A gap in a faint line is noise, but a gap in a strong line is real: two aligned frames, for example.
+  if (0.005 + absoluteStep + Math.abs(centerStep) < contrast / 4) return;
   const lineWeight = Math.min(1, (end - start) / LONG_LINE_LENGTH);
   boundary.lineLength += lineWeight;
   if (isTop) boundary.horizontalLineLength += lineWeight;

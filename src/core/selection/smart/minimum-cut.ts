@@ -1,8 +1,10 @@
-/** An undirected edge: the penalty for giving nodes `first` and `second` different labels. */
 export interface CutEdge {
   readonly first: number;
   readonly second: number;
+  /** The penalty for choosing `first` without `second`. */
   readonly capacity: number;
+  /** The penalty for choosing `second` without `first`. */
+  readonly reverseCapacity: number;
 }
 
 interface FlowNode {
@@ -62,9 +64,9 @@ export function findMinimumCut(gains: readonly number[], edges: readonly CutEdge
     searchId: 0,
     isOnSourceSide: false,
   }));
-  for (const { first, second, capacity } of edges) {
+  for (const { first, second, capacity, reverseCapacity } of edges) {
     const forward: FlowArc = { head: nodes[second], residual: capacity, reverse: null! };
-    forward.reverse = { head: nodes[first], residual: capacity, reverse: forward };
+    forward.reverse = { head: nodes[first], residual: reverseCapacity, reverse: forward };
     nodes[first].arcs.push(forward);
     nodes[second].arcs.push(forward.reverse);
   }

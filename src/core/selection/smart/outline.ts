@@ -13,7 +13,7 @@ interface OutlinePoint extends Point {
 }
 
 function createBorderLine(isSteep: boolean, intercept: number): Line {
-  return { isSteep, intercept, slope: 0, start: -Infinity, end: Infinity, isBarrier: true };
+  return { isSteep, intercept, slope: 0, start: -Infinity, end: Infinity, contrast: 0, isBarrier: true };
 }
 
 /** Follows the outline that includes the top crack of `startPixel`, and marks its top cracks in `visitedFlags`. */

@@ -15,6 +15,8 @@ const SPAN_MARGIN = 8;
 const MIN_SIDING_SHARE = 0.25;
 /** Log units of luminance between two stretches of siding that face the same way. */
 const MAX_SIDING_DIFFERENCE = 0.15;
+/** Pixels of a segment that may lie beyond a corner. Cutting off so few would only leave a notch. */
+const MAX_OVERHANG_AREA = 80;
 
 function createFlags(patchCount: number, patches: readonly Patch[]): Uint8Array {
   const flags = new Uint8Array(patchCount);
@@ -85,27 +87,40 @@ export function limitToWallSpan(
   );
 }
 
-/** Drops the superpixels beyond a corner, unless seeds on both sides of a corner ask for the whole room. */
+/**
+ * Drops the superpixels beyond a corner or above a ceiling line, unless seeds on both sides of a corner
+ * ask for the whole room.
+ */
 export function stopAtCorners(
   { analysis, earlierSeeds }: SeedContext,
   seed: LocatedSeed,
   superpixels: Patch[],
 ): Patch[] {
+  const { segmentByLabel } = analysis;
+  const [seedPoint] = seed.points;
+  const topRow = superpixels.filter(({ firstPixel }) => firstPixel < analysis.width);
+  const isCeilingLine = (line: Line): boolean =>
+    getLineOffset(line, seedPoint) > 0 &&
+    topRow.some((point) => point.x > line.start && point.x < line.end && getLineOffset(line, point) < 0);
   const corners = findCorners(
     analysis.cornerCandidates,
     analysis.labels,
     createFlags(analysis.superpixels.length, superpixels),
-  );
-  const isBeyond = (corner: Line, point: Point): boolean =>
-    getLineOffset(corner, point) * getLineOffset(corner, seed.points[0]) < 0;
-  const addedPoints = [...earlierSeeds, seed].flatMap(({ operation, points }) =>
-    operation === 'add' ? points : [],
-  );
-  if (corners.some((corner) => addedPoints.some((point) => isBeyond(corner, point)))) return superpixels;
-  return corners.reduce(
-    (remaining, corner) => remaining.filter((superpixel) => !isBeyond(corner, superpixel)),
-    superpixels,
-  );
+  )
+    .filter((line) => line.isSteep || isCeilingLine(line))
+    .map((line) => ({ line, seedOffset: getLineOffset(line, seedPoint) }));
+  const isBeyond = (point: Point): boolean =>
+    corners.some(({ line, seedOffset }) => getLineOffset(line, point) * seedOffset < 0);
+  const addSeeds = [...earlierSeeds, seed].filter(({ operation }) => operation === 'add');
+  if (corners.length === 0 || addSeeds.some(({ points }) => points.some(isBeyond))) return superpixels;
+
+  const farSuperpixels = superpixels.filter(isBeyond);
+  const farAreas = new Uint32Array(analysis.segments.length);
+  for (const { index, area } of farSuperpixels) farAreas[segmentByLabel[index].index] += area;
+  const farFlags = createFlags(analysis.superpixels.length, farSuperpixels);
+  const isOverhang = ({ index, area }: Patch): boolean =>
+    farAreas[index] < Math.min(MAX_OVERHANG_AREA, area / 2);
+  return superpixels.filter(({ index }) => !farFlags[index] || isOverhang(segmentByLabel[index]));
 }
 
 /** Drops the segments of earlier seeds with the opposite operation, and splits a segment that holds both kinds. */

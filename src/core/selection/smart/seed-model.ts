@@ -63,7 +63,7 @@ function scoreAddition(
     const layout = layouts[index];
     const colorDistance = computeColorDistance(segment, wall);
     const wallSaturation = getSaturation(wall);
-    const colorSimilarity = exp(-colorDistance / (0.05 + 0.15 * wallSaturation));
+    const colorSimilarity = exp(-colorDistance / (0.08 + 0.25 * wallSaturation));
     return (
       weights.bias +
       (addSeeds.length === 0 ? weights.isFirstSeed : 0) +
@@ -74,7 +74,7 @@ function scoreAddition(
       weights.saturation * log(0.1 + min(getSaturation(segment), wallSaturation)) +
       weights.extraBrightness * max(0, segment.luminance - origin.luminance) +
       weights.extraTexture * max(0, segment.texture - wall.texture) +
-      weights.sharedStripes * min(segment.stripeShare, wall.stripeShare) * colorSimilarity +
+      weights.sharedStripes * sqrt(min(segment.stripeShare, wall.stripeShare)) * colorSimilarity +
       weights.missingStripes * max(0, wall.stripeShare - segment.stripeShare) +
       weights.area * log(segment.area) +
       (weights.horizontalDistance * abs(segment.x - origin.x)) / width +

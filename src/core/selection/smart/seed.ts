@@ -1,10 +1,18 @@
 import type { MaskOperation } from '../../design/types';
 import type { Point } from '../../geometry/types';
 import type { PhotoAnalysis } from './analyze-photo';
-import { findShortestPaths, type Appearance, type Patch, type ShortestPaths } from './patches';
+import {
+  computeColorDistance,
+  findShortestPaths,
+  type Appearance,
+  type Patch,
+  type ShortestPaths,
+} from './patches';
 
 /** Costlier paths count as unconnected. */
 const MAX_PATH_COST = 20;
+/** Per unit of path cost. Measured with `npm run evaluate:selection`. */
+const APPEARANCE_FALLOFF = 3;
 /** Histogram bins per square root of a unit of path cost. */
 const COST_BIN_SCALE = 14;
 
@@ -50,9 +58,11 @@ export function estimateAppearances(segments: readonly Patch[], seed: LocatedSee
     ]),
   );
   for (const segment of segments) {
-    const weight = segment.area * Math.exp(-2 * seed.costs[segment.index]);
+    const origin = seed.origins[segment.index];
+    const dissimilarity = seed.costs[segment.index] + 2 * computeColorDistance(segment, origin);
+    const weight = segment.area * Math.exp(-APPEARANCE_FALLOFF * dissimilarity);
     if (weight < 1) continue;
-    const mean = means.get(seed.origins[segment.index])!;
+    const mean = means.get(origin)!;
     mean.weightSum += weight;
     const share = weight / mean.weightSum;
     mean.luminance += share * (segment.luminance - mean.luminance);
