@@ -9,8 +9,10 @@ import type { RasterMask } from './raster-mask';
 import { rasterizeMask } from './rasterize-mask';
 import { growToSizeClass } from './size-class';
 
-/** Limits the masks that nothing retains: undo history and decoded files. Their textures triple it. */
-const MAX_CACHED_BYTES = 12 * 2 ** 20;
+/** Limits the masks that nothing retains: undo history and decoded mask files. */
+const MAX_CACHED_BYTES = 20 * 2 ** 20;
+/** A rasterized mask is drawn, which adds a texture for compositing and one for the canvas. */
+const RASTERIZED_BYTES_PER_PIXEL = 3;
 
 /** A node of the prefix tree over a base shape and its edits, which are immutable and compared by identity. */
 interface EditNode {
@@ -141,7 +143,8 @@ export class MaskCache {
 
   private storeMask(key: CacheKey, mask: RasterMask): RasterMask {
     this.maskByKey.set(key, mask);
-    this.recentKeys.set(key, true, { size: mask.image.width() * mask.image.height() });
+    const bytesPerPixel = typeof key === 'string' ? 1 : RASTERIZED_BYTES_PER_PIXEL;
+    this.recentKeys.set(key, true, { size: bytesPerPixel * mask.image.width() * mask.image.height() });
     return mask;
   }
 }

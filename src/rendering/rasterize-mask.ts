@@ -10,6 +10,7 @@ import {
 } from '@shopify/react-native-skia';
 import { LRUCache } from 'lru-cache';
 
+import { MAX_IMAGE_EDGE } from '../core/design/defaults';
 import type { MaskEdit, MaskShape } from '../core/design/types';
 import {
   createRectangleAtOrigin,
@@ -20,7 +21,7 @@ import {
 } from '../core/geometry/rectangle';
 import type { Rectangle, Size } from '../core/geometry/types';
 import { runInDisposalScope } from './disposal-scope';
-import { drawScaledImage } from './image-sampling';
+import { drawScaledImage, getImageSize } from './image-sampling';
 import { createRasterMask, readCoverage, renderCoverage, type RasterMask } from './raster-mask';
 import { growToSizeClass } from './size-class';
 
@@ -30,8 +31,8 @@ interface CoverageBuffer {
   readonly bounds: Rectangle;
 }
 
-/** The bytes of the masks before and after the latest edit, which spare the next edit a readback. */
-const recentCoverageByMask = new LRUCache<RasterMask, Uint8Array>({ max: 2, memoMethod: readCoverage });
+/** A slider replaces the last edit repeatedly, so the bytes of the mask under that edit are kept. */
+const recentCoverageByMask = new LRUCache<RasterMask, Uint8Array>({ max: 1, memoMethod: readCoverage });
 
 function getShapeBounds(shape: MaskShape): Rectangle {
   if (shape.kind === 'raster') return shape.bounds;
@@ -63,6 +64,19 @@ function resizeBuffer(source: CoverageBuffer | null, bounds: Rectangle): Coverag
   return buffer;
 }
 
+/** Pads the image of `mask` on the right and at the bottom. The caller disposes the result's image. */
+function copyToSizeClass(mask: RasterMask): RasterMask {
+  const pixelBounds = createRectangleAtOrigin(getImageSize(mask.image));
+  const clip = uniteRectangles(pixelBounds, { x: 0, y: 0, width: MAX_IMAGE_EDGE, height: MAX_IMAGE_EDGE });
+  const size = growToSizeClass(pixelBounds, clip);
+  const { coverage } = resizeBuffer({ coverage: readCoverage(mask), bounds: pixelBounds }, size);
+  return createRasterMask(coverage, size, {
+    ...mask.bounds,
+    width: (mask.bounds.width * size.width) / pixelBounds.width,
+    height: (mask.bounds.height * size.height) / pixelBounds.height,
+  });
+}
+
 function drawEdit(
   canvas: SkCanvas,
   { operation, shape }: MaskEdit,
@@ -73,7 +87,11 @@ function drawEdit(
     paint.setAntiAlias(true);
     paint.setBlendMode(operation === 'add' ? BlendMode.SrcOver : BlendMode.DstOut);
     if (shape.kind === 'raster') {
-      drawScaledImage(canvas, imageByPath.get(shape.maskPath)!, shape.bounds, paint);
+      const { image, bounds } = copyToSizeClass({
+        image: imageByPath.get(shape.maskPath)!,
+        bounds: shape.bounds,
+      });
+      drawScaledImage(canvas, track(image), bounds, paint);
     } else if (shape.kind === 'stroke' && shape.points.length === 1) {
       canvas.drawCircle(shape.points[0].x, shape.points[0].y, shape.radius, paint);
     } else {
@@ -133,7 +151,5 @@ export function rasterizeMask(
     );
     copyOverlap({ coverage, bounds: dirtyBounds }, buffer);
   }
-  const mask = { ...createRasterMask(buffer.coverage, bounds, bounds), contentBounds };
-  recentCoverageByMask.set(mask, buffer.coverage);
-  return mask;
+  return { ...createRasterMask(buffer.coverage, bounds, bounds), contentBounds };
 }

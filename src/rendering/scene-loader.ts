@@ -13,9 +13,10 @@ import { decodeMask, sampleCoverage, type RasterMask } from './raster-mask';
 import type { Scene } from './scene';
 import { SceneBuilder, type LoadedRegion } from './scene-builder';
 import { SceneMemo } from './scene-memo';
+import { recycleTextures } from './shared-surface';
 
-/** A React tree can still show a mask after newer ones have been requested. */
-const RETAINED_MASK_COUNT = 4;
+/** The next call can start before the previous caller has used its result. */
+const RETAINED_MASK_COUNT = 2;
 
 export interface SceneSource {
   readDesignFile(designId: string, path: string): Promise<Uint8Array>;
@@ -45,7 +46,7 @@ export interface SceneLoader {
   /** Takes ownership of `mask`, whose file is not written yet, and pins it until `releaseMask(maskPath)`. */
   registerMask(maskPath: string, mask: RasterMask): void;
   releaseMask(maskPath: string): void;
-  /** Null for a mask outside the photo. A result is valid until four other masks have been returned. */
+  /** Null for a mask outside the photo. A result is valid until two other masks have been returned. */
   getMask(regionMask: RegionMask): Promise<RasterMask | null>;
   /** Coverage from 0 to 1. */
   getCoverage(regionMask: RegionMask, point: ImagePoint): Promise<number>;
@@ -72,6 +73,7 @@ export async function createSceneLoader(
   }
 
   const photo = await decodeDesignFile(design.baseImagePath, decodeImage);
+  recycleTextures();
   const maskCache = new MaskCache(getImageSize(photo), ({ maskPath, bounds }) =>
     decodeDesignFile(maskPath, (bytes) => decodeMask(bytes, bounds)),
   );

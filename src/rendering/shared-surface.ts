@@ -25,13 +25,7 @@ let isDrawing = false;
 
 /** Runs `draw` on the shared surface and returns its RGBA pixels with the alpha type of `imageInfo`. */
 export function renderPixels(imageInfo: ImageInfo, draw: DrawCallback): Uint8Array {
-  const pixels = drawOnSharedSurface(imageInfo, draw).getCanvas().readPixels(0, 0, imageInfo);
-  if (!pixels)
-    throw new Error(`Cannot read ${imageInfo.width}x${imageInfo.height} pixels from the GPU surface`);
-  return pixels as Uint8Array;
-}
-
-function drawOnSharedSurface({ width, height }: Size, draw: DrawCallback): SkSurface {
+  const { width, height } = imageInfo;
   if (![width, height].every((edge) => Number.isInteger(edge) && edge >= 1 && edge <= MAX_IMAGE_EDGE)) {
     throw new RangeError(`Size ${width}x${height} must consist of integers from 1 to ${MAX_IMAGE_EDGE}`);
   }
@@ -45,7 +39,9 @@ function drawOnSharedSurface({ width, height }: Size, draw: DrawCallback): SkSur
     canvas.clipRect({ x: 0, y: 0, width, height }, ClipOp.Intersect, false);
     canvas.clear(Float32Array.of(0, 0, 0, 0));
     draw(canvas);
-    return sharedSurface;
+    const pixels = canvas.readPixels(0, 0, imageInfo);
+    if (!pixels) throw new Error(`Cannot read ${width}x${height} pixels from the GPU surface`);
+    return pixels as Uint8Array;
   } finally {
     isDrawing = false;
     canvas.restoreToCount(saveCount);
@@ -62,4 +58,9 @@ export function renderRgbaImage({ width, height }: Size, draw: DrawCallback): Rg
 export function renderImage({ width, height }: Size, draw: DrawCallback): SkImage {
   const imageInfo = { width, height, ...PREMULTIPLIED_FORMAT };
   return createImageFromPixels(renderPixels(imageInfo, draw), imageInfo);
+}
+
+/** Lets the next images reuse the textures of disposed ones. Skia notices a disposal only when it draws. */
+export function recycleTextures(): void {
+  renderRgbaImage({ width: 1, height: 1 }, () => {});
 }

@@ -4,7 +4,7 @@ import type { Point, Quadrilateral } from './types';
 /** A projective map of the plane, acting on (x, y, 1). */
 export type Homography = Matrix3;
 
-/** Maps (0, 0), (1, 0), (1, 1) and (0, 1) to `corners` (Heckbert 1989, section 2.2.3). */
+/** Maps (0, 0), (1, 0), (1, 1) and (0, 1) to `corners`. */
 export function createHomography([topLeft, topRight, bottomRight, bottomLeft]: Quadrilateral): Homography {
   const rightEdge = { x: topRight.x - bottomRight.x, y: topRight.y - bottomRight.y };
   const bottomEdge = { x: bottomLeft.x - bottomRight.x, y: bottomLeft.y - bottomRight.y };

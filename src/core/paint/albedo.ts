@@ -54,7 +54,7 @@ function estimateLightTint({ logColor }: Surface, white: WhiteReference): Linear
   const whiteWeight = (1 - wallWeight) * white.confidence * whiteTintWeight;
   return createTint(
     whiteWeight * (white.warmth - WHITE_PAINT_WARMTH) + wallWeight * wallWarmth,
-    whiteWeight * white.magenta + wallWeight * logColor.magenta,
+    wallWeight * logColor.magenta,
   );
 }
 

@@ -30,10 +30,10 @@ export const LIGHT_PREVIEW_LABELS: Readonly<Record<LightPreview, string>> = {
 const APPARENT_WHITES: Readonly<Record<Exclude<LightPreview, 'photographed'>, LinearColor>> = {
   daylight: scaleColor(createTint(-0.16, 0.01), 1.04),
   'warm-lamp': scaleColor(createTint(0.68, -0.03), 0.84),
-  evening: scaleColor(createTint(0.36, 0.04), 0.42),
+  evening: scaleColor(createTint(0.36, 0), 0.42),
 };
 
-/** Linear sRGB to the Bradford cone space (Lam 1985), row-major. */
+/** Linear sRGB to the Bradford cone space (row-major). */
 const RGB_TO_CONES: Matrix3 = [0.4227, 0.4914, 0.0274, 0.0557, 0.9615, 0.0232, 0.0214, 0.0876, 0.9806];
 /** The brightest colors of a photo also carry the tint of their material, so only this share is the light's. */
 const HIGHLIGHT_TINT_WEIGHT = 0.5;

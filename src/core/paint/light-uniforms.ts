@@ -12,7 +12,7 @@ import { MAX_OLD_PAINT_COUNT } from './old-paints';
 import type { WallModel } from './wall-model';
 
 /** Walls deepen their own color, but the eye adapts to part of that cast. At 1, off-white looks yellow. */
-const BOUNCE_SATURATION = 0.6;
+const BOUNCE_SATURATION = 0.65;
 const MAX_BOUNCE_ALBEDO = 0.9;
 /** The albedo at which half of `sheenContrast` applies. */
 const SHEEN_ALBEDO = 0.05;

@@ -77,7 +77,7 @@ export function findMaskedCells({ cells, image }: CellGrid, coverage: Uint8Array
   return maskedCells;
 }
 
-export function sumCoverage(cells: readonly MaskedCell[]): number {
+function sumCoverage(cells: readonly MaskedCell[]): number {
   return cells.reduce((sum, { coverage }) => sum + coverage, 0);
 }
 

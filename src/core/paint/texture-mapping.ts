@@ -14,7 +14,7 @@ const WALL_DISTANCE_METERS = { indoor: 3, outdoor: 9 };
 
 /**
  * Returns the size of the rectangle that projects to `corners`, with its center at depth 1. The focal
- * length is the most probable one at which its sides are perpendicular (after Zhang and He 2007).
+ * length is the most probable one at which its sides are perpendicular.
  */
 function estimateRectangleSize(corners: Quadrilateral, photoSize: Size): Size {
   const homography = createHomography(corners);

@@ -32,9 +32,8 @@ const HALF_CONFIDENCE_WEIGHT = 2;
 export interface WhiteReference {
   /** The log of its luminance divided by the adjacent wall's. 0 when the wall is the whitest thing. */
   readonly logRatio: number;
-  /** Its `LogColor` chromaticity, under the light at the wall's median. */
+  /** Its `LogColor` warmth, under the light at the wall's median. */
   readonly warmth: number;
-  readonly magenta: number;
   /** From 0 to 1. */
   readonly confidence: number;
 }
@@ -78,11 +77,10 @@ function sampleRay(analysis: PhotoAnalysis, surface: Surface, cell: Cell, direct
   if (isCeilingOrSky) confidence *= MODEL_PARAMETERS.largeObjectWeight;
   if (logRatio < MIN_BRIGHTER_LOG_RATIO) confidence *= MODEL_PARAMETERS.dimSampleWeight;
 
-  const { warmth, magenta } = convertLinearToLog(color);
+  const { warmth } = convertLinearToLog(color);
   return {
     logRatio,
     warmth: warmth - cell.logColor.warmth + surface.logColor.warmth,
-    magenta: magenta - cell.logColor.magenta + surface.logColor.magenta,
     confidence,
   };
 }
@@ -116,14 +114,13 @@ export function findWhiteReference(analysis: PhotoAnalysis, surface: Surface): W
   const firstQuantile = MODEL_PARAMETERS.whiteQuantile - QUANTILE_RADIUS;
   const getWindowFraction = (weight: number): number =>
     clampValue((weight / totalWeight - firstQuantile) / (2 * QUANTILE_RADIUS), 0, 1);
-  const reference = { logRatio: 0, warmth: 0, magenta: 0 };
+  const reference = { logRatio: 0, warmth: 0 };
   let cumulativeWeight = 0;
-  for (const { logRatio, warmth, magenta, confidence } of samples) {
+  for (const { logRatio, warmth, confidence } of samples) {
     const share = getWindowFraction(cumulativeWeight + confidence) - getWindowFraction(cumulativeWeight);
     cumulativeWeight += confidence;
     reference.logRatio += share * logRatio;
     reference.warmth += share * warmth;
-    reference.magenta += share * magenta;
   }
   return { ...reference, confidence: totalWeight / (totalWeight + HALF_CONFIDENCE_WEIGHT) };
 }

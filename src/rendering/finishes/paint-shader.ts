@@ -45,7 +45,7 @@ const float TINT_FLOOR = 0.012;
 
 // Undoes the shoulder of a phone's tone curve, which flattens the shading of a white wall.
 float expandHighlight(float luminance) {
-  return 1.0 + 0.4 * luminance * luminance * luminance * luminance;
+  return 1.0 + 0.3 * luminance * luminance * luminance * luminance;
 }
 
 // The illumination that makes an old paint appear as 'color'.
@@ -56,6 +56,8 @@ float3 divideByPaint(float3 color, float3 oldColor, float3 referenceLight, float
   // Sheen and the tone curve desaturate the old paint. That is not light of the complementary color.
   float3 towardGray = (oldLuminance + TINT_FLOOR) / (oldColor + TINT_FLOOR) - 1.0;
   tint -= towardGray * max(dot(tint, towardGray), 0.0) / (dot(towardGray, towardGray) + 0.2);
+  // Lens flare colors the darkest pixels. There, only warmth is kept: the axis along which lights differ.
+  tint = mix(0.5 * (tint.r - tint.b) * float3(1.0, 0.0, -1.0), tint, smoothstep(0.02, 0.08, luminance));
   shading *= expandHighlight(luminance) / expandHighlight(oldLuminance);
   return referenceLight * pow(shading, response.x) * (1.0 + response.y * clamp(tint, -0.4, 0.6));
 }`;

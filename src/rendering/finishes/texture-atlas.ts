@@ -5,7 +5,7 @@ import type { Size } from '../../core/geometry/types';
 import { runInDisposalScope } from '../disposal-scope';
 import { decodeImage } from '../image-codec';
 import { createImageShader, readRgbaImage } from '../image-sampling';
-import { renderImage } from '../shared-surface';
+import { recycleTextures, renderImage } from '../shared-surface';
 
 /**
  * Every mipmap level of a tile in one image, each inside a wrapped border of 1 pixel. Skia's CPU
@@ -47,6 +47,7 @@ export function createTextureAtlas(
   widthMeters: number,
   maxTileEdge: number,
 ): TextureAtlas {
+  recycleTextures();
   return runInDisposalScope((track) => {
     const tile = track(decodeImage(bytes));
     const lastLevel = Math.ceil(Math.log2(Math.min(maxTileEdge, Math.max(tile.width(), tile.height(), 2))));

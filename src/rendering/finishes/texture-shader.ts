@@ -3,13 +3,13 @@ import type { SkShader } from '@shopify/react-native-skia';
 import type { Homography } from '../../core/geometry/homography';
 import { createRectangleAtOrigin } from '../../core/geometry/rectangle';
 import type { LinearColor } from '../../core/paint/linear-color';
+import { MODEL_PARAMETERS } from '../../core/paint/model-parameters';
 import { runInDisposalScope } from '../disposal-scope';
 import { createImageShader, getImageSize } from '../image-sampling';
 import { defineLayerShader, type LayerGeometry } from './layer-shader';
 import { LIGHT_MAP_ALBEDO, type LightMap } from './light-map';
 import { TONE_CURVE_SKSL } from './paint-shader';
 import { TEXTURE_ATLAS_SKSL, type TextureAtlas } from './texture-atlas';
-import { MODEL_PARAMETERS } from '../../core/paint/model-parameters';
 
 export interface TextureShading {
   readonly atlas: TextureAtlas;
