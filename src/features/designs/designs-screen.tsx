@@ -2,16 +2,17 @@ import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import House from 'lucide-react-native/icons/house';
 import Images from 'lucide-react-native/icons/images';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useDeferredValue, useState } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionSheet, type SheetAction } from '../../components/action-sheet';
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../components/floating-button';
 import { Screen } from '../../components/screen';
 import { SPACING } from '../../components/theme';
+import { useWindowLayout } from '../../components/use-window-layout';
 import type { DesignSummary } from '../../core/library/types';
 import { useDesignSummaries } from '../../storage/library-context';
 import { useStartDesign } from '../intake/use-start-design';
@@ -23,7 +24,7 @@ import { useDrafts } from './use-drafts';
 import { useOpenDesign } from './use-open-design';
 
 const MAX_TILE_WIDTH = 300;
-const FLOATING_BUTTON_HEIGHT = 52;
+const MAX_LARGE_TEXT_TILE_WIDTH = 480;
 
 export function DesignsScreen(): ReactElement {
   // A save reorders the hidden grid, which must not delay the editor.
@@ -35,8 +36,11 @@ export function DesignsScreen(): ReactElement {
   const [menuDesign, setMenuDesign] = useState<DesignSummary | null>(null);
 
   const insets = useSafeAreaInsets();
-  const gridWidth = useWindowDimensions().width - insets.left - insets.right - 2 * SPACING.page;
-  const columnCount = Math.max(2, Math.ceil(gridWidth / MAX_TILE_WIDTH));
+  const { width, hasLargeText } = useWindowLayout();
+  const gridWidth = width - insets.left - insets.right - 2 * SPACING.page;
+  const columnCount = hasLargeText
+    ? Math.ceil(gridWidth / MAX_LARGE_TEXT_TILE_WIDTH)
+    : Math.max(2, Math.ceil(gridWidth / MAX_TILE_WIDTH));
   const tileWidth = (gridWidth - (columnCount - 1) * SPACING.lg) / columnCount;
 
   const startActions: SheetAction[] = [
@@ -53,10 +57,12 @@ export function DesignsScreen(): ReactElement {
         numColumns={columnCount}
         initialNumToRender={3}
         windowSize={5}
-        columnWrapperStyle={styles.columns}
+        columnWrapperStyle={columnCount > 1 ? styles.columns : undefined}
         contentContainerStyle={[styles.grid, designs.length > 0 && styles.gridAboveButton]}
         renderItem={({ item }) => (
-          <DesignTile design={item} width={tileWidth} onOpen={opening.run} onOpenMenu={setMenuDesign} />
+          <View style={styles.cell}>
+            <DesignTile design={item} width={tileWidth} onOpen={opening.run} onOpenMenu={setMenuDesign} />
+          </View>
         )}
         ListHeaderComponent={
           drafts.length > 0 ? (
@@ -90,15 +96,7 @@ export function DesignsScreen(): ReactElement {
           </EmptyState>
         }
       />
-      {designs.length > 0 && (
-        <Button
-          variant="primary"
-          label="New design"
-          icon={Plus}
-          onPress={() => setIsStartMenuOpen(true)}
-          style={styles.floatingButton}
-        />
-      )}
+      {designs.length > 0 && <FloatingButton label="New design" onPress={() => setIsStartMenuOpen(true)} />}
       {isStartMenuOpen && (
         <ActionSheet title="New design" actions={startActions} onClose={() => setIsStartMenuOpen(false)} />
       )}
@@ -109,14 +107,8 @@ export function DesignsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexGrow: 1, gap: SPACING.page, paddingTop: SPACING.sm },
-  gridAboveButton: { paddingBottom: FLOATING_BUTTON_HEIGHT + 2 * SPACING.page },
+  gridAboveButton: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   columns: { gap: SPACING.lg, paddingHorizontal: SPACING.page },
+  cell: { alignItems: 'center' },
   drafts: { gap: SPACING.sm, paddingHorizontal: SPACING.page },
-  floatingButton: {
-    position: 'absolute',
-    right: SPACING.page,
-    bottom: SPACING.page,
-    minHeight: FLOATING_BUTTON_HEIGHT,
-    boxShadow: '0 2px 10px rgba(0, 0, 0, 0.25)',
-  },
 });

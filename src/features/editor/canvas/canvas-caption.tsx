@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../components/text';
-import { RADIUS, SPACING, useThemeColors } from '../../../components/theme';
+import { MAX_FONT_SCALE, RADIUS, SPACING, useThemeColors } from '../../../components/theme';
 import { LIGHT_PREVIEW_LABELS, type LightPreview } from '../../../core/paint/light-preview';
 import { useToolState } from '../session/session-context';
 import type { AuxiliaryToolId } from '../session/tool-controller';
@@ -23,7 +23,7 @@ export function CanvasCaption({ lightPreview }: { lightPreview: LightPreview }):
   if (!caption || isMagnifying) return null;
   return (
     <View style={[styles.caption, { backgroundColor: colors.overlay }]}>
-      <Text variant="caption" color="onOverlay">
+      <Text variant="caption" color="onOverlay" maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
         {caption}
       </Text>
     </View>
