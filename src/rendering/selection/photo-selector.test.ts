@@ -1,3 +1,4 @@
+import { createRgbaImage } from '../../../test/rgba-image-fixture';
 import { createRoom, createTap, getCeilingY, isOnLeaf, renderScene } from '../../../test/selection-fixtures';
 import { createImageFromRgba } from '../image-codec';
 import { readCoverage } from '../raster-mask';
@@ -68,4 +69,13 @@ test('an empty selection and a disposed selector give null', async () => {
   const pendingResult = disposedSelector.select(SMART_REQUEST, []);
   disposedSelector.dispose();
   expect(await pendingResult).toBeNull();
+});
+
+test.each([1, 2, 16])('one tap covers a flat photo of %i px up to its border', async (edge) => {
+  const flatSelector = createPhotoSelector(
+    createImageFromRgba(createRgbaImage(edge, edge, () => [200, 190, 180])),
+  );
+  const { mask } = await flatSelector.select({ ...SMART_REQUEST, seeds: [createTap(0, 0)] }, []);
+  flatSelector.dispose();
+  expect([...readCoverage(mask)]).toEqual(Array(edge * edge).fill(255));
 });

@@ -96,7 +96,8 @@ function renderGuide(
     renderImage(size, (canvas) => {
       const blurPaint = track(Skia.Paint());
       blurPaint.setImageFilter(track(Skia.ImageFilter.MakeBlur(1, 1, TileMode.Clamp)));
-      canvas.saveLayer(blurPaint);
+      // With bounds, the blur clamps at the photo's border instead of fading to black.
+      canvas.saveLayer(blurPaint, createRectangleAtOrigin(size));
       canvas.drawColor(Skia.Color('black'));
       mapBoundsToCanvas(canvas, createRectangleAtOrigin(getImageSize(photo)), size);
       const fillPaint = track(Skia.Paint());
@@ -107,6 +108,7 @@ function renderGuide(
         paint.setColor(Skia.Color(color));
         canvas.drawPath(createPath(polylines, false, track), paint);
       }
+      canvas.restore();
     }),
   );
 }
@@ -151,7 +153,10 @@ export function refineOutlines(input: RefinementInput, clip: Rectangle, maxEdge:
     const uniforms = { cellSize, pixelSize: bounds.width / size.width };
     const coverage = renderCoverage(size, (canvas) => {
       mapBoundsToCanvas(canvas, bounds, size);
-      canvas.drawPath(outlinePath, track(Skia.Paint()));
+      // The band replaces the edge. With antialiasing, Skia would rasterize the whole path on the CPU.
+      const interiorPaint = track(Skia.Paint());
+      interiorPaint.setAntiAlias(false);
+      canvas.drawPath(outlinePath, interiorPaint);
       drawBand(
         canvas,
         createMattingShader(uniforms, [stretchImage(photo), guide, wallColor, statistics]),

@@ -2,7 +2,13 @@ import type { PhotoAnalysis } from './analyze-photo';
 import { findMinimumCut } from './minimum-cut';
 import type { Patch } from './patches';
 import { measureSelectedShares, type LocatedSeed, type SelectionState } from './seed';
-import { excludeOppositeSeeds, limitToWallSpan, stopAtBarriers, stopAtCorners } from './seed-limits';
+import {
+  excludeOppositeSeeds,
+  limitColorDistance,
+  limitToWallSpan,
+  stopAtBarriers,
+  stopAtCorners,
+} from './seed-limits';
 import { scoreSegments, type SeedContext, type SeedWeights } from './seed-model';
 import { DEFAULT_SELECTION_THRESHOLD } from './threshold';
 import fittedWeights from './weights.json';
@@ -14,7 +20,13 @@ const LATER_SEED_MIN_LOG_ODDS = -0.6;
 /** The weight of a surface's mean in the log odds of its segments. */
 const SURFACE_POOLING = 0.2;
 /** Log odds per unit of `selectionThreshold`. */
-const THRESHOLD_GAIN = 0.07;
+const THRESHOLD_GAIN = 0.06;
+/** Above this `selectionThreshold`, a seed crosses corners. */
+const WHOLE_ROOM_THRESHOLD = 75;
+/** Below this `selectionThreshold`, even the tapped segment shrinks toward the tapped color. */
+const COLOR_LIMIT_THRESHOLD = 35;
+/** The color distance that a `selectionThreshold` of 0 allows, in log units. */
+const MIN_COLOR_LIMIT = 0.015;
 
 function poolLogOdds(
   { segments, surfaceIds, superpixels }: PhotoAnalysis,
@@ -45,16 +57,17 @@ function chooseSegments(
   const minLogOdds = isAdding ? addLogOdds - thresholdOffset : thresholdOffset;
   const logOdds = poolLogOdds(analysis, scoreSegments(context, seed, weights));
 
-  // The gain is the expected number of pixels that become right minus those that become wrong.
+  // The gain of selecting a segment is the expected number of its right pixels minus that of its wrong ones.
+  const sign = isAdding ? 1 : -1;
   const gains = analysis.segments.map(({ index, area }) => {
     const isSelected = selectedShares[index] > 0.5;
-    return isSelected === isAdding ? area : area * Math.tanh((logOdds[index] - minLogOdds) / 2);
+    return sign * area * (isSelected === isAdding ? 1 : Math.tanh((logOdds[index] - minLogOdds) / 2));
   });
   for (const { operation, segments } of [...earlierSeeds, seed]) {
-    for (const { index } of segments) gains[index] = operation === seed.operation ? Infinity : -Infinity;
+    for (const { index } of segments) gains[index] = operation === 'add' ? Infinity : -Infinity;
   }
-  const isChosen = findMinimumCut(gains, analysis.cutEdges);
-  return analysis.segments.filter(({ index }) => isChosen[index]);
+  const isSelectedByIndex = findMinimumCut(gains, analysis.cutEdges);
+  return analysis.segments.filter(({ index }) => isSelectedByIndex[index] === isAdding);
 }
 
 /** Returns the next state. An add seed never deselects, and a subtract seed never selects. */
@@ -66,6 +79,7 @@ export function applySeed(
   weights: SeedWeights = fittedWeights,
 ): SelectionState {
   const isAdding = seed.operation === 'add';
+  const isLimitedToWall = isAdding && selectionThreshold <= WHOLE_ROOM_THRESHOLD;
   const context = {
     analysis,
     earlierSeeds: state.seeds,
@@ -73,9 +87,14 @@ export function applySeed(
   };
 
   let segments = stopAtBarriers(context, seed, chooseSegments(context, seed, selectionThreshold, weights));
-  if (isAdding) segments = limitToWallSpan(context, seed, segments);
+  if (isLimitedToWall) segments = limitToWallSpan(context, seed, segments);
   let superpixels = segments.flatMap(({ index }) => analysis.superpixelsBySegment[index]);
-  if (isAdding) superpixels = stopAtCorners(context, seed, superpixels);
+  if (isLimitedToWall) superpixels = stopAtCorners(context, seed, superpixels);
+  if (isAdding && selectionThreshold < COLOR_LIMIT_THRESHOLD) {
+    const maxColorDistance =
+      (MIN_COLOR_LIMIT * COLOR_LIMIT_THRESHOLD ** 2) / (COLOR_LIMIT_THRESHOLD - selectionThreshold) ** 2;
+    superpixels = limitColorDistance(seed, maxColorDistance, superpixels);
+  }
   superpixels = excludeOppositeSeeds(context, seed, superpixels);
 
   const selectedFlags = state.selectedFlags.slice();

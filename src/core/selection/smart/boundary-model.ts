@@ -85,7 +85,6 @@ export function scoreBoundary(boundary: Boundary, weights: BoundaryWeights): num
   return (
     weights.bias +
     (weights.meanStep * boundary.logStepSum) / length +
-    weights.coherentStep * log(0.005 + measureCoherentStep(boundary)) +
     (weights.invisibility * boundary.invisibleLength) / length +
     (weights.horizontalLine * horizontalLineShare * 0.015) / (0.015 + crossTexture) +
     (weights.straightness * (abs(boundary.signedNormalXSum) + abs(boundary.signedNormalYSum))) / length +

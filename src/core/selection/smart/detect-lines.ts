@@ -11,6 +11,8 @@ const MIN_CONTRAST = 0.004;
 const MIN_POINT_COUNT = 8;
 /** Pixels between a line and one of its edge points. */
 const MAX_RESIDUAL = 0.7;
+/** Between consecutive points, so that a strong edge does not continue through noise. */
+const MAX_CONTRAST_RATIO = 5;
 /** Consecutive strips without an edge point. */
 const MAX_GAP = 3;
 /** Estimated log odds against an alignment by chance. */
@@ -61,7 +63,7 @@ function findEdgePoints(
   return points;
 }
 
-/** The point of `strip` nearest to `position` whose contrast has the sign of `contrast`. */
+/** The point of `strip` nearest to `position` whose contrast continues `contrast`. */
 function findNearestPoint(
   strip: EdgePointGrid[number],
   position: number,
@@ -76,7 +78,9 @@ function findNearestPoint(
     cell++
   ) {
     const point = strip[cell];
-    if (!point || point.contrast * contrast <= 0) continue;
+    if (!point) continue;
+    const contrastRatio = point.contrast / contrast;
+    if (contrastRatio < 1 / MAX_CONTRAST_RATIO || contrastRatio > MAX_CONTRAST_RATIO) continue;
     const distance = point.position > position ? point.position - position : position - point.position;
     if (distance < nearestDistance) {
       nearest = point;
@@ -111,11 +115,17 @@ function addPoint(fit: LineFit, point: EdgePoint): void {
 
 /** Adds collinear points beyond the last point of `fit`. A longer line bridges a longer gap. */
 function extendFit(fit: LineFit, grid: EdgePointGrid, direction: number): void {
-  const { strip: lastStrip, contrast } = fit.points[fit.points.length - 1];
+  let lastPoint = fit.points[fit.points.length - 1];
   let gap = 0;
-  for (let strip = lastStrip + direction; strip >= 0 && strip < grid.length; strip += direction) {
-    const point = findNearestPoint(grid[strip], fit.intercept + fit.slope * strip, contrast, MAX_RESIDUAL);
+  for (let strip = lastPoint.strip + direction; strip >= 0 && strip < grid.length; strip += direction) {
+    const point = findNearestPoint(
+      grid[strip],
+      fit.intercept + fit.slope * strip,
+      lastPoint.contrast,
+      MAX_RESIDUAL,
+    );
     gap = point ? 0 : gap + 1;
+    lastPoint = point ?? lastPoint;
     if (point) addPoint(fit, point);
     else if (gap > MAX_GAP || gap > fit.points.length / 4) return;
   }

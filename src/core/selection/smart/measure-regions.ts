@@ -9,6 +9,8 @@ import { processInChunks, type SlicedTask } from './time-slicing';
 const MAX_TEXTURE_STEP = 0.1;
 /** Pixels from which a line counts fully. */
 const LONG_LINE_LENGTH = 80;
+/** Log units. A fainter line may be JPEG banding, and must be longer to count. */
+const CLEAR_LINE_CONTRAST = 0.03;
 
 const { log, sqrt } = Math;
 
@@ -77,7 +79,10 @@ function measureCrack(
   const { start, end, contrast, isBarrier } = source.lines[lineNumber - 1];
   // A gap in a faint line is noise, but a gap in a strong line is real: two aligned frames, for example.
   if (0.005 + absoluteStep + Math.abs(centerStep) < contrast / 4) return;
-  const lineWeight = Math.min(1, (end - start) / LONG_LINE_LENGTH);
+  const lineWeight = Math.min(
+    1,
+    ((end - start) / LONG_LINE_LENGTH) * Math.min(1, contrast / CLEAR_LINE_CONTRAST),
+  );
   boundary.lineLength += lineWeight;
   if (isTop) boundary.horizontalLineLength += lineWeight;
   if (isBarrier) boundary.barrierLength++;

@@ -10,6 +10,8 @@ const MIN_SNAP_LENGTH = 6;
 /** The midpoint of a crack. */
 interface OutlinePoint extends Point {
   readonly line: Line | null;
+  /** 1 if the outline runs right or down here, otherwise -1. */
+  readonly direction: number;
 }
 
 function createBorderLine(isSteep: boolean, intercept: number): Line {
@@ -54,7 +56,7 @@ function traceLoop(
       if (lineNumber > 0) line = lines[lineNumber - 1];
     }
     if (stepY === 0 && y < height) visitedFlags[pixel] = 1;
-    points.push({ x, y, line });
+    points.push({ x, y, line, direction: stepX + stepY });
 
     const turn = !isSelected(x + stepX - stepY / 2, y + stepY + stepX / 2)
       ? 1
@@ -71,7 +73,7 @@ function traceLoop(
   return points;
 }
 
-/** The index of the last point of the straight run that starts at `start`, or `start` if there is none. */
+/** The index of the last point of the straight run that starts at `start`, or -1 if there is none. */
 function findRunEnd(points: readonly OutlinePoint[], start: number, line: Line): number {
   let end = start;
   let sharedCount = 1;
@@ -88,7 +90,7 @@ function findRunEnd(points: readonly OutlinePoint[], start: number, line: Line):
       break;
     }
   }
-  return sharedCount >= MIN_SNAP_LENGTH ? end : start;
+  return line.isBarrier || sharedCount >= MIN_SNAP_LENGTH ? end : -1;
 }
 
 /** Replaces each run along a line by its two ends, and averages the other points in pairs to remove the staircase. */
@@ -102,8 +104,8 @@ function straightenLoop(loop: readonly OutlinePoint[]): Point[] {
   const vertices: Point[] = [];
   for (let index = 0; index < points.length; index++) {
     const point = points[index];
-    const end = point.line ? findRunEnd(points, index, point.line) : index;
-    if (point.line && end > index) {
+    const end = point.line ? findRunEnd(points, index, point.line) : -1;
+    if (point.line && end >= index) {
       vertices.push(...extendRun(point.line, point, points[end]));
       index = end;
     } else {
@@ -116,7 +118,7 @@ function straightenLoop(loop: readonly OutlinePoint[]): Point[] {
 
 /** The ends of a run on `line`, half a pixel beyond the midpoints of its first and last cracks. */
 function extendRun(line: Line, first: Point, last: Point): Point[] {
-  const margin = Math.sign(line.isSteep ? last.y - first.y : last.x - first.x) / 2;
+  const margin = Math.sign(line.isSteep ? last.y - first.y : last.x - first.x) / 2 || first.direction / 2;
   return [
     projectOntoLine(line, { x: first.x - margin, y: first.y - margin }),
     projectOntoLine(line, { x: last.x + margin, y: last.y + margin }),

@@ -2,7 +2,7 @@ import { getBoundingRectangle } from '../../geometry/rectangle';
 import type { Point, Rectangle } from '../../geometry/types';
 import { findCorners } from './corners';
 import { getLineOffset, isLineBetween, type Line } from './lines';
-import { findShortestPaths, type Patch } from './patches';
+import { computeColorDistance, findShortestPaths, type Patch } from './patches';
 import type { LocatedSeed } from './seed';
 import type { SeedContext } from './seed-model';
 
@@ -121,6 +121,16 @@ export function stopAtCorners(
   const isOverhang = ({ index, area }: Patch): boolean =>
     farAreas[index] < Math.min(MAX_OVERHANG_AREA, area / 2);
   return superpixels.filter(({ index }) => !farFlags[index] || isOverhang(segmentByLabel[index]));
+}
+
+export function limitColorDistance(
+  seed: LocatedSeed,
+  maxColorDistance: number,
+  superpixels: Patch[],
+): Patch[] {
+  return superpixels.filter((superpixel) =>
+    seed.superpixels.some((source) => computeColorDistance(source, superpixel) <= maxColorDistance),
+  );
 }
 
 /** Drops the segments of earlier seeds with the opposite operation, and splits a segment that holds both kinds. */
