@@ -20,7 +20,7 @@ interface Candidate {
   readonly score: number;
 }
 
-function listCandidates(coverage: Uint8Array, grid: Size, photo: Size, center: ImagePoint): Candidate[] {
+function listCandidates(coverage: Uint8Array, grid: Size, photo: Size): Candidate[] {
   const candidates: Candidate[] = [];
   coverage.forEach((cellCoverage, index) => {
     if (cellCoverage < MIN_CELL_COVERAGE) return;
@@ -35,16 +35,18 @@ function listCandidates(coverage: Uint8Array, grid: Size, photo: Size, center: I
       ((column + 0.5) * photo.width) / grid.width,
       ((row + 0.5) * photo.height) / grid.height,
     );
-    const centerDistance = Math.hypot(
-      (position.x - center.x) / photo.width,
-      (position.y - center.y) / photo.height,
-    );
-    candidates.push({
-      position,
-      score: cellCoverage * neighborCoverage * (1 - CENTER_BIAS * centerDistance),
-    });
+    candidates.push({ position, score: cellCoverage * neighborCoverage });
   });
-  return candidates;
+  const [centerX, centerY] = (['x', 'y'] as const).map(
+    (axis) => candidates.reduce((sum, { position }) => sum + position[axis], 0) / candidates.length,
+  );
+  return candidates.map(({ position, score }) => {
+    const centerDistance = Math.hypot(
+      (position.x - centerX) / photo.width,
+      (position.y - centerY) / photo.height,
+    );
+    return { position, score: score * (1 - CENTER_BIAS * centerDistance) };
+  });
 }
 
 /**
@@ -68,13 +70,7 @@ export async function findLabelPositions(
       drawScaledImage(canvas, mask.image, mask.bounds);
     }).map((cellCoverage, index) => Math.min(cellCoverage, uncovered[index]));
     visibleCoverage.forEach((cellCoverage, index) => (uncovered[index] -= cellCoverage));
-    const { x, y, width, height } = mask.bounds;
-    const candidates = listCandidates(
-      visibleCoverage,
-      grid,
-      photo,
-      createImagePoint(x + width / 2, y + height / 2),
-    );
+    const candidates = listCandidates(visibleCoverage, grid, photo);
     if (candidates.length > 0) entries.push({ regionId: region.id, candidates });
   }
 
