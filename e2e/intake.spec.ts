@@ -76,10 +76,10 @@ test('a denied camera offers the gallery, and unusable files are refused with no
   await expect(getButton(page, 'Open settings')).toBeVisible();
   const files: [string, Buffer][] = [
     ['The file is empty', Buffer.alloc(0)],
-    ["isn't a JPEG", Buffer.from('<html>Not found</html>')],
+    ['isn’t a JPEG', Buffer.from('<html>Not found</html>')],
     ['Part of the file is missing', (await createQuadrantImage().jpeg().toBuffer()).subarray(0, -40)],
     ['limit of 250 megapixels', await createPngWithHeaderSize({ width: 30000, height: 30000 })],
-    ["can't read its format", await createPngWithHeaderSize({ width: 500, height: 500 })],
+    ['can’t read its format', await createPngWithHeaderSize({ width: 500, height: 500 })],
   ];
   for (const [reason, bytes] of files) {
     await chooseGalleryFile(page, 'photo.jpg', bytes);

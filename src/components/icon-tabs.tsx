@@ -22,10 +22,10 @@ interface IconTabsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A bar of labeled icons at the bottom of a screen. It scrolls when large text makes it too wide. */
+/** A bar of labeled icons at the bottom of a screen. Enlarged labels take two lines, and it scrolls if still too wide. */
 export function IconTabs<Value>({ label, tabs, value, onChange }: IconTabsProps<Value>): ReactElement {
   const colors = useThemeColors();
-  const { hasLargeText } = useWindowLayout();
+  const isTextEnlarged = useWindowLayout().fontScale > 1;
   return (
     <ScrollView
       horizontal
@@ -47,15 +47,11 @@ export function IconTabs<Value>({ label, tabs, value, onChange }: IconTabsProps<
                 playSelectionHaptic();
                 onChange(tab.value);
               }}
-              style={[
-                styles.tab,
-                hasLargeText && styles.spacedTab,
-                { borderTopColor: isSelected ? colors.accent : 'transparent' },
-              ]}
+              style={[styles.tab, { borderTopColor: isSelected ? colors.accent : 'transparent' }]}
             >
               <Icon icon={tab.icon} color={color} />
-              <Text variant="tab" color={color}>
-                {tab.label}
+              <Text variant="tab" color={color} style={styles.label}>
+                {isTextEnlarged ? tab.label.replace(' ', '\n') : tab.label}
               </Text>
             </Touchable>
           );
@@ -77,5 +73,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xs + 2,
     borderTopWidth: 2,
   },
-  spacedTab: { paddingHorizontal: SPACING.xs + 2 },
+  label: { textAlign: 'center' },
 });

@@ -9,6 +9,7 @@ import { playSelectionHaptic } from '../../components/haptics';
 import { showNotice } from '../../components/notices';
 import { Text } from '../../components/text';
 import { SPACING } from '../../components/theme';
+import { useAnnouncement } from '../../components/use-announcement';
 import { averagePatchColor } from '../../core/capture/patch-color';
 import { applyWhiteBalance, isPlausibleWhite } from '../../core/capture/white-balance';
 import { extractShades } from '../../core/color/extract-shades';
@@ -28,7 +29,7 @@ type WhiteBalance = { status: 'off' | 'picking' } | { status: 'on'; whiteHex: st
 const HINTS: Record<WhiteBalance['status'], string> = {
   off: 'Tap shades, or touch the photo to pick any point.',
   picking: 'Touch a white sheet of paper in the photo.',
-  on: "The light's color cast is removed from these shades.",
+  on: 'The light’s color cast is removed from these shades.',
 };
 
 interface FrozenFrameProps {
@@ -44,6 +45,7 @@ export function FrozenFrame({ frame, destination }: FrozenFrameProps): ReactElem
   const [whiteBalance, setWhiteBalance] = useState<WhiteBalance>({ status: 'off' });
   const [selectedKeys, setSelectedKeys] = useState<readonly string[]>([]);
   const [isDetailsSheetOpen, setIsDetailsSheetOpen] = useState(false);
+  useAnnouncement(HINTS[whiteBalance.status]);
 
   const samplePoint = whiteBalance.status === 'picking' ? pickedPoint : (previewPoint ?? pickedPoint);
   const swatches = [
@@ -86,11 +88,7 @@ export function FrozenFrame({ frame, destination }: FrozenFrameProps): ReactElem
         />
       )}
     >
-      <Text
-        variant="caption"
-        color={whiteBalance.status === 'picking' ? 'accent' : 'secondaryText'}
-        aria-live="polite"
-      >
+      <Text variant="caption" color={whiteBalance.status === 'picking' ? 'accent' : 'secondaryText'}>
         {HINTS[whiteBalance.status]}
       </Text>
       <View>

@@ -40,7 +40,7 @@ export function PaintDetailsSheet({
       isSamePaint(color, baseColor) ||
       (await requestConfirmation({
         title: 'Discard these details?',
-        message: "This color hasn't been saved.",
+        message: 'This color hasn’t been saved.',
         confirmLabel: 'Discard',
       }));
     if (canClose) onClose();
@@ -59,7 +59,7 @@ export function PaintDetailsSheet({
       </ColorSummary>
       <PaintIdentityFields identity={identity} onChange={setIdentity} />
       <Text role="heading" variant="heading">
-        Closest paints
+        Nearest catalog colors
       </Text>
       <NearestPaintMatches hex={hex} onSelect={selectPaint} />
     </Sheet>

@@ -43,7 +43,7 @@ export function useColorDestination(): ColorDestination {
     if (isClosedRef.current) return;
     if (!paletteId) setPendingRequest(request);
     else if ((await addColors(paletteId, request.colors, request.source)) > 0) closeScreen();
-  }, "Couldn't save to the palette.");
+  }, 'Couldn’t save to the palette.');
 
   function applyToRegion(color: PaintColor): void {
     if (isClosedRef.current) return;

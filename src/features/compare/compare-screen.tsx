@@ -152,7 +152,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  sidePanel: { flexGrow: 0, width: SIDE_PANEL_WIDTH },
+  sidePanel: { flexGrow: 0, width: SIDE_PANEL_WIDTH, maxWidth: '30%' },
   bottomPanel: { flexGrow: 0, maxHeight: '28%' },
   controls: { gap: SPACING.sm, paddingHorizontal: SPACING.page, paddingBottom: SPACING.sm },
 });

@@ -22,7 +22,7 @@ export function CameraStep({ purpose, ...viewfinderProps }: CameraStepProps): Re
   const permission = useCameraPermission();
   const isFocused = useIsFocused();
   const [hasMountError, setHasMountError] = useState(false);
-  const settingsAction = useAsyncAction(() => platform.openSettings(), "Couldn't open Settings.");
+  const settingsAction = useAsyncAction(() => platform.openSettings(), 'Couldn’t open Settings.');
   const galleryButton = (
     <Button label="Choose from gallery" icon={Images} onPress={viewfinderProps.onChooseFromGallery} />
   );
@@ -44,7 +44,7 @@ export function CameraStep({ purpose, ...viewfinderProps }: CameraStepProps): Re
     return (
       <EmptyState
         icon={CameraOff}
-        title="The camera didn't start"
+        title="The camera didn’t start"
         message="Close any other app that is using it, or choose a photo that you already have."
       >
         <Button label="Try again" variant="primary" onPress={() => setHasMountError(false)} />

@@ -97,7 +97,7 @@ export function CameraViewfinder({
     playSelectionHaptic();
     const uri = await takePicture(true);
     if (uri) onCapture(uri);
-  }, "Couldn't take the photo. Try again.");
+  }, 'Couldn’t take the photo. Try again.');
 
   function renderPreview(viewportSize: Size): ReactElement {
     const aspectRatio = windowSize.width > windowSize.height ? SENSOR_ASPECT_RATIO : 1 / SENSOR_ASPECT_RATIO;

@@ -7,7 +7,7 @@ import { Button } from '../../components/button';
 import { Text } from '../../components/text';
 import { SPACING } from '../../components/theme';
 import { useAsyncAction } from '../../components/use-async-action';
-import { createInitialCrop, rotateCrop, type CropShape, type PhotoCrop } from '../../core/capture/crop';
+import { createInitialCrop, type CropShape, type PhotoCrop, rotateCrop } from '../../core/capture/crop';
 import type { RgbaImage } from '../../core/geometry/types';
 import type { OpenedPhoto } from '../../rendering/import/import-photo';
 import { CropView } from './crop-view';
@@ -46,7 +46,7 @@ export function CropStep({ photo, shape, confirmLabel, onComplete }: CropStepPro
     } catch (error) {
       if (!isClosedRef.current) throw error;
     }
-  }, "Couldn't prepare the photo. Check that your phone has free storage.");
+  }, 'Couldn’t prepare the photo. Check that your phone has free storage.');
 
   return (
     <PhotoLayout

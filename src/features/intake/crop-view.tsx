@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { SPACING, useThemeColors } from '../../components/theme';
-import { rotateSize, type PhotoCrop } from '../../core/capture/crop';
+import { type PhotoCrop, rotateSize } from '../../core/capture/crop';
 import { dragCrop } from '../../core/capture/crop-drag';
 import type { Point, Size } from '../../core/geometry/types';
 
@@ -88,7 +88,7 @@ export function CropView({ photoUri, photoSize, viewportSize, crop, onChange }: 
         <View style={[styles.centered, styles.passive, displaySize]}>
           <Image
             source={{ uri: photoUri }}
-            alt="Your photo"
+            accessibilityLabel="Your photo"
             cachePolicy="none"
             contentFit="fill"
             style={[

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { MAX_CONTENT_WIDTH, SPACING, useThemeColors } from '../../components/theme';
+import { FixedBar } from '../../components/fixed-bar';
+import { MAX_CONTENT_WIDTH, SIDE_PANEL_WIDTH, SPACING, useThemeColors } from '../../components/theme';
 import { useLayoutSize } from '../../components/use-layout-size';
+import { useWindowLayout } from '../../components/use-window-layout';
 import type { Size } from '../../core/geometry/types';
-
-const SIDE_PANEL_WIDTH = 360;
 
 interface PhotoLayoutProps {
   renderPhoto: (viewportSize: Size) => ReactNode;
@@ -16,20 +16,19 @@ interface PhotoLayoutProps {
 /** A photo on neutral grey, with controls below it, or beside it in landscape. */
 export function PhotoLayout({ renderPhoto, children }: PhotoLayoutProps): ReactElement {
   const colors = useThemeColors();
-  const { width, height } = useWindowDimensions();
+  const { hasSidePanel } = useWindowLayout();
   const [viewportSize, handleLayout] = useLayoutSize();
-  const isLandscape = width > height;
   return (
-    <View style={[styles.frame, isLandscape && styles.row]}>
+    <View style={[styles.frame, hasSidePanel && styles.row]}>
       <View onLayout={handleLayout} style={[styles.viewport, { backgroundColor: colors.canvas }]}>
         <View style={styles.photo}>{viewportSize && renderPhoto(viewportSize)}</View>
       </View>
       <ScrollView
         alwaysBounceVertical={false}
-        style={isLandscape ? styles.sidePanel : styles.bottomPanel}
-        contentContainerStyle={styles.controls}
+        style={hasSidePanel ? styles.sidePanel : styles.bottomPanel}
+        contentContainerStyle={styles.panelContent}
       >
-        {children}
+        <FixedBar style={styles.controls}>{children}</FixedBar>
       </ScrollView>
     </View>
   );
@@ -42,9 +41,8 @@ const styles = StyleSheet.create({
   photo: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   bottomPanel: { flexGrow: 0, maxHeight: '60%' },
   sidePanel: { flexGrow: 0, width: SIDE_PANEL_WIDTH },
+  panelContent: { flexGrow: 1, justifyContent: 'center' },
   controls: {
-    flexGrow: 1,
-    justifyContent: 'center',
     alignSelf: 'center',
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,

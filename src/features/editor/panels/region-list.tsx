@@ -49,7 +49,7 @@ function RegionRow({ region, onOpenMenu }: { region: Region; onOpenMenu: () => v
       >
         <FinishChip finish={finish} />
         <View style={styles.fill}>
-          <Text color={visible ? 'text' : 'secondaryText'} numberOfLines={1}>
+          <Text color={visible ? 'text' : 'secondaryText'} numberOfLines={2}>
             {name}
           </Text>
           <Text variant="caption" color="secondaryText" numberOfLines={1}>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { ChipRow } from '../../../components/chip-row';
 import { FieldRow } from '../../../components/text-field';
@@ -26,32 +25,39 @@ const AMOUNT_FIELDS = [
   { key: 'windowSquareMeters', label: 'Window', dimension: 'area', flex: 3 },
 ] as const;
 
-/** The assumptions behind every quantity. A cleared field returns to its default. */
-export function EstimateFields({ drafts, brief, format }: FormProps): ReactElement {
+/** Pending text was typed under the previous units and location, so a change stores it first. */
+function useChangeBrief(drafts: FormProps['drafts']): (changes: Partial<PainterBrief>) => void {
   const editor = useEditor();
-
-  // Pending text was typed under the previous units and location, so it is stored first.
-  function changeBrief(changes: Partial<PainterBrief>): void {
+  return (changes) => {
     drafts.commitDrafts();
     editor.updateContent(updateBrief(changes));
-  }
+  };
+}
 
+/** Always in view, because an exterior that is taken for an interior gets too little paint. */
+export function LocationChips({ drafts, brief }: FormProps): ReactElement {
+  const changeBrief = useChangeBrief(drafts);
+  return (
+    <ChipRow
+      label="Location"
+      options={LOCATION_OPTIONS}
+      value={brief.location}
+      onChange={(location) => changeBrief({ location })}
+    />
+  );
+}
+
+/** The assumptions behind every quantity. A cleared field returns to its default. */
+export function EstimateFields({ drafts, brief, format }: FormProps): ReactElement {
+  const changeBrief = useChangeBrief(drafts);
   return (
     <>
-      <View>
-        <ChipRow
-          label="Units"
-          options={UNIT_OPTIONS}
-          value={format.unitSystem}
-          onChange={(unitSystem) => changeBrief({ unitSystem })}
-        />
-        <ChipRow
-          label="Location"
-          options={LOCATION_OPTIONS}
-          value={brief.location}
-          onChange={(location) => changeBrief({ location })}
-        />
-      </View>
+      <ChipRow
+        label="Units"
+        options={UNIT_OPTIONS}
+        value={format.unitSystem}
+        onChange={(unitSystem) => changeBrief({ unitSystem })}
+      />
       <FieldRow>
         {AMOUNT_FIELDS.map(({ key, label, dimension, flex }) => (
           <DraftField

@@ -31,7 +31,7 @@ import { useFieldDrafts } from './use-field-drafts';
 import { useSheetAssets } from './use-sheet-assets';
 
 /** A fraction of the window's height. It leaves the first paint in view. */
-const PREVIEW_HEIGHT_RATIO = 0.62;
+const PREVIEW_HEIGHT_RATIO = 0.56;
 
 function PainterSheet({ design: { name, content } }: { design: Design }): ReactElement {
   const colors = useThemeColors();

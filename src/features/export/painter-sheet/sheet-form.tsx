@@ -15,7 +15,7 @@ import { getCoverage } from '../../../core/handover/quantity';
 import { MAX_NOTE_LENGTH, type SheetEntry } from '../../../core/handover/sheet-pages';
 import { formatQuantity } from '../../../core/handover/units';
 import { DraftField, type FormProps } from './draft-field';
-import { EstimateFields } from './estimate-fields';
+import { EstimateFields, LocationChips } from './estimate-fields';
 import { PaintFields } from './paint-fields';
 
 const ESTIMATE_SECTION_ID = 'estimate';
@@ -72,7 +72,8 @@ export function SheetForm({
   }
 
   return (
-    <View>
+    <View style={styles.form}>
+      <LocationChips {...formProps} />
       {entries.map(
         ({ material, regions, title, application, quantity }) =>
           material.type === 'color' && (
@@ -90,7 +91,7 @@ export function SheetForm({
       )}
       <Section
         title="Units and coverage"
-        summary={`${brief.location === 'interior' ? 'Inside' : 'Outside'} · ${formatQuantity(getCoverage(brief), 'coverage', format)}`}
+        summary={formatQuantity(getCoverage(brief), 'coverage', format)}
         leading={<Icon icon={Ruler} />}
         isExpanded={expandedId === ESTIMATE_SECTION_ID}
         onToggle={() => toggleSection(ESTIMATE_SECTION_ID)}
@@ -113,6 +114,7 @@ export function SheetForm({
 }
 
 const styles = StyleSheet.create({
+  form: { paddingTop: SPACING.sm },
   section: { borderBottomWidth: StyleSheet.hairlineWidth },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
   leading: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center' },
