@@ -27,6 +27,8 @@ const [OFF_WHITE, BEIGE, GRAY, SAGE, TERRACOTTA, NAVY] = [
   '#BC7257',
   '#27364F',
 ];
+/** CIEDE2000. */
+const JUST_NOTICEABLE_DIFFERENCE = 1;
 const MIDDLE = WIDTH / 2;
 const LEFT_HALF = createBox(0, WALL_TOP, MIDDLE, WALL_BOTTOM);
 const RIGHT_HALF = createBox(MIDDLE, WALL_TOP, WIDTH, WALL_BOTTOM);
@@ -174,7 +176,7 @@ describe.each([
       expect(computeDeltaE2000(convertHexToLab(hex), convertHexToLab(OFF_WHITE))).toBeCloseTo(2, 0);
       expect(
         computeDeltaE2000(await renderPatchColor(room, hex), await renderPatchColor(room, OFF_WHITE)),
-      ).toBeGreaterThan(1.2);
+      ).toBeGreaterThan(JUST_NOTICEABLE_DIFFERENCE);
     }
   });
 });
