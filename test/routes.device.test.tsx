@@ -7,7 +7,7 @@ import { createRegion } from '../src/core/design/defaults';
 import { createImagePoint } from '../src/core/geometry/types';
 import { useEditor } from '../src/features/editor/editor-context';
 import type { EditorStore } from '../src/features/editor/editor-store';
-import * as toolBarModule from '../src/features/editor/panels/tool-bar';
+import * as colorStripModule from '../src/features/editor/panels/color-strip';
 import { AppProviders } from '../src/features/shell/app-providers';
 import { createRoomDesign } from './editor-driver';
 import { openTestLibrary } from './library-fixtures';
@@ -75,7 +75,7 @@ test('a render error shows a toast and keeps the unsaved work', async () => {
   await pressControl('button', /^Room, edited/);
   await screen.findByRole('tab', { name: 'Smart select', selected: true });
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const brokenToolBar = jest.spyOn(toolBarModule, 'ToolBar').mockImplementation(() => {
+  const brokenColorStrip = jest.spyOn(colorStripModule, 'ColorStrip').mockImplementation(() => {
     throw new Error('Injected render failure');
   });
   await act(() => {
@@ -89,7 +89,7 @@ test('a render error shows a toast and keeps the unsaved work', async () => {
   });
   expect(await screen.findByText('Something went wrong. Your work is kept.')).toBeOnTheScreen();
 
-  brokenToolBar.mockRestore();
+  brokenColorStrip.mockRestore();
   consoleError.mockRestore();
   await pressControl('button', 'Try again');
   await pressControl('button', 'Continue');
