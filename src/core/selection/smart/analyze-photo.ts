@@ -2,7 +2,7 @@ import type { RgbaImage } from '../../geometry/types';
 import { findBridges } from './bridges';
 import { createCutEdges } from './cut-edges';
 import type { CutEdge } from './minimum-cut';
-import { measureInvisibleLength, scoreBoundary } from './boundary-model';
+import { measureInvisibleLengths, scoreBoundary } from './boundary-model';
 import { findCornerCandidates, type CornerCandidate } from './corners';
 import { detectLines } from './detect-lines';
 import { measureLayouts, type SegmentLayout } from './layout';
@@ -56,8 +56,8 @@ export function* analyzePhoto(
   const graph = yield* measureRegions({ ...image, ...lineMap, ...labelMap, stripeFlags });
   yield* processInChunks(graph.boundaries.length, 4, (start, end) => {
     for (const boundary of graph.boundaries.slice(start, end)) {
+      measureInvisibleLengths(boundary);
       boundary.logOdds = score(boundary);
-      boundary.invisibleLength = measureInvisibleLength(boundary);
     }
   });
   const superpixels = createPatches(graph);

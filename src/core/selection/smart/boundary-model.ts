@@ -34,16 +34,17 @@ function measureSharedTexture({ first, second }: Boundary): number {
   );
 }
 
-/** The number of cracks between two superpixels whose step is lost in the texture around it. */
-export function measureInvisibleLength(boundary: Boundary): number {
+/** Stores in `boundary`, which lies between two superpixels, the number of cracks whose step is lost in the texture around it. */
+export function measureInvisibleLengths(boundary: Boundary): void {
   // The steep ramp of a soft shadow or of a lamp's glow hides a step, as texture does.
   const masking =
     TEXTURE_MASKING * measureSharedTexture(boundary) +
     (SHADING_MASKING * abs(boundary.signedShadingSum)) / boundary.length;
   const contrast = measureCoherentStep(boundary) / (VISIBLE_STEP + masking);
-  // A horizontal crack counts half, because a ceiling line can fade completely.
-  const weight = 1 - boundary.horizontalLength / boundary.length / 2;
-  return weight * (boundary.length - boundary.lineLength) * exp(-contrast * contrast);
+  const invisibleShare = (1 - boundary.lineLength / boundary.length) * exp(-contrast * contrast);
+  // A horizontal crack counts half, because a ceiling line or the top of a sofa can fade completely.
+  boundary.invisibleLength = invisibleShare * (boundary.length - boundary.horizontalLength / 2);
+  boundary.invisibleVerticalLength = invisibleShare * (boundary.length - boundary.horizontalLength);
 }
 
 /**

@@ -10,9 +10,9 @@ const WEAK_BOUNDARY_PENALTY = 1;
 /** For leaving out the smaller segment of a bridge. */
 const BRIDGE_PENALTY = 15;
 
-// A mostly invisible boundary also costs a multiple of the area behind it, which no score outweighs.
-const MIN_INVISIBLE_SHARE = 0.2;
-const CONTINUITY_GAIN = 4;
+// An invisible vertical boundary also costs a multiple of the area behind it, which no score outweighs.
+const MIN_INVISIBLE_SHARE = 0.12;
+const CONTINUITY_GAIN = 6;
 /** Pixels. A short gap in an edge proves nothing, and a long one suffices however long the edge is. */
 const [MIN_SHARE_LENGTH, MAX_SHARE_LENGTH] = [35, 90];
 
@@ -25,10 +25,17 @@ export function createCutEdges(segments: readonly Patch[], bridges: readonly Bri
     reverseCapacity: 0,
   }));
   for (const segment of segments) {
-    for (const { neighbor, cost, length, invisibleLength, weakLength } of segment.links) {
+    for (const {
+      neighbor,
+      cost,
+      length,
+      invisibleLength,
+      invisibleVerticalLength,
+      weakLength,
+    } of segment.links) {
       if (segment.index > neighbor.index || cost === Infinity) continue;
       const penalty = INVISIBLE_PENALTY * invisibleLength + WEAK_BOUNDARY_PENALTY * weakLength;
-      const invisibleShare = invisibleLength / clampValue(length, MIN_SHARE_LENGTH, MAX_SHARE_LENGTH);
+      const invisibleShare = invisibleVerticalLength / clampValue(length, MIN_SHARE_LENGTH, MAX_SHARE_LENGTH);
       const continuity = CONTINUITY_GAIN * Math.max(0, invisibleShare - MIN_INVISIBLE_SHARE);
       edges.push({
         first: segment.index,

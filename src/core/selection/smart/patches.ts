@@ -29,6 +29,7 @@ interface PatchLink {
   /** `length` times the probability that both are one surface. */
   readonly weakLength: number;
   readonly invisibleLength: number;
+  readonly invisibleVerticalLength: number;
   /** Cracks on straight horizontal lines: positive if `neighbor` is above, negative if it is below. */
   readonly upperLineLength: number;
 }
@@ -52,17 +53,26 @@ export function createPatches({ regions, boundaries }: RegionGraph): Patch[] {
   for (const boundary of boundaries) {
     const first = patchByLabel.get(boundary.first.label)!;
     const second = patchByLabel.get(boundary.second.label)!;
-    const { length, invisibleLength, horizontalLineLength } = boundary;
+    const { length, invisibleLength, invisibleVerticalLength, horizontalLineLength } = boundary;
     const cost = boundary.barrierLength > 0 ? Infinity : Math.log1p(Math.exp(boundary.logOdds));
     const weakLength = length * Math.exp(-cost);
     const upperLineLength = boundary.signedNormalYSum > 0 ? horizontalLineLength : -horizontalLineLength;
-    first.links.push({ neighbor: second, cost, length, weakLength, invisibleLength, upperLineLength });
+    first.links.push({
+      neighbor: second,
+      cost,
+      length,
+      weakLength,
+      invisibleLength,
+      invisibleVerticalLength,
+      upperLineLength,
+    });
     second.links.push({
       neighbor: first,
       cost,
       length,
       weakLength,
       invisibleLength,
+      invisibleVerticalLength,
       upperLineLength: -upperLineLength,
     });
   }

@@ -32,6 +32,7 @@ export interface Boundary {
   barrierLength: number;
   /** Cracks at which the photo shows no edge. */
   invisibleLength: number;
+  invisibleVerticalLength: number;
   logStepSum: number;
   /** Luminance variation in excess of the net step, which responds to thin gaps and moldings. */
   ridgeSum: number;
@@ -90,6 +91,7 @@ export function addBoundary(graph: RegionGraph, first: Region, second: Region): 
     horizontalLineLength: 0,
     barrierLength: 0,
     invisibleLength: 0,
+    invisibleVerticalLength: 0,
     logStepSum: 0,
     ridgeSum: 0,
     signedLuminanceSum: 0,
@@ -113,6 +115,7 @@ function absorbBoundary(target: Boundary, source: Boundary, sign: number): void 
   target.horizontalLineLength += source.horizontalLineLength;
   target.barrierLength += source.barrierLength;
   target.invisibleLength += source.invisibleLength;
+  target.invisibleVerticalLength += source.invisibleVerticalLength;
   target.logStepSum += source.logStepSum;
   target.ridgeSum += source.ridgeSum;
   target.signedLuminanceSum += sign * source.signedLuminanceSum;

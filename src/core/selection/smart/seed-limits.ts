@@ -3,7 +3,7 @@ import type { Point, Rectangle } from '../../geometry/types';
 import { findCorners } from './corners';
 import { getLineOffset, isLineBetween, type Line } from './lines';
 import { computeColorDistance, findShortestPaths, type Patch } from './patches';
-import type { LocatedSeed } from './seed';
+import { MAX_PATH_COST, type LocatedSeed } from './seed';
 import type { SeedContext } from './seed-model';
 
 // Each exported function takes the patches that the seed model chose and returns those that the seed may change.
@@ -153,18 +153,15 @@ export function excludeOppositeSeeds(
     analysis.segments.length,
     [...oppositeSources].map(({ index }) => segmentByLabel[index]),
   );
-  const hasOppositeSeed = ({ index }: Patch): boolean => oppositeFlags[segmentByLabel[index].index] === 1;
-  const hasBothSeeds = (superpixel: Patch): boolean =>
-    hasOppositeSeed(superpixel) && seed.costs[segmentByLabel[superpixel.index].index] === 0;
+  const isTapped = (segment: Patch): boolean => seed.costs[segment.index] === 0;
+  const remaining = superpixels.filter(
+    ({ index }) => !oppositeFlags[segmentByLabel[index].index] || isTapped(segmentByLabel[index]),
+  );
+  if (!seed.segments.some(({ index }) => oppositeFlags[index])) return remaining;
   const { origins } = findShortestPaths(
     analysis.superpixels.length,
     [...oppositeSources, ...seed.superpixels],
-    Infinity,
-    hasBothSeeds,
+    MAX_PATH_COST,
   );
-  return superpixels.filter(
-    (superpixel) =>
-      !hasOppositeSeed(superpixel) ||
-      (hasBothSeeds(superpixel) && !oppositeSources.has(origins[superpixel.index])),
-  );
+  return remaining.filter(({ index }) => !oppositeSources.has(origins[index]));
 }

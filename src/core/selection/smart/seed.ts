@@ -10,7 +10,7 @@ import {
 } from './patches';
 
 /** Costlier paths count as unconnected. */
-const MAX_PATH_COST = 20;
+export const MAX_PATH_COST = 20;
 /** Per unit of path cost. Measured with `npm run evaluate:selection`. */
 const APPEARANCE_FALLOFF = 3;
 /** Histogram bins per square root of a unit of path cost. */
