@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import House from 'lucide-react-native/icons/house';
 import Images from 'lucide-react-native/icons/images';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,6 +25,8 @@ import { useOpenDesign } from './use-open-design';
 
 const MAX_TILE_WIDTH = 300;
 const MAX_LARGE_TEXT_TILE_WIDTH = 480;
+/** Rows outside the screen wait this long, or for a scroll, so that they do not slow the launch. */
+const OVERSCAN_DELAY_MILLISECONDS = 1000;
 
 export function DesignsScreen(): ReactElement {
   // A save reorders the hidden grid, which must not delay the editor.
@@ -34,6 +36,11 @@ export function DesignsScreen(): ReactElement {
   const { takePhoto, chooseFromGallery } = useStartDesign();
   const [isStartMenuOpen, setIsStartMenuOpen] = useState(false);
   const [menuDesign, setMenuDesign] = useState<DesignSummary | null>(null);
+  const [hasOverscan, setHasOverscan] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasOverscan(true), OVERSCAN_DELAY_MILLISECONDS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const insets = useSafeAreaInsets();
   const { width, hasLargeText } = useWindowLayout();
@@ -56,7 +63,8 @@ export function DesignsScreen(): ReactElement {
         data={designs}
         numColumns={columnCount}
         initialNumToRender={3}
-        windowSize={5}
+        windowSize={hasOverscan ? 5 : 1}
+        onScroll={() => setHasOverscan(true)}
         columnWrapperStyle={columnCount > 1 ? styles.columns : undefined}
         contentContainerStyle={[styles.grid, designs.length > 0 && styles.gridAboveButton]}
         renderItem={({ item }) => (
