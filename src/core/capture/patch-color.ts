@@ -1,5 +1,6 @@
 import { clampValue } from '../clamp';
 import { convertRgbToHex } from '../color/hex';
+import { cropRgbaImage } from '../geometry/crop-rgba-image';
 import type { Point, Rectangle, RgbaImage, Size } from '../geometry/types';
 
 /** Pixels on each side of the center pixel, which gives a 9x9 patch. */
@@ -35,11 +36,5 @@ export function averageImageColor({ pixels }: RgbaImage): string {
 
 /** The mean of the 9x9 patch around `center` as `#RRGGBB`. */
 export function averagePatchColor(image: RgbaImage, center: Point): string {
-  const { x, y, width, height } = getPatchBounds(image, center);
-  const pixels = new Uint8Array(width * height * 4);
-  for (let row = 0; row < height; row++) {
-    const offset = ((y + row) * image.width + x) * 4;
-    pixels.set(image.pixels.subarray(offset, offset + width * 4), row * width * 4);
-  }
-  return averageImageColor({ width, height, pixels });
+  return averageImageColor(cropRgbaImage(image, getPatchBounds(image, center)));
 }

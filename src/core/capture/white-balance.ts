@@ -1,5 +1,6 @@
-import { convertHexToRgb, convertRgbToHex } from '../color/hex';
-import { convertLinearToByte, LINEAR_BY_BYTE } from '../color/lab';
+import { convertRgbToHex } from '../color/hex';
+import { convertLinearToByte } from '../color/lab';
+import { convertHexToLinear } from '../paint/linear-color';
 
 /** Linear reflectance of office paper. */
 const PAPER_REFLECTANCE = 0.85;
@@ -7,10 +8,6 @@ const PAPER_REFLECTANCE = 0.85;
 const MIN_REFERENCE_LEVEL = 0.1;
 /** Weakest over strongest linear channel. 0.2 admits a cast as strong as #FFC07C. */
 const MIN_REFERENCE_CHANNEL_RATIO = 0.2;
-
-function convertHexToLinear(hex: string): number[] {
-  return convertHexToRgb(hex).map((channel) => LINEAR_BY_BYTE[channel]);
-}
 
 /** False if `hex` is too dark or too saturated to be a white sheet under room light. */
 export function isPlausibleWhite(hex: string): boolean {
@@ -21,7 +18,7 @@ export function isPlausibleWhite(hex: string): boolean {
 
 /**
  * Scales the linear channels of `hex` so that `whiteHex` becomes neutral. Auto exposure renders a
- * white sheet grey, so a reference darker than paper is also raised to paper.
+ * white sheet gray, so a reference darker than paper is also raised to paper.
  * `whiteHex` must pass `isPlausibleWhite`.
  */
 export function applyWhiteBalance(hex: string, whiteHex: string): string {

@@ -1,4 +1,5 @@
 import { createPaintColor } from '../color/paint-color';
+import { readFourCharacterCode } from '../four-character-code';
 import { UserFacingError } from '../user-facing-error';
 import { convertAseColor } from './ase-color';
 import { CatalogCollector, type CatalogImportResult } from './catalog-import-result';
@@ -13,12 +14,8 @@ const COLOR_BLOCK_TYPE = 1;
 const MAX_COMPONENT_COUNT = 4;
 const TRUNCATED_FILE_MESSAGE = 'This .ase file is incomplete or damaged. Download it again.';
 
-function readTag(bytes: Uint8Array, offset: number): string {
-  return String.fromCharCode(bytes[offset], bytes[offset + 1], bytes[offset + 2], bytes[offset + 3]);
-}
-
 export function hasAseSignature(bytes: Uint8Array): boolean {
-  return readTag(bytes, 0) === SIGNATURE;
+  return readFourCharacterCode(bytes, 0) === SIGNATURE;
 }
 
 /** Groups are flattened: their start and end blocks enclose ordinary color blocks. */
@@ -49,7 +46,7 @@ export function parseAseCatalog(bytes: Uint8Array): CatalogImportResult {
     ) {
       components.push(view.getFloat32(offset));
     }
-    const modelTag = readTag(bytes, nameEnd);
+    const modelTag = readFourCharacterCode(bytes, nameEnd);
     const result = convertAseColor(modelTag, components);
     if (!result.isValid) return collector.skipEntry(swatchNumber, result.reason);
     hasCmykColors ||= modelTag === 'CMYK';

@@ -18,7 +18,7 @@ export const COLOR_FAMILIES = [
 
 export type ColorFamily = (typeof COLOR_FAMILIES)[number];
 
-/** The family under which a paint store would shelve the color. */
+/** Classifies a color as paint catalogs group them, by OKLCH thresholds. */
 export function classifyColorFamily({ lightness, chroma, hue }: OklchColor): ColorFamily {
   // A warm tint still reads as neutral at a chroma where a cool one reads as a color.
   const isWarm = hue >= 38 && hue < 105;

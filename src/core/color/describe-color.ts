@@ -42,7 +42,12 @@ export function describeColor(color: PaintColor): string {
   return phrase[0].toUpperCase() + phrase.slice(1);
 }
 
-/** The fields that `describeColor` omits, such as "Acme · A-12 · #4A7C59". */
-export function formatColorDetails({ hex, name, brand, code }: PaintColor): string {
-  return [brand, name === undefined ? undefined : code, hex].filter(Boolean).join(' · ');
+/** The fields that `describeColor` omits: brand, code and hex. */
+export function listColorDetails({ hex, name, brand = '', code = '' }: PaintColor): string[] {
+  return [brand, name === undefined ? '' : code, hex].filter(Boolean);
+}
+
+/** For example "Acme · A-12 · #4A7C59". */
+export function formatColorDetails(color: PaintColor): string {
+  return listColorDetails(color).join(' · ');
 }

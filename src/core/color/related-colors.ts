@@ -2,16 +2,16 @@ import { clampValue } from '../clamp';
 import { convertHexToOklch, convertOklchToHex } from './oklch';
 
 // All lightness and chroma values are in OKLCH.
-const LIGHTEST_PAINT = 0.965;
-const DARKEST_PAINT = 0.28;
+const MAX_PAINT_LIGHTNESS = 0.965;
+const MIN_PAINT_LIGHTNESS = 0.28;
 const STEP_COUNT = 6;
-/** Below this chroma a color reads as a neutral, whose hue says little. */
+/** Below this chroma a color is perceived as neutral, and its hue is unreliable. */
 const NEUTRAL_CHROMA = 0.025;
 
 /** Seven colors of one hue from light to dark, as on a paint strip. `hex` is one of them. */
 export function listLightnessSteps(hex: string): string[] {
   const color = convertHexToOklch(hex);
-  const position = (LIGHTEST_PAINT - color.lightness) / (LIGHTEST_PAINT - DARKEST_PAINT);
+  const position = (MAX_PAINT_LIGHTNESS - color.lightness) / (MAX_PAINT_LIGHTNESS - MIN_PAINT_LIGHTNESS);
   // An off-white keeps one lighter step and a near-black one darker step while there is room for it.
   const [minCount, maxCount] = [position > 0.03 ? 1 : 0, position < 0.97 ? STEP_COUNT - 1 : STEP_COUNT];
   const lighterCount = clampValue(Math.round(position * STEP_COUNT), minCount, maxCount);
@@ -32,9 +32,9 @@ export function listLightnessSteps(hex: string): string[] {
   }
 
   return [
-    ...listSteps(lighterCount, LIGHTEST_PAINT, 0.25).reverse(),
+    ...listSteps(lighterCount, MAX_PAINT_LIGHTNESS, 0.25).reverse(),
     hex,
-    ...listSteps(STEP_COUNT - lighterCount, DARKEST_PAINT, darkChromaRatio),
+    ...listSteps(STEP_COUNT - lighterCount, MIN_PAINT_LIGHTNESS, darkChromaRatio),
   ];
 }
 

@@ -1,23 +1,27 @@
+import { createPaintColor, isSamePaint } from '../color/paint-color';
 import type { PaintColor } from '../color/types';
 import { DEFAULT_OPACITY, NO_FINISH } from './defaults';
 import { type ContentRecipe, updateRegions } from './regions';
-import type { Finish, TextureFinish } from './types';
+import type { DesignContent, Finish, TextureFinish } from './types';
 
-const PAINT_COLOR_KEYS = ['hex', 'name', 'brand', 'code'] as const;
+/** Lists the finishes of the regions and of every variant. */
+export function listFinishes({ regions, variants }: DesignContent): Finish[] {
+  return [
+    ...regions.map(({ finish }) => finish),
+    ...variants.flatMap(({ finishByRegionId }) => Object.values(finishByRegionId)),
+  ];
+}
 
 /** A new finish keeps the previous opacity, unless that would make it invisible. */
 function getInheritedOpacity(finish: Finish): number {
   return finish.type === 'none' || finish.opacity === 0 ? DEFAULT_OPACITY : finish.opacity;
 }
 
-export function setColor(
-  regionIds: readonly string[],
-  { hex, name, brand, code }: PaintColor,
-): ContentRecipe {
-  const color: PaintColor = { hex, ...(name && { name }), ...(brand && { brand }), ...(code && { code }) };
+export function setColor(regionIds: readonly string[], paint: PaintColor): ContentRecipe {
+  const color = createPaintColor(paint.hex, paint);
   return updateRegions(regionIds, (region) => {
     const { finish } = region;
-    if (finish.type === 'color' && PAINT_COLOR_KEYS.every((key) => finish.color[key] === color[key])) return;
+    if (finish.type === 'color' && isSamePaint(finish.color, color)) return;
     region.finish = { type: 'color', color, opacity: getInheritedOpacity(finish) };
   });
 }

@@ -28,8 +28,10 @@ export const FITTED_CAMERA: Camera = { zoom: 1, center: { x: 0.5, y: 0.5 } };
 /** Centers an image that is smaller than the viewport, and keeps a larger one covering it. */
 function computeOffset(center: number, imageLength: number, viewportLength: number): number {
   'worklet';
-  const slack = viewportLength - imageLength;
-  return slack >= 0 ? slack / 2 : clampValue(viewportLength / 2 - center * imageLength, slack, 0);
+  const unusedLength = viewportLength - imageLength;
+  return unusedLength >= 0
+    ? unusedLength / 2
+    : clampValue(viewportLength / 2 - center * imageLength, unusedLength, 0);
 }
 
 export function computeViewTransform(camera: Camera, image: Size, viewport: Size): ViewTransform {

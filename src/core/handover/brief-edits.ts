@@ -1,5 +1,8 @@
+import { castDraft } from 'immer';
+
 import { createPaintColor, isSamePaint, type PaintIdentity } from '../color/paint-color';
 import type { PaintColor } from '../color/types';
+import { listFinishes } from '../design/finishes';
 import { type ContentRecipe, updateRegions } from '../design/regions';
 import type { PainterBrief, PaintSpecification, WallMeasurement } from '../design/types';
 import { createFinishSchedule, DEFAULT_SPECIFICATION, getPaintKey } from './finish-schedule';
@@ -32,8 +35,9 @@ export function updateMeasurement(regionId: string, changes: Partial<WallMeasure
 
 /** Changes the name, brand or code of the paint on a region, in every region and variant that has the paint. */
 export function updatePaintIdentity(regionId: string, changes: PaintIdentity): ContentRecipe {
-  return ({ regions, variants, painterBrief: { specificationByPaintKey } }) => {
-    const entry = createFinishSchedule(regions).find((candidate) =>
+  return (content) => {
+    const { specificationByPaintKey } = content.painterBrief;
+    const entry = createFinishSchedule(content.regions).find((candidate) =>
       candidate.regions.some(({ id }) => id === regionId),
     );
     if (entry?.material.type !== 'color') return;
@@ -44,11 +48,7 @@ export function updatePaintIdentity(regionId: string, changes: PaintIdentity): C
     const previousColors = entry.regions.flatMap(({ finish }) =>
       finish.type === 'color' ? finish.color : [],
     );
-    const finishes = [
-      ...regions.map(({ finish }) => finish),
-      ...variants.flatMap(({ finishByRegionId }) => Object.values(finishByRegionId)),
-    ];
-    for (const finish of finishes) {
+    for (const finish of castDraft(listFinishes(content))) {
       if (finish.type !== 'color' || isSamePaint(finish.color, color)) continue;
       if (previousColors.some((previousColor) => isSamePaint(finish.color, previousColor)))
         finish.color = color;

@@ -1,4 +1,4 @@
-import { describeColor, formatColorDetails } from '../color/describe-color';
+import { describeColor, listColorDetails } from '../color/describe-color';
 import type { DesignContent, PainterBrief, Region, Sheen } from '../design/types';
 import { formatCount } from '../format-count';
 import { createFinishSchedule, getSpecification, type ScheduleEntry } from './finish-schedule';
@@ -91,7 +91,7 @@ function describeEntry(
   return {
     ...entry,
     title: describeColor(material.color),
-    identifiers: formatColorDetails(material.color).split(' · '),
+    identifiers: listColorDetails(material.color),
     application: [...(sheen ? [SHEEN_LABELS[sheen]] : []), formatCount(coatCount, 'coat')],
     quantity: describeQuantity(regions, coatCount, brief, format),
   };

@@ -1,5 +1,7 @@
 import type { ImageType } from 'image-dimensions';
 
+import { readFourCharacterCode } from '../four-character-code';
+
 const JPEG_MARKER_PREFIX = 0xff;
 const JPEG_END_OF_IMAGE = 0xd9;
 const PNG_SIGNATURE_LENGTH = 8;
@@ -10,10 +12,6 @@ const BOX_HEADER_LENGTH = 8;
 /** The last block's terminator, then the trailer byte. */
 const GIF_ENDING = 0x003b;
 
-function readFourCharacterCode(bytes: Uint8Array, offset: number): string {
-  return String.fromCharCode(...bytes.subarray(offset, offset + 4));
-}
-
 /** False for stuffed zero bytes, TEM, the restart markers, SOI, EOI and fill bytes. */
 function hasJpegSegmentLength(marker: number): boolean {
   return marker > 0x01 && marker < JPEG_MARKER_PREFIX && (marker < 0xd0 || marker > JPEG_END_OF_IMAGE);
@@ -21,7 +19,7 @@ function hasJpegSegmentLength(marker: number): boolean {
 
 /** Segments are skipped by length, because an EXIF thumbnail has its own end marker. Gain maps and video may follow the end marker. */
 function isCompleteJpeg(bytes: Uint8Array, view: DataView): boolean {
-  // The usual ending spares a scan of the whole file.
+  // Fast path: most files end with the end marker.
   if (view.getUint16(bytes.length - 2) === ((JPEG_MARKER_PREFIX << 8) | JPEG_END_OF_IMAGE)) return true;
   let offset = 0;
   while (offset >= 0 && offset + 1 < bytes.length) {
@@ -77,7 +75,7 @@ const COMPLETENESS_CHECKS: Record<ImageType, (bytes: Uint8Array, view: DataView)
 
 /**
  * Detects truncation from the container structure. Decoders do not report it: they return an image
- * whose missing rows are grey or transparent. `bytes` must start with a valid `format` header.
+ * whose missing rows are gray or transparent. `bytes` must start with a valid `format` header.
  */
 export function isCompleteFile(bytes: Uint8Array, format: ImageType): boolean {
   return COMPLETENESS_CHECKS[format](bytes, new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength));

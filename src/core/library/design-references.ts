@@ -1,5 +1,6 @@
 import { castDraft } from 'immer';
 
+import { listFinishes } from '../design/finishes';
 import { applyRecipe } from '../design/regions';
 import type { Design, DesignContent, TextureFinish } from '../design/types';
 
@@ -13,11 +14,8 @@ export function listImagePaths({ baseImagePath, content }: Design): string[] {
   return [...new Set([baseImagePath, ...maskPaths])];
 }
 
-function listTextureFinishes({ regions, variants }: DesignContent): TextureFinish[] {
-  return [
-    ...regions.map(({ finish }) => finish),
-    ...variants.flatMap(({ finishByRegionId }) => Object.values(finishByRegionId)),
-  ].filter((finish) => finish.type === 'texture');
+function listTextureFinishes(content: DesignContent): TextureFinish[] {
+  return listFinishes(content).filter((finish) => finish.type === 'texture');
 }
 
 /** Returns the distinct ids of the user textures in regions and variants. */

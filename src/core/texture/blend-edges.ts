@@ -1,3 +1,5 @@
+import { cropRgbaImage } from '../geometry/crop-rgba-image';
+import { createRectangleAtOrigin } from '../geometry/rectangle';
 import type { RgbaImage } from '../geometry/types';
 import { findMinimumCostSeam } from './minimum-cost-seam';
 
@@ -28,7 +30,7 @@ function createAxisView({ pixels, width, height }: RgbaImage, axis: Axis): AxisV
     : { pixels, lineCount: width, lineLength: height, lineStride: 1, positionStride: width };
 }
 
-/** Returns the shift at which the image best resembles its first `overlap` pixels: a whole number of bricks, say. */
+/** Returns the shift at which the image best resembles its first `overlap` pixels, such as a whole number of bricks. */
 function findPeriod(
   { pixels, lineCount, lineLength, lineStride, positionStride }: AxisView,
   overlap: number,
@@ -103,18 +105,6 @@ function findCut(
   return findMinimumCostSeam(costs, candidateCount).map((candidate) => margin + candidate);
 }
 
-function cropAxis(image: RgbaImage, axis: Axis, length: number): RgbaImage {
-  const [width, height] = axis === 'width' ? [length, image.height] : [image.width, length];
-  const pixels = new Uint8Array(4 * width * height);
-  for (let row = 0; row < height; row++) {
-    pixels.set(
-      image.pixels.subarray(4 * row * image.width, 4 * (row * image.width + width)),
-      4 * row * width,
-    );
-  }
-  return { pixels, width, height };
-}
-
 function blendAxis(image: RgbaImage, axis: Axis): RgbaImage {
   const source = createAxisView(image, axis);
   const overlap = Math.floor(OVERLAP_FRACTION * source.lineLength);
@@ -124,7 +114,7 @@ function blendAxis(image: RgbaImage, axis: Axis): RgbaImage {
   const period = findPeriod(source, overlap);
   const toneSteps = [0, 1, 2].map((channel) => measureToneSteps(source, period, overlap, channel));
   const cut = findCut(source, period, overlap, featherRadius, toneSteps);
-  const tile = cropAxis(image, axis, period);
+  const tile = cropRgbaImage(image, { ...createRectangleAtOrigin(image), [axis]: period });
   const target = createAxisView(tile, axis);
   const sourcePixels = source.pixels;
   const targetPixels = new Uint8ClampedArray(tile.pixels.buffer);
