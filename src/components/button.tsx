@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconGlyph } from './icon';
@@ -24,48 +24,16 @@ type ButtonProps = Omit<TouchableProps, 'children'> & {
   isBusy?: boolean;
 };
 
-export function Button({
+function ButtonFrame({
   label,
-  icon,
-  variant = 'secondary',
+  variant,
   isBusy = false,
   style,
   onPress,
   ...props
-}: ButtonProps): ReactElement {
+}: Omit<ButtonProps, 'icon'> & { variant: ButtonVariant; children: ReactNode }): ReactElement {
   const colors = useThemeColors();
-  const { foreground, background } = VARIANT_COLORS[variant];
-  return (
-    <Touchable
-      aria-label={label}
-      aria-busy={isBusy}
-      onPress={isBusy ? undefined : onPress}
-      style={[styles.control, styles.labeled, background && { backgroundColor: colors[background] }, style]}
-      {...props}
-    >
-      <View style={[styles.content, isBusy && styles.hidden]}>
-        {icon && <Icon icon={icon} color={foreground} size={20} />}
-        <Text variant="label" color={foreground} style={styles.label}>
-          {label}
-        </Text>
-      </View>
-      {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} style={StyleSheet.absoluteFill} />}
-    </Touchable>
-  );
-}
-
-/** A button whose `label` is only its accessible name. */
-export function IconButton({
-  label,
-  icon,
-  variant = 'plain',
-  isBusy = false,
-  style,
-  onPress,
-  ...props
-}: ButtonProps & { icon: IconGlyph }): ReactElement {
-  const colors = useThemeColors();
-  const { foreground, background } = VARIANT_COLORS[variant];
+  const { background } = VARIANT_COLORS[variant];
   return (
     <Touchable
       aria-label={label}
@@ -73,13 +41,44 @@ export function IconButton({
       onPress={isBusy ? undefined : onPress}
       style={[styles.control, background && { backgroundColor: colors[background] }, style]}
       {...props}
-    >
-      {isBusy ? (
+    />
+  );
+}
+
+export function Button({ icon, variant = 'secondary', style, ...props }: ButtonProps): ReactElement {
+  const colors = useThemeColors();
+  const { foreground } = VARIANT_COLORS[variant];
+  return (
+    <ButtonFrame variant={variant} style={[styles.labeled, style]} {...props}>
+      <View style={[styles.content, props.isBusy && styles.hidden]}>
+        {icon && <Icon icon={icon} color={foreground} size={20} />}
+        <Text variant="label" color={foreground} style={styles.label}>
+          {props.label}
+        </Text>
+      </View>
+      {props.isBusy && (
+        <ActivityIndicator aria-hidden color={colors[foreground]} style={StyleSheet.absoluteFill} />
+      )}
+    </ButtonFrame>
+  );
+}
+
+/** A button whose `label` is only its accessible name. */
+export function IconButton({
+  icon,
+  variant = 'plain',
+  ...props
+}: ButtonProps & { icon: IconGlyph }): ReactElement {
+  const colors = useThemeColors();
+  const { foreground } = VARIANT_COLORS[variant];
+  return (
+    <ButtonFrame variant={variant} {...props}>
+      {props.isBusy ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
         <Icon icon={icon} color={foreground} />
       )}
-    </Touchable>
+    </ButtonFrame>
   );
 }
 

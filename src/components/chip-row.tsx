@@ -13,7 +13,7 @@ interface ChipRowProps<Value> {
 }
 
 /** One scrolling line of radio chips that keeps the selected one in view. It extends over its parent's page margins. */
-export function ChipRow<Value extends string | null>({
+export function ChipRow<Value extends string | number | null>({
   label,
   options,
   value,

@@ -143,9 +143,23 @@ export async function requestConfirmation({
   return (await requestChoice({ ...options, choices })) ?? false;
 }
 
+/** Asks before deleting the item named `itemName`. `message` states the consequence. */
+export function requestDeletion(itemName: string, message: string): Promise<boolean> {
+  return requestConfirmation({ title: `Delete “${itemName}”?`, message, confirmLabel: 'Delete' });
+}
+
 /** Resolves to a trimmed, non-blank name, or to null when canceled. */
 export function requestName(options: NameOptions): Promise<string | null> {
   return enqueueDialog((onResult) => <NameDialog {...options} onResult={onResult} />);
+}
+
+/** As `requestName`, for an existing item. `itemNoun` completes the title "Rename …". */
+export function requestRename(
+  itemNoun: string,
+  initialName: string,
+  maxLength: number,
+): Promise<string | null> {
+  return requestName({ title: `Rename ${itemNoun}`, confirmLabel: 'Rename', initialName, maxLength });
 }
 
 const styles = StyleSheet.create({

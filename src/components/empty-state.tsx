@@ -17,7 +17,7 @@ interface EmptyStateProps {
 
 /** Fills a screen that has no content, or that failed, and says what to do next. */
 export function EmptyState({ title, message, icon, illustration, children }: EmptyStateProps): ReactElement {
-  // Large text needs the illustration's room to keep the buttons in view.
+  // Large text needs the illustration's space to keep the buttons in view.
   const { hasLargeText } = useWindowLayout();
   return (
     <ScrollView contentContainerStyle={styles.content}>

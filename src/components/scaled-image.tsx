@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { createRectangleAtOrigin } from '../core/geometry/rectangle';
 import type { Size } from '../core/geometry/types';
 
-const MIPMAP_SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
+export const MIPMAP_SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
 /**
  * A Skia node that stretches `image` to `size`, and does not alias when reduced.

@@ -4,7 +4,6 @@ import {
   StyleSheet,
   TextInput,
   type TextInputProps,
-  useWindowDimensions,
   View,
   type ViewStyle,
 } from 'react-native';
@@ -12,6 +11,7 @@ import {
 import { ErrorText } from './error-text';
 import { Text } from './text';
 import { MAX_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING, TYPOGRAPHY, useThemeColors } from './theme';
+import { useFontScale } from './use-font-scale';
 
 /** Points, at the default text size. */
 const MIN_FIELD_WIDTH = 84;
@@ -31,7 +31,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const colors = useThemeColors();
-  const minWidth = MIN_FIELD_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.content);
+  const minWidth = MIN_FIELD_WIDTH * useFontScale('content');
   // Inside an Overlay, `value` arrives one commit after a keystroke, and TextInput would revert the text meanwhile.
   const [draft, setDraft] = useState({ value, text: value });
   if (draft.value !== value) setDraft({ value, text: value });

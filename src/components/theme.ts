@@ -58,6 +58,12 @@ export const RADIUS = { picture: 2, control: 4, sheet: 12 } as const;
 export const MIN_TARGET_SIZE = 44;
 /** The width of forms, lists and sheets on a tablet. */
 export const MAX_CONTENT_WIDTH = 560;
+/** Fills the parent's width, up to `MAX_CONTENT_WIDTH`, and is centered in it. */
+export const CONTENT_COLUMN_STYLE = {
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+  alignSelf: 'center',
+} as const;
 export const SIDE_PANEL_WIDTH = 380;
 export const MAX_FONT_SCALE = { content: 2, bar: 1.4 } as const;
 

@@ -7,7 +7,7 @@ const MAX_REGULAR_FONT_SCALE = 1.2;
 interface WindowLayout extends Pick<ScaledSize, 'width' | 'height' | 'fontScale'> {
   /** Controls are beside the picture instead of under it. */
   hasSidePanel: boolean;
-  /** The side panel has room for grids in place of scrolling rows. */
+  /** The side panel has space for grids instead of scrolling rows. */
   hasTallSidePanel: boolean;
   isShort: boolean;
   hasLargeText: boolean;

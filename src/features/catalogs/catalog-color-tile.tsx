@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { playSelectionHaptic } from '../../components/haptics';
+import { SelectionRing } from '../../components/selection-ring';
 import { ColorPatch } from '../../components/swatch';
 import { Text } from '../../components/text';
-import { RADIUS, SPACING, useThemeColors } from '../../components/theme';
+import { SPACING } from '../../components/theme';
 import { Touchable } from '../../components/touchable';
 import { describeColor, formatColorDetails } from '../../core/color/describe-color';
 import { estimateLightReflectance } from '../../core/color/light-reflectance';
@@ -23,7 +24,6 @@ export const CatalogColorTile = memo(function CatalogColorTile({
   isSelected,
   onSelect,
 }: CatalogColorTileProps): ReactElement {
-  const themeColors = useThemeColors();
   const name = describeColor(color);
   const detail = [color.name && color.code, `LRV\u00a0${estimateLightReflectance(color.hex)}`]
     .filter(Boolean)
@@ -41,9 +41,9 @@ export const CatalogColorTile = memo(function CatalogColorTile({
       }}
       style={[styles.tile, { width: `${100 / columnCount}%` }]}
     >
-      <View style={[styles.ring, { borderColor: isSelected ? themeColors.text : 'transparent' }]}>
+      <SelectionRing isSelected={isSelected}>
         <ColorPatch hex={color.hex} style={styles.patch} />
-      </View>
+      </SelectionRing>
       <Text variant="caption" numberOfLines={2} style={styles.text}>
         {name}
       </Text>
@@ -56,7 +56,6 @@ export const CatalogColorTile = memo(function CatalogColorTile({
 
 const styles = StyleSheet.create({
   tile: { paddingBottom: SPACING.sm },
-  ring: { padding: 2, borderWidth: 2, borderRadius: RADIUS.control },
   patch: { height: 52 },
   text: { paddingHorizontal: SPACING.xs },
 });

@@ -37,7 +37,7 @@ export function CatalogImportSheet({
   const isNameBlank = name.trim() === '';
   const applyBrand = (color: PaintColor): PaintColor => createPaintColor(color.hex, { brand, ...color });
 
-  const saving = useAsyncAction(async () => {
+  const importAction = useAsyncAction(async () => {
     await library.importCatalog(name, brand === '' ? colors : colors.map(applyBrand));
     playSuccessHaptic();
     showNotice(`Imported ${countText}.`);
@@ -53,8 +53,8 @@ export function CatalogImportSheet({
           label={`Import ${countText}`}
           variant="primary"
           disabled={isNameBlank}
-          isBusy={saving.isRunning}
-          onPress={() => saving.run()}
+          isBusy={importAction.isRunning}
+          onPress={() => importAction.run()}
         />
       }
     >

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/screen';
-import { MAX_CONTENT_WIDTH } from '../../components/theme';
+import { CONTENT_COLUMN_STYLE } from '../../components/theme';
 import type { PaintColor } from '../../core/color/types';
 import { useCatalogs } from '../../storage/library-context';
 import { PaletteDestinationSheet } from '../palettes/palette-destination-sheet';
@@ -40,5 +40,5 @@ export function CatalogScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  column: { flex: 1, ...CONTENT_COLUMN_STYLE },
 });

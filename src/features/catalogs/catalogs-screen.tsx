@@ -1,59 +1,25 @@
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import FileUp from 'lucide-react-native/icons/file-up';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/button';
-import { requestConfirmation, requestName } from '../../components/dialogs';
 import { ErrorText } from '../../components/error-text';
 import { ListRow } from '../../components/list-row';
-import { MenuButton } from '../../components/menu-button';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../components/theme';
+import { CONTENT_COLUMN_STYLE, SPACING } from '../../components/theme';
 import { useAsyncAction } from '../../components/use-async-action';
-import { MAX_NAME_LENGTH } from '../../core/design/defaults';
 import { formatCount } from '../../core/format-count';
 import type { ColorCatalog } from '../../core/library/types';
 import { UserFacingError } from '../../core/user-facing-error';
 import { usePlatform } from '../../platform/platform-context';
-import { useCatalogs, useLibrary } from '../../storage/library-context';
+import { useCatalogs } from '../../storage/library-context';
 import { CatalogImportSheet } from './catalog-import-sheet';
+import { CatalogMenu } from './catalog-menu';
 import { type PendingImport, pickCatalogFile } from './pick-catalog-file';
-import { BUNDLED_CATALOG, releaseCatalogIndex } from './use-indexed-catalogs';
-
-function CatalogMenu({ catalog }: { catalog: ColorCatalog }): ReactElement {
-  const library = useLibrary();
-  const renaming = useAsyncAction(async () => {
-    const name = await requestName({
-      title: 'Rename catalog',
-      confirmLabel: 'Rename',
-      maxLength: MAX_NAME_LENGTH,
-      initialName: catalog.name,
-    });
-    if (name !== null) await library.renameCatalog(catalog.id, name);
-  }, 'Couldn’t rename the catalog.');
-  const deletion = useAsyncAction(async () => {
-    const message = 'Colors in your palettes and designs keep their names and codes.';
-    if (!(await requestConfirmation({ title: `Delete “${catalog.name}”?`, message, confirmLabel: 'Delete' })))
-      return;
-    await library.deleteCatalog(catalog.id);
-    releaseCatalogIndex(catalog.id);
-  }, 'Couldn’t delete the catalog.');
-
-  return (
-    <MenuButton
-      title={catalog.name}
-      actions={[
-        { label: 'Rename', icon: Pencil, onPress: renaming.run },
-        { label: 'Delete catalog', icon: Trash, isDestructive: true, onPress: deletion.run },
-      ]}
-    />
-  );
-}
+import { BUNDLED_CATALOG } from './use-indexed-catalogs';
 
 function CatalogRow({
   catalog,
@@ -80,7 +46,7 @@ export function CatalogsScreen(): ReactElement {
   // The reason stays on screen, because the user leaves the app to fix the file.
   const [refusalReason, setRefusalReason] = useState<string | null>(null);
 
-  const picking = useAsyncAction(async () => {
+  const pickFileAction = useAsyncAction(async () => {
     setRefusalReason(null);
     try {
       setPendingImport(await pickCatalogFile(platform));
@@ -101,8 +67,8 @@ export function CatalogsScreen(): ReactElement {
           label="Import catalog"
           icon={FileUp}
           variant="primary"
-          isBusy={picking.isRunning}
-          onPress={() => picking.run()}
+          isBusy={pickFileAction.isRunning}
+          onPress={() => pickFileAction.run()}
         />
         <ErrorText variant="body" message={refusalReason} />
         <Text variant="caption" color="secondaryText">
@@ -130,9 +96,7 @@ export function CatalogsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN_STYLE,
     gap: SPACING.md,
     padding: SPACING.page,
     paddingTop: SPACING.sm,

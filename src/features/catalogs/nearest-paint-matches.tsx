@@ -17,9 +17,10 @@ interface NearestPaintMatchesProps {
 export function NearestPaintMatches({ hex, count = 3, onSelect }: NearestPaintMatchesProps): ReactElement {
   const { catalogs, isLoading } = useIndexedCatalogs();
   const matches = useMemo(() => {
-    const [importedSegments, bundledSegments] = [false, true].map((isBundled) =>
-      catalogs.flatMap(({ id, segments }) => ((id === BUNDLED_CATALOG.id) === isBundled ? segments : [])),
+    const importedSegments = catalogs.flatMap(({ id, segments }) =>
+      id === BUNDLED_CATALOG.id ? [] : segments,
     );
+    const bundledSegments = catalogs.find(({ id }) => id === BUNDLED_CATALOG.id)?.segments ?? [];
     return findPaintMatches(importedSegments, bundledSegments, hex, count);
   }, [catalogs, hex, count]);
 

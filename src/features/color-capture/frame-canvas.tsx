@@ -1,19 +1,14 @@
-import { Canvas, Circle, FilterMode, Group, Image, MipmapMode } from '@shopify/react-native-skia';
+import { Canvas, Circle, Group, Image } from '@shopify/react-native-skia';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue, type DerivedValue } from 'react-native-reanimated';
 
 import { Magnifier } from '../../components/magnifier';
+import { MIPMAP_SAMPLING } from '../../components/scaled-image';
 import { useViewport } from '../../components/use-viewport';
-import { clampValue } from '../../core/clamp';
-import {
-  createImagePoint,
-  type ImagePoint,
-  type RgbaImage,
-  type Size,
-  type ViewportPoint,
-} from '../../core/geometry/types';
+import { clampToImage } from '../../core/geometry/polyline';
+import type { ImagePoint, RgbaImage, Size, ViewportPoint } from '../../core/geometry/types';
 import {
   computeViewTransform,
   convertToViewportPoint,
@@ -24,7 +19,6 @@ import type { PointerInput } from '../../core/tools/pointer';
 import { createImageFromRgba } from '../../rendering/image-codec';
 
 const MAGNIFICATION = 4;
-const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 const MARKER_RADIUS = 11;
 
 interface FrameCanvasProps {
@@ -70,7 +64,7 @@ export function FrameCanvas({
   const camera = useSharedValue(FITTED_CAMERA);
 
   function handlePointer({ phase, point, scale }: PointerInput): void {
-    const focus = createImagePoint(clampValue(point.x, 0, frame.width), clampValue(point.y, 0, frame.height));
+    const focus = clampToImage(point, frame);
     const fingerPosition = convertToViewportPoint(
       point,
       computeViewTransform(camera.get(), frame, viewportSize),
@@ -88,7 +82,7 @@ export function FrameCanvas({
     onPointer: handlePointer,
   });
   const photo = (
-    <Image image={image} x={0} y={0} width={frame.width} height={frame.height} sampling={SAMPLING} />
+    <Image image={image} x={0} y={0} width={frame.width} height={frame.height} sampling={MIPMAP_SAMPLING} />
   );
   return (
     <GestureDetector gesture={gesture}>

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { playSelectionHaptic } from '../../components/haptics';
 import { Icon } from '../../components/icon';
+import { SelectionRing } from '../../components/selection-ring';
 import { ColorPatch } from '../../components/swatch';
 import { Text } from '../../components/text';
-import { RADIUS, SPACING, useThemeColors } from '../../components/theme';
+import { SPACING } from '../../components/theme';
 import { Touchable } from '../../components/touchable';
 import { describeColor } from '../../core/color/describe-color';
 
@@ -20,7 +21,6 @@ interface ShadeTileProps {
 
 /** A paint chip with its hex. Four fill a row. */
 export function ShadeTile({ hex, isPicked, isSelected, onPress }: ShadeTileProps): ReactElement {
-  const colors = useThemeColors();
   return (
     <Touchable
       role="checkbox"
@@ -32,9 +32,9 @@ export function ShadeTile({ hex, isPicked, isSelected, onPress }: ShadeTileProps
       }}
       style={styles.target}
     >
-      <View style={[styles.ring, { borderColor: isSelected ? colors.text : 'transparent' }]}>
+      <SelectionRing isSelected={isSelected}>
         <ColorPatch hex={hex} style={styles.patch} />
-      </View>
+      </SelectionRing>
       <View style={styles.caption}>
         <Text
           variant="caption"
@@ -53,7 +53,6 @@ export function ShadeTile({ hex, isPicked, isSelected, onPress }: ShadeTileProps
 
 const styles = StyleSheet.create({
   target: { width: '25%', paddingBottom: SPACING.xs },
-  ring: { padding: 2, borderWidth: 2, borderRadius: RADIUS.control },
   patch: { height: 34 },
   caption: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
   hex: { flex: 1 },

@@ -1,15 +1,15 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ErrorText } from '../../components/error-text';
 import { Icon } from '../../components/icon';
 import { Text } from '../../components/text';
 import { TextField } from '../../components/text-field';
-import { MAX_FONT_SCALE, SPACING } from '../../components/theme';
+import { SPACING } from '../../components/theme';
 import { Touchable } from '../../components/touchable';
-import { clampValue } from '../../core/clamp';
+import { useFontScale } from '../../components/use-font-scale';
 import { describeColor } from '../../core/color/describe-color';
 import { estimateLightReflectance } from '../../core/color/light-reflectance';
 import type { PaintColor } from '../../core/color/types';
@@ -35,7 +35,7 @@ export function ColorEntryFields({
   isInitiallyExpanded,
 }: ColorEntryFieldsProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
-  const widthScale = clampValue(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE.content);
+  const widthScale = Math.max(1, useFontScale('content'));
 
   return (
     <View style={styles.fields}>

@@ -1,11 +1,12 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ColorPicker, { BrightnessSlider, HueSlider, SaturationSlider } from 'reanimated-color-picker';
 
 import { FixedBar } from '../../components/fixed-bar';
 import { Text } from '../../components/text';
-import { MAX_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../components/theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../components/theme';
+import { useFontScale } from '../../components/use-font-scale';
 
 /** Points, at the default text size. */
 const LABEL_WIDTH = 64;
@@ -25,7 +26,7 @@ function ChannelSlider({
 }): ReactElement {
   // The slider previews on touch-down but reports no end if a scroll view then takes the touch. This gesture claims it first.
   const gestures = useMemo(() => [Gesture.Pan().minDistance(0)], []);
-  const labelWidth = LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.bar);
+  const labelWidth = LABEL_WIDTH * useFontScale('bar');
   return (
     <FixedBar style={styles.row}>
       <Text aria-hidden variant="caption" style={{ minWidth: labelWidth }}>

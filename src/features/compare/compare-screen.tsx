@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import Columns from 'lucide-react-native/icons/columns-2';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -29,7 +28,7 @@ import { useSession } from '../editor/session/session-context';
 import { SessionGate } from '../editor/session-gate';
 import { loadPrintFonts } from '../export/print-fonts';
 import { SHARE_FAILURE_MESSAGE, shareImage } from '../export/share-image';
-import { useTextureNames } from '../export/use-texture-names';
+import { useTextureNames } from '../textures/use-textures';
 import { GridPicker, PairPicker } from './candidate-pickers';
 import { ComparisonGrid } from './comparison-grid';
 import { DividedComparison } from './divided-comparison';
@@ -68,7 +67,7 @@ function Comparison({ design: { name, content, width, height } }: { design: Desi
     [allCandidates, selectedIds],
   );
 
-  const sharing = useAsyncAction(
+  const shareAction = useAsyncAction(
     () =>
       shareImage(library, { designName: name, subject: 'options' }, async () =>
         renderComparison(loader, await loadPrintFonts(platform), {
@@ -91,13 +90,11 @@ function Comparison({ design: { name, content, width, height } }: { design: Desi
           variant="accent"
           label="Share"
           icon={Share}
-          isBusy={sharing.isRunning}
-          onPress={() => sharing.run()}
+          isBusy={shareAction.isRunning}
+          onPress={() => shareAction.run()}
         />
       }
     >
-      {/* A swipe pans the pictures or moves the divider. */}
-      <Stack.Screen options={{ gestureEnabled: false }} />
       <View style={[styles.fill, hasSidePanel && styles.row]}>
         <View onLayout={handleLayout} style={[styles.stage, { backgroundColor: colors.canvas }]}>
           {bounds && (

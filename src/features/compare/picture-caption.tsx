@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Text } from '../../components/text';
 import { MAX_FONT_SCALE, SPACING, TYPOGRAPHY } from '../../components/theme';
+import { useFontScale } from '../../components/use-font-scale';
 
 export function useCaptionHeight(): number {
-  return (
-    SPACING.sm + TYPOGRAPHY.heading.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.bar)
-  );
+  return SPACING.sm + TYPOGRAPHY.heading.lineHeight * useFontScale('bar');
 }
 
 /** Screen readers get `name` from the picture. */

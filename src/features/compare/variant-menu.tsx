@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { ActionSheet } from '../../components/action-sheet';
-import { requestName } from '../../components/dialogs';
+import { requestRename } from '../../components/dialogs';
 import { showNotice } from '../../components/notices';
 import { MAX_NAME_LENGTH } from '../../core/design/defaults';
 import type { FinishVariant } from '../../core/design/types';
@@ -20,12 +20,7 @@ export function VariantMenu({
   const editor = useEditor();
 
   async function handleRename(): Promise<void> {
-    const name = await requestName({
-      title: 'Rename option',
-      confirmLabel: 'Rename',
-      initialName: variant.name,
-      maxLength: MAX_NAME_LENGTH,
-    });
+    const name = await requestRename('option', variant.name, MAX_NAME_LENGTH);
     if (name !== null) editor.updateContent(renameVariant(variant.id, name));
   }
 

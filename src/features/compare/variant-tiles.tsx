@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { playSelectionHaptic, playSuccessHaptic } from '../../components/haptics';
 import { Icon } from '../../components/icon';
 import { showNotice } from '../../components/notices';
+import { SELECTION_RING_INSET, SelectionRing } from '../../components/selection-ring';
 import { Text } from '../../components/text';
 import { MAX_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING, useThemeColors } from '../../components/theme';
 import { Touchable } from '../../components/touchable';
@@ -20,14 +21,13 @@ import {
   suggestVariantName,
 } from '../../core/design/variants';
 import { useEditor } from '../editor/editor-context';
-import { useTextureNames } from '../export/use-texture-names';
+import { useTextureNames } from '../textures/use-textures';
 import { VariantMenu } from './variant-menu';
 import { VariantThumbnail } from './variant-thumbnail';
 
 /** Three fill the side panel. */
 const TILE_WIDTH = 115;
 const PICTURE_HEIGHT = 88;
-const RING_WIDTH = 2;
 const MENU_ICON_SIZE = 16;
 
 /** Saves the current finishes in one tap, under a name taken from them. */
@@ -39,7 +39,7 @@ export function SaveVariantTile({ content }: { content: DesignContent }): ReactE
   const canSave = explainSaveRefusal(content) === null;
 
   function handlePress(): void {
-    const latestContent = editor.state.getState().history.present;
+    const latestContent = editor.getContent();
     const refusal = explainSaveRefusal(latestContent);
     if (refusal) return showNotice(refusal);
     editor.updateContent(saveVariant(randomUUID(), suggestVariantName(latestContent, getTextureName)));
@@ -77,7 +77,6 @@ export function VariantTile({
   content: DesignContent;
   variant: FinishVariant;
 }): ReactElement {
-  const colors = useThemeColors();
   const editor = useEditor();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isApplied = isVariantApplied(content.regions, variant);
@@ -91,9 +90,9 @@ export function VariantTile({
         }}
         onLongPress={() => setIsMenuOpen(true)}
       >
-        <View style={[styles.ring, { borderColor: isApplied ? colors.text : 'transparent' }]}>
+        <SelectionRing isSelected={isApplied} style={styles.ring}>
           <VariantThumbnail content={content} variant={variant} />
-        </View>
+        </SelectionRing>
         <Text
           variant="caption"
           numberOfLines={2}
@@ -118,22 +117,17 @@ export function VariantTile({
 const styles = StyleSheet.create({
   saveTile: {
     width: 72,
-    height: PICTURE_HEIGHT - 4 * RING_WIDTH,
-    margin: 2 * RING_WIDTH,
+    height: PICTURE_HEIGHT - 2 * SELECTION_RING_INSET,
+    margin: SELECTION_RING_INSET,
     padding: SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.control,
   },
-  gridSaveTile: { width: TILE_WIDTH - 4 * RING_WIDTH },
+  gridSaveTile: { width: TILE_WIDTH - 2 * SELECTION_RING_INSET },
   centered: { textAlign: 'center' },
   tile: { width: TILE_WIDTH, minHeight: PICTURE_HEIGHT + MIN_TARGET_SIZE },
-  ring: {
-    height: PICTURE_HEIGHT,
-    padding: RING_WIDTH,
-    borderWidth: RING_WIDTH,
-    borderRadius: RADIUS.control,
-  },
+  ring: { height: PICTURE_HEIGHT },
   name: {
     margin: SPACING.xs,
     marginRight: MENU_ICON_SIZE + SPACING.sm,

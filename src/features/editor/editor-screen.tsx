@@ -23,8 +23,8 @@ function Editor({ design }: { design: Design }): ReactElement {
   const canUndo = useEditorState(({ history }) => history.past.length > 0);
   const canRedo = useEditorState(({ history }) => history.future.length > 0);
   const needsSave = useEditorState((state) => hasUnsavedChanges(state) || !state.isSaved);
-  const save = useSaveDesign();
-  useUnsavedChangesPrompt(save.run);
+  const saveAction = useSaveDesign();
+  useUnsavedChangesPrompt(saveAction.run);
   // On a phone, a tap on a button does not blur a field, so each way out of the finish panel applies its text.
   const chooserRef = useRef<ColorChooserHandle>(null);
   const commitTypedText = useCallback(() => chooserRef.current?.commitTypedText(), []);
@@ -51,12 +51,12 @@ function Editor({ design }: { design: Design }): ReactElement {
           <ShareButton designName={design.name} onOpen={commitTypedText} />
           <Button
             label="Save"
-            isBusy={save.isRunning}
+            isBusy={saveAction.isRunning}
             variant={needsSave ? 'accent' : 'plain'}
             style={{ paddingHorizontal: SPACING.sm }}
             onPress={() => {
               commitTypedText();
-              void save.run();
+              void saveAction.run();
             }}
           />
         </>

@@ -57,6 +57,11 @@ export class EditorStore {
 
   constructor(private readonly dependencies: EditorDependencies) {}
 
+  /** The committed content, without a drag's preview. */
+  getContent(): DesignContent {
+    return this.state.getState().history.present;
+  }
+
   openDesign(design: Design, { isSaved, isDraft = false }: { isSaved: boolean; isDraft?: boolean }): void {
     const content = this.removeMissingTextures(design.content);
     // An untouched template can be picked again, whereas a new photo may exist nowhere else.
@@ -95,7 +100,7 @@ export class EditorStore {
     else if (name !== design.name) this.state.setState({ design: { ...design, name } });
   }
 
-  /** The user gave up the unsaved changes, so the design may close. */
+  /** The user discarded the unsaved changes, so the design may close. */
   markDiscarded(): void {
     this.state.setState(({ history }) => ({ cleanContent: history.present }));
   }

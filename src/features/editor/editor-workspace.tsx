@@ -69,7 +69,7 @@ export function EditorWorkspace({
   const bottomPanelStyle = panelId && {
     height: Math.min(PANEL_HEIGHTS[panelId], height * MAX_PANEL_HEIGHT_RATIO) * Math.cbrt(fontScale),
   };
-  // On a small phone, the photo needs the bar's room while the user judges a finish.
+  // On a small phone, the photo needs the bar's space while the user judges a finish.
   const showsViewBar = panelId !== 'finish' || hasSidePanel || !isShort;
   return (
     <View style={[styles.fill, hasSidePanel && styles.row]}>

@@ -9,7 +9,7 @@ import { hasUnsavedChanges } from './editor-store';
 export function useUnsavedChangesPrompt(saveDesign: () => Promise<unknown>): void {
   const editor = useEditor();
 
-  const prompt = useAsyncAction(async (leaveEditor: () => void) => {
+  const leaveAction = useAsyncAction(async (leaveEditor: () => void) => {
     const choice = await requestChoice({
       title: 'Save your changes?',
       message: 'This design has unsaved changes.',
@@ -28,5 +28,5 @@ export function useUnsavedChangesPrompt(saveDesign: () => Promise<unknown>): voi
     }
   }, 'Couldn’t leave the editor.');
 
-  usePreventRemove(useEditorState(hasUnsavedChanges), ({ repeat }) => void prompt.run(repeat));
+  usePreventRemove(useEditorState(hasUnsavedChanges), ({ repeat }) => void leaveAction.run(repeat));
 }

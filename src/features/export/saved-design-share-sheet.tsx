@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { DesignSummary } from '../../core/library/types';
-import { createSceneLoader } from '../../rendering/scene-loader';
+import { runWithScene } from '../../rendering/run-with-scene';
 import { useLibrary } from '../../storage/library-context';
 import { useOpenDesign } from '../designs/use-open-design';
 import { useTextureSource } from '../textures/use-texture-source';
@@ -18,21 +18,15 @@ interface SavedDesignShareSheetProps {
 export function SavedDesignShareSheet({ summary, onClose }: SavedDesignShareSheetProps): ReactElement {
   const { loadDesign, readDesignFile } = useLibrary();
   const { readTexture } = useTextureSource();
-  const opening = useOpenDesign();
+  const openAction = useOpenDesign();
 
   async function createImage(renderScene: SceneRenderer): Promise<SkImage> {
-    const design = await loadDesign(summary.id);
-    const loader = await createSceneLoader({ readDesignFile, readTexture }, design);
-    try {
-      return renderScene(await loader.loadScene(design.content));
-    } finally {
-      loader.dispose();
-    }
+    return runWithScene({ readDesignFile, readTexture }, await loadDesign(summary.id), renderScene);
   }
 
   // The sheet edits the design, so it opens above the editor, which offers Undo and Save.
   async function openPainterSheet(): Promise<void> {
-    if (await opening.run(summary.id)) router.navigate('/painter-sheet');
+    if (await openAction.run(summary.id)) router.navigate('/painter-sheet');
   }
 
   return (

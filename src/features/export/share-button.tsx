@@ -33,7 +33,7 @@ export function ShareButton({
           designName={designName}
           createImage={async (renderScene) => {
             await tools.waitUntilIdle();
-            return renderScene(await loader.loadScene(editor.state.getState().history.present));
+            return renderScene(await loader.loadScene(editor.getContent()));
           }}
           onOpenPainterSheet={() => router.navigate('/painter-sheet')}
           onClose={() => setIsOpen(false)}

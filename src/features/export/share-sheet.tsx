@@ -32,7 +32,7 @@ export function ShareSheet({
   onClose,
 }: ShareSheetProps): ReactElement {
   const library = useLibrary();
-  const sharing = useAsyncAction(async (renderScene: SceneRenderer, subject?: string) => {
+  const shareAction = useAsyncAction(async (renderScene: SceneRenderer, subject?: string) => {
     await shareImage(library, { designName, subject }, () => createImage(renderScene));
     onClose();
   }, SHARE_FAILURE_MESSAGE);
@@ -44,27 +44,27 @@ export function ShareSheet({
           label="Share photo"
           detail="The picture with its new colors."
           icon={ImageIcon}
-          disabled={sharing.isRunning}
-          onPress={() => sharing.run(renderDesign)}
+          disabled={shareAction.isRunning}
+          onPress={() => shareAction.run(renderDesign)}
         />
         <ListRow
           label="Share side by side"
           detail="The original next to the new look."
           icon={Columns}
-          disabled={sharing.isRunning}
-          onPress={() => sharing.run(renderSideBySide, 'before and after')}
+          disabled={shareAction.isRunning}
+          onPress={() => shareAction.run(renderSideBySide, 'before and after')}
         />
         <ListRow
           label="Share with painter"
           detail="A sheet with paint codes, sheen and quantities."
           icon={ClipboardList}
-          disabled={sharing.isRunning}
+          disabled={shareAction.isRunning}
           onPress={() => {
             onClose();
             onOpenPainterSheet();
           }}
         />
-        {sharing.isRunning && <Progress label="Sharing" />}
+        {shareAction.isRunning && <Progress label="Sharing" />}
       </View>
     </Sheet>
   );

@@ -29,7 +29,6 @@ interface ImageIntakeProps {
   confirmLabel: string;
   /** Receives upright, opaque sRGB pixels, once. After a rejection the user can try again. */
   onComplete: (image: RgbaImage) => void | Promise<void>;
-  onCancel?: () => void;
 }
 
 type OpenResult = { uri: string; photo: OpenedPhoto } | { uri: string; failureReason: string };
@@ -65,7 +64,6 @@ export function ImageIntake({
   maxEdge,
   confirmLabel,
   onComplete,
-  onCancel,
 }: ImageIntakeProps): ReactElement {
   const [source, setSource] = useState<IntakeSource | { kind: 'camera-file'; uri: string } | null>(
     useInitialSource(),
@@ -115,7 +113,7 @@ export function ImageIntake({
       <Button label="Change" variant="plain" onPress={choiceHandlers.onChooseFromGallery} />
     );
   return (
-    <Screen title={title} onBack={onCancel} actions={result && 'photo' in result && replaceButton}>
+    <Screen title={title} actions={result && 'photo' in result && replaceButton}>
       {renderStep()}
     </Screen>
   );

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { FixedBar } from '../../components/fixed-bar';
-import { MAX_CONTENT_WIDTH, SIDE_PANEL_WIDTH, SPACING, useThemeColors } from '../../components/theme';
+import { CONTENT_COLUMN_STYLE, SIDE_PANEL_WIDTH, SPACING, useThemeColors } from '../../components/theme';
 import { useLayoutSize } from '../../components/use-layout-size';
 import { useWindowLayout } from '../../components/use-window-layout';
 import type { Size } from '../../core/geometry/types';
@@ -13,7 +13,7 @@ interface PhotoLayoutProps {
   children: ReactNode;
 }
 
-/** A photo on neutral grey, with controls below it, or beside it in landscape. */
+/** A photo on neutral gray, with controls below it, or beside it in landscape. */
 export function PhotoLayout({ renderPhoto, children }: PhotoLayoutProps): ReactElement {
   const colors = useThemeColors();
   const { hasSidePanel } = useWindowLayout();
@@ -43,9 +43,7 @@ const styles = StyleSheet.create({
   sidePanel: { flexGrow: 0, width: SIDE_PANEL_WIDTH },
   panelContent: { flexGrow: 1, justifyContent: 'center' },
   controls: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CONTENT_COLUMN_STYLE,
     gap: SPACING.md,
     paddingHorizontal: SPACING.page,
     paddingVertical: SPACING.lg,

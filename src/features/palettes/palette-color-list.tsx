@@ -52,7 +52,7 @@ export function PaletteColorList({
   // The list needs the new order as the drag ends, before the write does.
   const [colors, showColors] = useOptimistic(palette.colors);
   const listData = useMemo(() => [...colors], [colors]);
-  const removal = useAsyncAction(
+  const removeAction = useAsyncAction(
     (hex: string) => library.removePaletteColor(palette.id, hex),
     'Couldn’t delete the color.',
   );
@@ -74,7 +74,7 @@ export function PaletteColorList({
       ...(index < colors.length - 1
         ? [{ label: 'Move down', icon: ArrowDown, onPress: () => moveColor(index, index + 1) }]
         : []),
-      { label: 'Delete color', icon: Trash, isDestructive: true, onPress: () => removal.run(color.hex) },
+      { label: 'Delete color', icon: Trash, isDestructive: true, onPress: () => removeAction.run(color.hex) },
     ];
   }
 

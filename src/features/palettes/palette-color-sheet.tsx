@@ -30,7 +30,7 @@ export function PaletteColorSheet({
   const [color, setColor] = useState(initialColor ?? null);
   const chooserRef = useRef<ColorChooserHandle>(null);
 
-  const confirmation = useAsyncAction(async () => {
+  const confirmAction = useAsyncAction(async () => {
     // On a phone, tapping a button leaves the focus in the text field, so its text is not applied yet.
     const chosenColor = chooserRef.current?.commitColor();
     if (!chosenColor) showNotice('Choose a color, or enter a valid one.');
@@ -50,7 +50,7 @@ export function PaletteColorSheet({
       title={title}
       isTall
       onClose={requestClose}
-      footer={<Button label={confirmLabel} variant="primary" onPress={() => confirmation.run()} />}
+      footer={<Button label={confirmLabel} variant="primary" onPress={() => confirmAction.run()} />}
     >
       <SwatchStrip colors={color ? [color] : []} style={styles.preview} />
       <ColorChooser

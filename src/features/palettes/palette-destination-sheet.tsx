@@ -11,7 +11,7 @@ import type { PaintColor } from '../../core/color/types';
 import { formatCount } from '../../core/format-count';
 import type { Palette, PaletteColorSource } from '../../core/library/types';
 import { useLibrary, usePalettes } from '../../storage/library-context';
-import { requestPaletteCreation } from './palette-dialogs';
+import { requestPaletteCreation } from './request-palette-creation';
 import { SwatchStrip } from './swatch-strip';
 import { useAddToPalette } from './use-add-to-palette';
 
@@ -33,7 +33,7 @@ export function PaletteDestinationSheet({
   const library = useLibrary();
   const palettes = usePalettes();
   const addToPalette = useAddToPalette();
-  const addition = useAsyncAction(async (chosenPalette: Palette | null) => {
+  const addAction = useAsyncAction(async (chosenPalette: Palette | null) => {
     const palette = chosenPalette ?? (await requestPaletteCreation(library));
     if (!palette || (await addToPalette(palette.id, colors, source)) === 0) return;
     onClose();
@@ -49,7 +49,7 @@ export function PaletteDestinationSheet({
           label="New palette"
           icon={Plus}
           variant={palettes.length === 0 ? 'primary' : 'secondary'}
-          onPress={() => addition.run(null)}
+          onPress={() => addAction.run(null)}
         />
       }
     >
@@ -64,7 +64,7 @@ export function PaletteDestinationSheet({
               label={palette.name}
               detail={formatCount(palette.colors.length, 'color')}
               leading={<SwatchStrip colors={palette.colors.slice(0, 6)} style={styles.thumbnail} />}
-              onPress={() => addition.run(palette)}
+              onPress={() => addAction.run(palette)}
             />
           ))}
         </View>

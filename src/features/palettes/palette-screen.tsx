@@ -11,7 +11,7 @@ import { FixedBar } from '../../components/fixed-bar';
 import { showNotice } from '../../components/notices';
 import { navigateBack, Screen } from '../../components/screen';
 import { Text } from '../../components/text';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../components/theme';
+import { CONTENT_COLUMN_STYLE, SPACING } from '../../components/theme';
 import { FULL_PALETTE_NOTICE } from '../../core/color/describe-palette-addition';
 import type { PaintColor } from '../../core/color/types';
 import { formatCount } from '../../core/format-count';
@@ -109,7 +109,7 @@ export function PaletteScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  column: { flex: 1, ...CONTENT_COLUMN_STYLE },
   strip: { height: 64, marginHorizontal: SPACING.page, marginTop: SPACING.xs },
   count: { paddingHorizontal: SPACING.page, paddingVertical: SPACING.sm },
   footer: {

@@ -17,8 +17,8 @@ import { WALL_COLORS } from '../../core/color/wall-colors';
 import { formatCount } from '../../core/format-count';
 import type { Palette } from '../../core/library/types';
 import { useLibrary, usePalettes } from '../../storage/library-context';
-import { requestPaletteCreation } from './palette-dialogs';
 import { PaletteMenu } from './palette-menu';
+import { requestPaletteCreation } from './request-palette-creation';
 import { SwatchStrip } from './swatch-strip';
 
 const MIN_COLUMN_WIDTH = 340;
@@ -53,13 +53,13 @@ export function PalettesScreen(): ReactElement {
   const library = useLibrary();
   const palettes = usePalettes();
   const columnCount = Math.max(1, Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH));
-  const creation = useAsyncAction(async () => {
+  const createAction = useAsyncAction(async () => {
     const palette = await requestPaletteCreation(library);
     if (palette) openPalette(palette);
   }, 'Couldn’t create the palette.');
 
   const createButton = (
-    <Button label="New palette" icon={Plus} variant="primary" onPress={() => creation.run()} />
+    <Button label="New palette" icon={Plus} variant="primary" onPress={() => createAction.run()} />
   );
   const toolButtons = (
     <>
@@ -99,7 +99,7 @@ export function PalettesScreen(): ReactElement {
             ListHeaderComponent={<View style={styles.tools}>{toolButtons}</View>}
             contentContainerStyle={styles.list}
           />
-          <FloatingButton label="New palette" onPress={() => creation.run()} />
+          <FloatingButton label="New palette" onPress={() => createAction.run()} />
         </>
       )}
     </Screen>

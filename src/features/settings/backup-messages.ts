@@ -2,12 +2,7 @@ import { formatCount } from '../../core/format-count';
 import type { ItemCounts } from '../../storage/backup/backup-items';
 import type { BackupReport } from '../../storage/backup/create-backup';
 import type { RestoreReport } from '../../storage/backup/restore-backup';
-
-export function formatByteSize(size: number): string {
-  if (size >= 999.95e6) return `${(size / 1e9).toFixed(1)} GB`;
-  if (size > 999e3) return `${(size / 1e6).toFixed(1)} MB`;
-  return `${Math.ceil(size / 1e3)} KB`;
-}
+import { formatByteSize } from './format-byte-size';
 
 /** Returns text such as "2 designs, 1 palette and 3 textures". */
 function formatItemCounts({ designs, palettes, textures, catalogs }: ItemCounts): string {

@@ -6,7 +6,7 @@ import { requestConfirmation } from '../../components/dialogs';
 import { showErrorNotice, useAsyncAction } from '../../components/use-async-action';
 import { useLibrary } from '../../storage/library-context';
 import type { StorageUsage } from '../../storage/storage-usage';
-import { formatByteSize } from './backup-messages';
+import { formatByteSize } from './format-byte-size';
 import { SettingsSection, ValueRow } from './settings-section';
 
 function formatSize(size: number | undefined): string {
@@ -27,7 +27,7 @@ export function StorageSection({ isBusy }: { isBusy: boolean }): ReactElement {
     }, [library, isBusy]),
   );
 
-  const quarantineDeletion = useAsyncAction(async () => {
+  const deleteQuarantineAction = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: 'Delete damaged files?',
       message: 'The app set these aside when it recovered from damaged data. Your designs don’t use them.',
@@ -48,7 +48,7 @@ export function StorageSection({ isBusy }: { isBusy: boolean }): ReactElement {
       {hasQuarantine && <ValueRow label="Damaged files" value={formatSize(usage?.quarantine)} />}
       <ValueRow label="Total" value={formatSize(total)} isTotal />
       {hasQuarantine && (
-        <Button label="Delete damaged files" variant="danger" onPress={() => quarantineDeletion.run()} />
+        <Button label="Delete damaged files" variant="danger" onPress={() => deleteQuarantineAction.run()} />
       )}
     </SettingsSection>
   );

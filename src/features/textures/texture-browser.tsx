@@ -5,6 +5,7 @@ import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-nat
 import { ChipRow } from '../../components/chip-row';
 import { playSelectionHaptic } from '../../components/haptics';
 import { Icon } from '../../components/icon';
+import { SelectionRing } from '../../components/selection-ring';
 import { Text } from '../../components/text';
 import { MAX_FONT_SCALE, RADIUS, SPACING, useThemeColors } from '../../components/theme';
 import { Touchable } from '../../components/touchable';
@@ -19,7 +20,7 @@ import { TextureThumbnail } from './texture-thumbnail';
 import { useCreateTexture } from './use-create-texture';
 import { isUserTexture, useCategoryTextures, useTexture, useTextureCreationListener } from './use-textures';
 
-/** The row shows only a few chips at once, so My textures leads. */
+/** The row shows only a few chips at once, so My textures is first. */
 const CATEGORY_OPTIONS = (['custom', ...MATERIAL_CATEGORIES] as const).map((value) => ({
   value,
   label: TEXTURE_CATEGORY_LABELS[value],
@@ -39,7 +40,6 @@ interface TileProps {
 }
 
 function Tile({ label, width, isSelected, onPress, children }: TileProps): ReactElement {
-  const colors = useThemeColors();
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -48,7 +48,7 @@ function Tile({ label, width, isSelected, onPress, children }: TileProps): React
       onPress={onPress}
       style={{ width }}
     >
-      <View style={[styles.ring, { borderColor: isSelected ? colors.text : 'transparent' }]}>{children}</View>
+      <SelectionRing isSelected={isSelected ?? false}>{children}</SelectionRing>
       <Text
         variant="caption"
         color={isSelected ? 'text' : 'secondaryText'}
@@ -163,7 +163,6 @@ const styles = StyleSheet.create({
   // The negative margin offsets the tiles' selection rings.
   row: { flexDirection: 'row', marginHorizontal: -SPACING.xs },
   grid: { flexWrap: 'wrap' },
-  ring: { padding: 2, borderWidth: 2, borderRadius: RADIUS.control },
   caption: { textAlign: 'center', minHeight: 32 },
   createPicture: {
     width: '100%',

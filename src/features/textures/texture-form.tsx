@@ -11,7 +11,7 @@ import { showNotice } from '../../components/notices';
 import { navigateBack, Screen } from '../../components/screen';
 import { Text } from '../../components/text';
 import { TextField } from '../../components/text-field';
-import { MAX_CONTENT_WIDTH, SIDE_PANEL_WIDTH, SPACING } from '../../components/theme';
+import { CONTENT_COLUMN_STYLE, SIDE_PANEL_WIDTH, SPACING } from '../../components/theme';
 import { useAsyncAction } from '../../components/use-async-action';
 import { useWindowLayout } from '../../components/use-window-layout';
 import { MAX_NAME_LENGTH } from '../../core/design/defaults';
@@ -126,9 +126,7 @@ const styles = StyleSheet.create({
   panel: { flexGrow: 0 },
   sidePanel: { width: SIDE_PANEL_WIDTH },
   fields: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CONTENT_COLUMN_STYLE,
     gap: SPACING.md,
     paddingHorizontal: SPACING.page,
     paddingTop: SPACING.lg,

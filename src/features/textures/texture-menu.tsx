@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '../../components/button';
-import { requestConfirmation, requestName } from '../../components/dialogs';
+import { requestDeletion, requestRename } from '../../components/dialogs';
 import { MenuButton } from '../../components/menu-button';
 import { useAsyncAction } from '../../components/use-async-action';
 import { MAX_NAME_LENGTH } from '../../core/design/defaults';
@@ -11,7 +11,7 @@ import type { Design } from '../../core/design/types';
 import { formatCount } from '../../core/format-count';
 import type { UserTexture } from '../../core/library/types';
 import { encodeThumbnail } from '../../rendering/encode-thumbnail';
-import { createSceneLoader } from '../../rendering/scene-loader';
+import { runWithScene } from '../../rendering/run-with-scene';
 import { useLibrary } from '../../storage/library-context';
 import { useTextureSource } from './use-texture-source';
 
@@ -26,22 +26,12 @@ export function TextureMenu({ texture }: { texture: UserTexture }): ReactElement
   const library = useLibrary();
   const { readTexture } = useTextureSource();
 
-  async function renderThumbnail(design: Design): Promise<Uint8Array> {
-    const loader = await createSceneLoader({ readDesignFile: library.readDesignFile, readTexture }, design);
-    try {
-      return encodeThumbnail(await loader.loadScene(design.content));
-    } finally {
-      loader.dispose();
-    }
+  function renderThumbnail(design: Design): Promise<Uint8Array> {
+    return runWithScene({ readDesignFile: library.readDesignFile, readTexture }, design, encodeThumbnail);
   }
 
   const renameAction = useAsyncAction(async () => {
-    const name = await requestName({
-      title: 'Rename texture',
-      confirmLabel: 'Rename',
-      maxLength: MAX_NAME_LENGTH,
-      initialName: texture.name,
-    });
+    const name = await requestRename('texture', texture.name, MAX_NAME_LENGTH);
     if (name !== null) await library.renameTexture(texture.id, name);
   }, 'Couldn’t rename the texture.');
 
@@ -52,8 +42,7 @@ export function TextureMenu({ texture }: { texture: UserTexture }): ReactElement
 
   const confirmDeletionAction = useAsyncAction(async () => {
     const message = describeUsage(await library.countDesignsUsingTexture(texture.id));
-    if (await requestConfirmation({ title: `Delete “${texture.name}”?`, message, confirmLabel: 'Delete' }))
-      await deleteAction.run();
+    if (await requestDeletion(texture.name, message)) await deleteAction.run();
   }, DELETION_FAILURE_MESSAGE);
 
   if (deleteAction.isRunning) return <IconButton label={`Deleting ${texture.name}`} icon={Trash} isBusy />;

@@ -1,14 +1,13 @@
-import { Canvas, Fill, FilterMode, ImageShader, MipmapMode, type SkImage } from '@shopify/react-native-skia';
+import { Canvas, Fill, ImageShader, type SkImage } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Progress } from '../../components/progress';
+import { MIPMAP_SAMPLING } from '../../components/scaled-image';
 import { Text } from '../../components/text';
 import { SPACING, useThemeColors } from '../../components/theme';
 import { useLayoutSize } from '../../components/use-layout-size';
 import { useSkiaResource } from '../../components/use-skia-resource';
-
-const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
 interface TiledPreviewProps {
   /** Memoized. Returns a non-texture image, which the preview disposes. */
@@ -43,7 +42,7 @@ export function TiledPreview({ loadTile, getColumnCount, style }: TiledPreviewPr
                   image={tile}
                   tx="repeat"
                   ty="repeat"
-                  sampling={SAMPLING}
+                  sampling={MIPMAP_SAMPLING}
                   transform={[{ scale: size.width / getColumnCount(tile.width()) / tile.width() }]}
                 />
               </Fill>

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 
 import type { UserTexture } from '../../core/library/types';
 import type { TextureCategory } from '../../core/texture/categories';
@@ -18,6 +18,12 @@ export function findTexture(userTextures: readonly UserTexture[], textureId: str
 /** Returns null for an unknown or deleted `textureId`. */
 export function useTexture(textureId: string | null): Texture | null {
   return findTexture(useUserTextures(), textureId);
+}
+
+/** Returns the function that names a built-in or user texture. */
+export function useTextureNames(): (textureId: string) => string {
+  const userTextures = useUserTextures();
+  return useCallback((textureId) => findTexture(userTextures, textureId)?.name ?? 'Texture', [userTextures]);
 }
 
 /** Returns the user's textures, newest first, and then the built-in ones. */

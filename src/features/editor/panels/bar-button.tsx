@@ -15,7 +15,7 @@ interface BarButtonProps {
   onPress: () => void;
 }
 
-/** A small button that opens a panel. Enlarged text takes the icon's room. */
+/** A small button that opens a panel. With enlarged text it has no icon. */
 export function BarButton({ label, icon, isExpanded, onPress }: BarButtonProps): ReactElement {
   const { fontScale } = useWindowLayout();
   const color = isExpanded ? 'accent' : 'text';

@@ -13,7 +13,7 @@ import { useTexture } from '../../textures/use-textures';
 const CHIP_SIZE = 32;
 
 export function useFinishName(finish: Finish): string {
-  const texture = useTexture(finish.type === 'texture' ? finish.textureId : '');
+  const texture = useTexture(finish.type === 'texture' ? finish.textureId : null);
   return finish.type === 'color' ? describeColor(finish.color) : (texture?.name ?? 'None');
 }
 

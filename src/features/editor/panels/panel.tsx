@@ -10,7 +10,7 @@ export interface PanelProps {
   onClose: () => void;
 }
 
-/** The frame of a panel that takes the place of the tools. `heading` is a title or a row of tabs. */
+/** The frame of a panel that replaces the tools. `heading` is a title or a row of tabs. */
 export function Panel({
   heading,
   onClose,

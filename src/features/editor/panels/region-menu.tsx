@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { ActionSheet, type SheetAction } from '../../../components/action-sheet';
-import { requestName } from '../../../components/dialogs';
+import { requestRename } from '../../../components/dialogs';
 import { MAX_NAME_LENGTH } from '../../../core/design/defaults';
 import { deleteRegions, moveRegion, updateRegions } from '../../../core/design/regions';
 import type { Region } from '../../../core/design/types';
@@ -17,12 +17,7 @@ export function RegionMenu({ region, onClose }: { region: Region; onClose: () =>
   const index = regions.indexOf(region);
 
   async function renameRegion(): Promise<void> {
-    const name = await requestName({
-      title: 'Rename region',
-      confirmLabel: 'Rename',
-      initialName: region.name,
-      maxLength: MAX_NAME_LENGTH,
-    });
+    const name = await requestRename('region', region.name, MAX_NAME_LENGTH);
     if (name !== null) editor.updateContent(updateRegions([region.id], (draft) => (draft.name = name)));
   }
 

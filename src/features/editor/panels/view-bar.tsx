@@ -26,7 +26,7 @@ interface ViewBarProps {
   onToggleOriginal: () => void;
 }
 
-/** The foot of the canvas: panels about the whole picture, and the Before/After toggle. */
+/** The bar under the canvas: the buttons of the design-wide panels, and the Before/After toggle. */
 export const ViewBar = memo(function ViewBar({
   panelId,
   showsOriginal,

@@ -20,10 +20,7 @@ const SHEEN_OPTIONS = Object.entries(SHEEN_LABELS).map(([value, label]) => ({
   value: value as Sheen | null,
   label,
 }));
-const COAT_OPTIONS = [1, 2, 3, 4].map((count) => ({
-  value: String(count),
-  label: formatCount(count, 'coat'),
-}));
+const COAT_OPTIONS = [1, 2, 3, 4].map((count) => ({ value: count, label: formatCount(count, 'coat') }));
 
 interface PaintFieldsProps extends FormProps {
   color: PaintColor;
@@ -65,8 +62,8 @@ export function PaintFields({ color, regions, ...formProps }: PaintFieldsProps):
         <ChipRow
           label="Coats"
           options={COAT_OPTIONS}
-          value={String(coatCount)}
-          onChange={(value) => editor.updateContent(updateSpecification(color, { coatCount: Number(value) }))}
+          value={coatCount}
+          onChange={(value) => editor.updateContent(updateSpecification(color, { coatCount: value }))}
         />
       </View>
       {regions.map((region) => (

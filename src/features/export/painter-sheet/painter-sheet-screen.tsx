@@ -22,8 +22,8 @@ import { renderSheetPage, type SheetAssets } from '../../../rendering/export/pai
 import { useLibrary } from '../../../storage/library-context';
 import { useEditor } from '../../editor/editor-context';
 import { SessionGate } from '../../editor/session-gate';
+import { useTextureNames } from '../../textures/use-textures';
 import { SHARE_FAILURE_MESSAGE, shareImage } from '../share-image';
-import { useTextureNames } from '../use-texture-names';
 import { FormScrollView } from './form-scroll-view';
 import { SheetForm } from './sheet-form';
 import { SheetPreview } from './sheet-preview';
@@ -58,11 +58,11 @@ function PainterSheet({ design: { name, content } }: { design: Design }): ReactE
     useCallback(async () => assets && renderSheetPage(assets, pages[pageIndex]), [assets, pageIndex, pages]),
   );
 
-  const sharing = useAsyncAction(async (loadedAssets: SheetAssets) => {
+  const shareAction = useAsyncAction(async (loadedAssets: SheetAssets) => {
     const refusal = drafts.commitDrafts();
     if (refusal) return showNotice(refusal);
     Keyboard.dismiss();
-    const page = createSheetPages(name, editor.state.getState().history.present, options)[pageIndex];
+    const page = createSheetPages(name, editor.getContent(), options)[pageIndex];
     return shareImage(library, { designName: name, subject: `paint sheet${pageSuffix}` }, async () =>
       renderSheetPage(loadedAssets, page),
     );
@@ -96,18 +96,18 @@ function PainterSheet({ design: { name, content } }: { design: Design }): ReactE
           {pages.length > 1 && (
             <ChipRow
               label="Page"
-              options={pages.map((_, index) => ({ value: String(index), label: `Page ${index + 1}` }))}
-              value={String(pageIndex)}
-              onChange={(value) => setPageIndex(Number(value))}
+              options={pages.map((_, index) => ({ value: index, label: `Page ${index + 1}` }))}
+              value={pageIndex}
+              onChange={setPageIndex}
             />
           )}
           <Button
             variant="primary"
             label={`Share${pageSuffix}`}
             icon={Share}
-            isBusy={sharing.isRunning}
+            isBusy={shareAction.isRunning}
             disabled={!assets}
-            onPress={() => assets && sharing.run(assets)}
+            onPress={() => assets && shareAction.run(assets)}
           />
         </FixedBar>
       </View>

@@ -15,7 +15,7 @@ export function useFieldDrafts(): FieldDrafts {
   const session = useSession();
   const [drafts] = useState(() => new FieldDrafts((recipe) => editor.updateContent(recipe)));
 
-  const leaving = useAsyncAction(async (leaveScreen: () => void) => {
+  const leaveAction = useAsyncAction(async (leaveScreen: () => void) => {
     const message = drafts.commitDrafts();
     const canLeave =
       message === null ||
@@ -32,7 +32,7 @@ export function useFieldDrafts(): FieldDrafts {
     leaveScreen();
   }, 'Couldn’t leave the sheet.');
   const hasDrafts = useStore(drafts.state, ({ size }) => size > 0);
-  usePreventRemove(hasDrafts, ({ repeat }) => void leaving.run(repeat));
+  usePreventRemove(hasDrafts, ({ repeat }) => void leaveAction.run(repeat));
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
