@@ -24,7 +24,7 @@ const FIRST_PASS_LOG_ODDS = -4.25;
 /** Boundaries with lower log odds lie inside a segment. */
 const SEGMENT_LOG_ODDS = -1.5;
 /** Boundaries with lower log odds lie inside a surface. */
-const SURFACE_LOG_ODDS = 0;
+const SURFACE_LOG_ODDS = 0.25;
 
 /** Three nested partitions of the working copy: about 2000 superpixels, 400 segments and 100 surfaces. */
 export interface PhotoAnalysis extends Superpixels, LineMap {

@@ -15,7 +15,7 @@ import fittedWeights from './weights.json';
 
 // Measured with `npm run evaluate:selection`.
 /** The first tap is cautious, because a leak costs more trust than a second tap. */
-const FIRST_SEED_MIN_LOG_ODDS = 0.9;
+const FIRST_SEED_MIN_LOG_ODDS = 0.8;
 const LATER_SEED_MIN_LOG_ODDS = -0.6;
 /** The weight of a surface's mean in the log odds of its segments. */
 const SURFACE_POOLING = 0.2;

@@ -3,6 +3,11 @@ import { processInChunks, type SlicedTask } from './time-slicing';
 
 /** Log odds between two passes. */
 const MERGE_LIMIT_STEP = 0.25;
+/**
+ * Log odds times cracks. A few cracks are weak evidence: the mixed pixels along an edge often touch both
+ * surfaces. Measured with `npm run evaluate:selection`.
+ */
+const SHORT_BOUNDARY_PENALTY = 8;
 
 /**
  * Merges regions in place across their weakest boundaries, in passes with a limit that rises to
@@ -18,9 +23,9 @@ export function* mergeRegions(
   let { boundaries } = graph;
   const changedFlags = new Uint8Array(graph.regions[graph.regions.length - 1].label + 1);
 
-  function mergeAcross({ first, second, length, barrierLength }: Boundary): void {
+  function mergeAcross({ first, second, length, barrierLength, logOdds }: Boundary): void {
     const smaller = first.area < second.area ? first : second;
-    if (length === 0 || barrierLength > 0 || changedFlags[smaller.label]) return;
+    if (length === 0 || logOdds === Infinity || barrierLength > 0 || changedFlags[smaller.label]) return;
     changedFlags[first.label] = changedFlags[second.label] = 1;
     absorbRegion(smaller === first ? second : first, smaller);
   }
@@ -35,7 +40,7 @@ export function* mergeRegions(
 
   function* runPass(limit: number): SlicedTask<void> {
     const weakBoundaries = boundaries
-      .filter(({ logOdds }) => logOdds < limit)
+      .filter(({ logOdds, length }) => logOdds + SHORT_BOUNDARY_PENALTY / length < limit)
       .sort((first, second) => first.logOdds - second.logOdds);
     yield;
     changedFlags.fill(0);

@@ -43,7 +43,7 @@ export interface Boundary {
   signedGreenMagentaSum: number;
   signedNormalXSum: number;
   signedNormalYSum: number;
-  /** The log odds that the two regions are different surfaces. */
+  /** The log odds that the two regions are different surfaces. Infinite from a merge until it is scored again. */
   logOdds: number;
 }
 
@@ -145,6 +145,7 @@ export function absorbRegion(target: Region, source: Region): void {
     if (neighbor === target) boundary.length = 0;
     if (boundary.length === 0) continue;
     const existing = findBoundary(target, neighbor);
+    (existing ?? boundary).logOdds = Infinity;
     if (existing) {
       absorbBoundary(existing, boundary, (existing.first === target) === isSourceFirst ? 1 : -1);
     } else {
