@@ -85,7 +85,7 @@ export async function createEditorDriver() {
     tapAt,
     drawPolygon,
     getRegion,
-    getContent: () => editor.state.getState().history.present,
+    getContent: () => editor.getContent(),
     getUndoStepCount: () => editor.state.getState().history.past.length,
     isCovered: async ({ x, y }: Point) =>
       (await loader.getCoverage(getRegion().mask, createImagePoint(x, y))) > 0.5,

@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
 import { Skia } from '@shopify/react-native-skia';
-import sharp from 'sharp';
 
 import type { SystemFonts } from '../src/platform/types';
 import { registerFonts } from '../src/rendering/export/fonts';
@@ -34,20 +33,9 @@ export async function readBuiltInTexture(textureId: string) {
   return { bytes: new Uint8Array(await readFile(`assets/textures/${textureId}.jpg`)), widthMeters: 1.8 };
 }
 
-export async function createPhotoLoader(photo: Buffer) {
-  const { width, height } = await sharp(photo).metadata();
+export function createPhotoLoader(photo: Buffer) {
   return createSceneLoader(
     { readDesignFile: async () => new Uint8Array(photo), readTexture: readBuiltInTexture },
-    {
-      id: 'design',
-      name: 'Room',
-      sourceType: 'photo',
-      templateId: null,
-      baseImagePath: 'photo.jpg',
-      width,
-      height,
-      createdAt: '',
-      updatedAt: '',
-    },
+    { id: 'design', baseImagePath: 'photo.jpg' },
   );
 }

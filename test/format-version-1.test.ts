@@ -7,7 +7,7 @@ import type { Design } from '../src/core/design/types';
 import { BUILT_IN_TEXTURE_DEFINITIONS } from '../src/core/texture/built-in-definitions';
 import { renderDesign } from '../src/rendering/draw-design';
 import { sampleImageColor } from '../src/rendering/import/sample-image-color';
-import { createSceneLoader } from '../src/rendering/scene-loader';
+import { runWithScene } from '../src/rendering/run-with-scene';
 import {
   ignoreProgress,
   openTestLibrary,
@@ -57,13 +57,15 @@ async function readTexture(textureId: string) {
 
 /** Names the nearest fixture color in each region's 40-pixel column, so the paint model is free to change. */
 async function renderColumns(design: Design, y = 100) {
-  const loader = await createSceneLoader({ readDesignFile: library.readDesignFile, readTexture }, design);
-  const image = renderDesign(await loader.loadScene(design.content));
+  const image = await runWithScene(
+    { readDesignFile: library.readDesignFile, readTexture },
+    design,
+    renderDesign,
+  );
   const hexValues = design.content.regions.map((_, column) =>
     sampleImageColor(image, { x: column * 40 + 20, y }),
   );
   image.dispose();
-  loader.dispose();
   return hexValues.map((hex) => colorIndex.findNearest(hex, 1)[0].color.name);
 }
 

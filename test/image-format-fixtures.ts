@@ -5,7 +5,7 @@ import type { RgbaImage, Size } from '../src/core/geometry/types';
 
 /** Top-left, top-right, bottom-left, bottom-right. Saturated, so that an ignored ICC profile shows. */
 export const QUADRANT_COLORS = ['#F38845', '#2E9E5B', '#3A63B0', '#E8D04A'];
-const GREY_COLORS = ['#202020', '#606060', '#A0A0A0', '#E0E0E0'];
+const GRAY_COLORS = ['#202020', '#606060', '#A0A0A0', '#E0E0E0'];
 const PRINTABLE_COLORS = ['#D08860', '#7AA080', '#7888B0', '#E0D080'];
 const DEFAULT_SIZE = { width: 96, height: 64 };
 
@@ -89,7 +89,7 @@ const GPS_TAGS = {
   IFD0: { Make: 'FixtureCamera' },
   IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '10/1 20/1 30/1' },
 };
-const createGreyImage = () => createQuadrantImage(DEFAULT_SIZE, GREY_COLORS);
+const createGrayImage = () => createQuadrantImage(DEFAULT_SIZE, GRAY_COLORS);
 
 export const VALID_FIXTURES: readonly ImageFixture[] = [
   ...ORIENTATION_FIXTURES,
@@ -102,11 +102,11 @@ export const VALID_FIXTURES: readonly ImageFixture[] = [
     () => createQuadrantImage(DEFAULT_SIZE, PRINTABLE_COLORS).withIccProfile('cmyk').jpeg(),
     { expectedColors: PRINTABLE_COLORS, tolerance: 20 },
   ),
-  defineFixture('greyscale.jpg', () => createGreyImage().toColourspace('b-w').jpeg(), {
-    expectedColors: GREY_COLORS,
+  defineFixture('grayscale.jpg', () => createGrayImage().toColourspace('b-w').jpeg(), {
+    expectedColors: GRAY_COLORS,
   }),
   defineFixture('gain-map.jpg', async () =>
-    Buffer.concat([await createQuadrantImage().jpeg().toBuffer(), await createGreyImage().jpeg().toBuffer()]),
+    Buffer.concat([await createQuadrantImage().jpeg().toBuffer(), await createGrayImage().jpeg().toBuffer()]),
   ),
   defineFixture(
     'alpha.png',

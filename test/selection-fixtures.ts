@@ -1,6 +1,6 @@
 import { createRgbaImage } from './rgba-image-fixture';
 
-export const SCENE_SIZE = { width: 320, height: 240 };
+const SCENE_SIZE = { width: 320, height: 240 };
 
 const isInRectangle = (x, y, left, top, right, bottom) => x >= left && x < right && y >= top && y < bottom;
 const scaleColor = (color, factor) => color.map((channel) => channel * factor);

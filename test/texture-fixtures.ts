@@ -1,9 +1,6 @@
 import sharp from 'sharp';
 
-export async function readRgba(image: sharp.Sharp) {
-  const { data, info } = await image.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
-  return { pixels: new Uint8Array(data), width: info.width, height: info.height };
-}
+import { readRgba } from './rgba-image-fixture';
 
 /**
  * Measures the mean absolute RGB difference between adjacent columns, and between adjacent rows, of an encoded tile.

@@ -14,7 +14,7 @@ const OUTPUT_PATH = path.resolve('src/core/catalog/bundled-colors.json');
 const measureDifference = differenceCiede2000();
 
 /** A large surface looks more saturated than a chip. Earth tones and dark colors tolerate the most chroma. */
-function suitsWalls({ hex }: NamedColor): boolean {
+function isSuitableForWalls({ hex }: NamedColor): boolean {
   const { lightness, chroma, hue } = convertHexToOklch(hex);
   const maxChroma = hue >= 20 && hue < 95 ? 0.128 : hue >= 270 && hue < 350 ? 0.065 : 0.092;
   return chroma <= maxChroma * (lightness > 0.8 ? 0.85 : 1) && lightness >= 0.23;
@@ -50,8 +50,8 @@ const sourceColors = [...readSourceColors('nbsIscc'), ...ridgwayColors].flatMap(
 const colors = removeDuplicates([
   ...WALL_COLORS,
   ...deriveTints(ridgwayColors),
-  // Of two look-alike colors, the one with the shorter name survives.
-  ...sourceColors.filter(suitsWalls).sort((first, second) => first.name.length - second.name.length),
+  // Of two look-alike colors, the one with the shorter name is kept.
+  ...sourceColors.filter(isSuitableForWalls).sort((first, second) => first.name.length - second.name.length),
 ]).sort((first, second) => computeSortKey(first) - computeSortKey(second));
 
 const hexByName = Object.fromEntries(colors.map(({ name, hex }) => [name, hex]));

@@ -38,7 +38,7 @@ async function generateTextures(idPrefixes: readonly string[]): Promise<void> {
     const shadeTexel = await MATERIAL_BY_TEXTURE_ID[id](tileSize);
     assertPeriodicity(shadeTexel, tileSize);
     const litPixels = renderMaterial(shadeTexel, tileSize);
-    // Real wallpaper repeats, and its ground must stay one color.
+    // Real wallpaper repeats, and its background must stay one color.
     const pixels = category === 'wallpaper' ? litPixels : flattenBroadTones(litPixels);
     const bytes = await encodeJpeg(shiftBorderToFlatLines(pixels));
     await writeFile(path.join(OUTPUT_DIRECTORY, `${id}.jpg`), bytes);

@@ -1,6 +1,6 @@
 import { drawNormal, drawUniform, euclideanModulo } from './math';
 
-/** The random traits of one brick, stone, board or tile. */
+/** The random parameters of one brick, stone, board or tile. */
 interface Piece {
   /** Uniform, 0 to 1. */
   readonly tone: number;
@@ -11,7 +11,7 @@ interface Piece {
   /** Added to local coordinates, so that each piece samples a different part of a noise. */
   readonly offsetX: number;
   readonly offsetY: number;
-  /** This and the following traits have mean 0 and deviation 1. */
+  /** This and the following parameters have mean 0 and deviation 1. */
   readonly brightness: number;
   readonly warmth: number;
   readonly protrusion: number;
@@ -127,7 +127,7 @@ export function createCourseLayout(
 }
 
 /** Equal rectangles. `stagger` shifts every second course by that fraction of a piece. */
-export function describeGrid(columnCount: number, rowCount: number, stagger = 0): CourseOptions {
+export function createGridCourses(columnCount: number, rowCount: number, stagger = 0): CourseOptions {
   return {
     courseHeights: new Array<number>(rowCount).fill(1),
     getPieceLengths: () => drawLengths(columnCount),

@@ -6,8 +6,8 @@ import { Texel, type TexelShader } from './texel';
 /** Unit vector toward the key light, above and to the left of the viewer. y points down. */
 const LIGHT = { x: -0.33, y: -0.66, z: 0.675 };
 const LIGHT_SLOPE = LIGHT.z / Math.hypot(LIGHT.x, LIGHT.y);
-/** Share of a flat surface's illumination that comes from the key light. The rest is ambient. */
-const KEY_LIGHT_SHARE = 0.55;
+/** Fraction of a flat surface's illumination that comes from the key light. The rest is ambient. */
+const KEY_LIGHT_FRACTION = 0.55;
 const SHADOW_STEP_COUNT = 14;
 /** Pixels. */
 const OCCLUSION_RADII = [2, 6, 16];
@@ -81,7 +81,7 @@ export function renderMaterial(shadeTexel: TexelShader, tileSize: number): Uint8
     const ambientLight = ambientVisibility[index] * (0.6 + 0.4 * normalZ - 0.2 * normalY);
     color
       .fromArray(albedos, index * 3)
-      .multiplyScalar(KEY_LIGHT_SHARE * keyLight * keyVisibility + (1 - KEY_LIGHT_SHARE) * ambientLight)
+      .multiplyScalar(KEY_LIGHT_FRACTION * keyLight * keyVisibility + (1 - KEY_LIGHT_FRACTION) * ambientLight)
       .addScalar(glosses[index] * keyVisibility * computeReflection(normalX, normalY))
       .convertLinearToSRGB()
       .multiplyScalar(255)

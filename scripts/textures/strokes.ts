@@ -38,9 +38,9 @@ export function createStrokes(tileSize: number, options: StrokeOptions): Sampler
     const curvature = drawUniform(-0.35, 0.35) / halfLength;
     const value = drawUniform(-1.3, 1.3);
     const noiseOffset = drawUniform(0, tileSize);
-    const reach = Math.ceil((halfLength * 1.15) / pixelSize);
-    for (let row = -reach; row <= reach; row++) {
-      for (let column = -reach; column <= reach; column++) {
+    const pixelRadius = Math.ceil((halfLength * 1.15) / pixelSize);
+    for (let row = -pixelRadius; row <= pixelRadius; row++) {
+      for (let column = -pixelRadius; column <= pixelRadius; column++) {
         const along = column * cosine + row * sine;
         const across = row * cosine - column * sine + curvature * along * along;
         const side = across / halfWidth;

@@ -23,7 +23,7 @@ const FOREGROUND_INK: Ink = {
   ],
 };
 
-function drawLeaf(x: number, y: number, degrees: number, length: number, ink: Ink): string {
+function createLeafSvg(x: number, y: number, degrees: number, length: number, ink: Ink): string {
   const [shadedHex, litHex] = ink.leaves[Math.floor(drawUniform(0, ink.leaves.length))];
   const bulge = drawUniform(17, 23);
   const bend = drawUniform(-14, 14);
@@ -36,7 +36,7 @@ function drawLeaf(x: number, y: number, degrees: number, length: number, ink: In
 }
 
 /** A curved twig with alternate leaves, centered on (centerX, centerY). */
-function drawSprig(centerX: number, centerY: number, length: number, ink: Ink): string {
+function createSprigSvg(centerX: number, centerY: number, length: number, ink: Ink): string {
   const nodeCount = Math.round(length / 15);
   const turn = drawUniform(2.5, 5.5) * (drawUniform() < 0.5 ? -1 : 1);
   const meanDegrees = drawUniform(-140, -40);
@@ -52,7 +52,7 @@ function drawSprig(centerX: number, centerY: number, length: number, ink: Ink): 
     stemPath += `L${x} ${y}`;
     const spread = node === nodeCount ? 0 : drawUniform(30, 52) * (node % 2 ? -1 : 1);
     if (node > 1)
-      leaves += drawLeaf(x, y, degrees + spread, drawUniform(50, 64) - (14 * node) / nodeCount, ink);
+      leaves += createLeafSvg(x, y, degrees + spread, drawUniform(50, 64) - (14 * node) / nodeCount, ink);
   }
   return `<path d="${stemPath}" fill="none" stroke="${ink.stem}" stroke-width="1.9" stroke-linecap="round"/>${leaves}`;
 }
@@ -64,7 +64,7 @@ export function renderBotanicalPrint(tileSize: number): Promise<Buffer> {
     { ink: FOREGROUND_INK, spacing: 55, length: 125 },
   ].map(({ ink, spacing, length }) => {
     const sprigs = scatterSites(tileSize, spacing, spacing, 1, 200).map(({ x, y }) =>
-      drawSprig(x, y, length, ink),
+      createSprigSvg(x, y, length, ink),
     );
     // Each sprig is repeated in the eight adjacent tiles, so that one that leaves an edge enters at the opposite edge.
     const offsets = [-tileSize, 0, tileSize];

@@ -20,7 +20,7 @@ interface BrickOptions {
 
 const JOINT_HALF_WIDTH = 4.6;
 
-function describeRunningBond(brickCount: number, courseCount: number): CourseOptions {
+function createRunningBond(brickCount: number, courseCount: number): CourseOptions {
   return {
     courseHeights: new Array<number>(courseCount).fill(1),
     getPieceLengths: () => drawLengths(brickCount, 0.015),
@@ -88,7 +88,7 @@ function defineBrickwork({ bond, roughness, variation, ...options }: BrickOption
 }
 
 export const RED_BRICK = defineBrickwork({
-  bond: describeRunningBond(8, 24),
+  bond: createRunningBond(8, 24),
   palette: ['#744436', '#894c39', '#95553f', '#9e5e45', '#a86d51'],
   mortar: { hex: '#bfb5a6', depth: 3.2, roughness: 0.9 },
   roughness: 0.95,
@@ -113,7 +113,7 @@ export const RECLAIMED_BRICK = defineBrickwork({
 });
 
 export const WHITE_BRICK = defineBrickwork({
-  bond: describeRunningBond(8, 24),
+  bond: createRunningBond(8, 24),
   palette: ['#e8e5df', '#efede8'],
   mortar: { hex: '#e9e6e0', depth: 3, roughness: 0.55 },
   roughness: 1.25,

@@ -1,4 +1,4 @@
-import { createCourseLayout, describeGrid, drawLengths } from '../layouts';
+import { createCourseLayout, createGridCourses, drawLengths } from '../layouts';
 import { computeFalloff, euclideanModulo, smoothstep } from '../math';
 import { createNoise } from '../noise';
 import { createStrokes } from '../strokes';
@@ -37,7 +37,7 @@ export const SMOOTH_CONCRETE: Material = createCement;
 
 export const CONCRETE_PANELS: Material = (tileSize) => {
   const applyCement = createCement(tileSize);
-  const locatePanel = createCourseLayout(tileSize, describeGrid(2, 4));
+  const locatePanel = createCourseLayout(tileSize, createGridCourses(2, 4));
   const sampleBleed = createNoise(tileSize, 90, { persistence: 0.7 });
   return (texel, x, y) => {
     const { piece, localX, localY, width, height, edgeDistance } = locatePanel(x, y);
@@ -77,7 +77,7 @@ export const BOARD_FORMED_CONCRETE: Material = (tileSize) => {
 
 export const CONCRETE_BLOCKS: Material = (tileSize) => {
   const applyCement = createCement(tileSize);
-  const locateBlock = createCourseLayout(tileSize, { ...describeGrid(5, 10, 0.5), cornerRadius: 7 });
+  const locateBlock = createCourseLayout(tileSize, { ...createGridCourses(5, 10, 0.5), cornerRadius: 7 });
   const sampleAggregate = createNoise(tileSize, 5, { persistence: 1 });
   const sampleOutline = createNoise(tileSize, 25, { persistence: 0.7 });
   const applyMortar = createMortar(tileSize, { hex: '#b3b0a9', depth: 3.6, roughness: 0.6 });
@@ -116,18 +116,18 @@ export const TERRAZZO: Material = (tileSize) => {
   const locateChip = createVoronoiLayout(tileSize, scatterSites(tileSize, 15, 30), { rounding: 3 });
   // One layout serves every size of chip: an integer magnification keeps the period.
   const chipLayers = [
-    { frequency: 5, share: 0.5 },
-    { frequency: 2, share: 0.45 },
-    { frequency: 1, share: 0.33 },
+    { frequency: 5, probability: 0.5 },
+    { frequency: 2, probability: 0.45 },
+    { frequency: 1, probability: 0.33 },
   ];
   return (texel, x, y) => {
     const sand = sampleSand(x, y);
     const outline = sampleOutline(x, y);
     texel.color.copy(binderColor);
     texel.adjustBrightness(0.015 * sand - 0.35 * smoothstep(sand, 1.8, 2.8));
-    for (const { frequency, share } of chipLayers) {
+    for (const { frequency, probability } of chipLayers) {
       const { piece, localX, localY, edgeDistance } = locateChip(x * frequency, (y + 100) * frequency);
-      if (piece.wear > share) continue;
+      if (piece.wear > probability) continue;
       const cutDistance = 7 + localX * Math.cos(piece.angle) + localY * Math.sin(piece.angle);
       const inset = Math.min(edgeDistance - 2.5, cutDistance) / frequency + 0.45 * outline;
       const coverage = smoothstep(inset, -0.7, 0.7);

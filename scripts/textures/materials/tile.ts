@@ -1,4 +1,4 @@
-import { createCourseLayout, createHerringboneLayout, describeGrid, type Layout } from '../layouts';
+import { createCourseLayout, createHerringboneLayout, createGridCourses, type Layout } from '../layouts';
 import { computeFalloff, smoothstep } from '../math';
 import { createNoise } from '../noise';
 import { type Material, parseColors } from '../texel';
@@ -61,7 +61,7 @@ function defineCeramic({ irregularity, gloss, ...options }: CeramicOptions): Mat
 
 export const WHITE_SUBWAY_TILE = defineCeramic({
   createLayout: (tileSize) =>
-    createCourseLayout(tileSize, { ...describeGrid(8, 16, 0.5), cornerRadius: 3.5 }),
+    createCourseLayout(tileSize, { ...createGridCourses(8, 16, 0.5), cornerRadius: 3.5 }),
   palette: ['#e7e7e3', '#eeeeeb'],
   bodyHex: '#efede8',
   groutHex: '#bdbbb6',
@@ -72,7 +72,7 @@ export const WHITE_SUBWAY_TILE = defineCeramic({
 });
 
 export const GREEN_ZELLIGE = defineCeramic({
-  createLayout: (tileSize) => createCourseLayout(tileSize, { ...describeGrid(14, 14), cornerRadius: 4 }),
+  createLayout: (tileSize) => createCourseLayout(tileSize, { ...createGridCourses(14, 14), cornerRadius: 4 }),
   palette: ['#2b4d40', '#3a5f4e', '#476c59', '#567964', '#718e78'],
   bodyHex: '#a9ab93',
   groutHex: '#b9b7a8',
@@ -94,7 +94,7 @@ export const BLUE_HERRINGBONE = defineCeramic({
 });
 
 export const TERRACOTTA = defineCeramic({
-  createLayout: (tileSize) => createCourseLayout(tileSize, { ...describeGrid(10, 10), cornerRadius: 9 }),
+  createLayout: (tileSize) => createCourseLayout(tileSize, { ...createGridCourses(10, 10), cornerRadius: 9 }),
   palette: ['#a36548', '#b17251', '#ba7f5c', '#c4906c'],
   bodyHex: '#d6b294',
   groutHex: '#cbbfad',

@@ -15,12 +15,12 @@ const MEAN_LATEWOOD = 0.3;
 
 /**
  * Flat-sawn boards that run along x. Each is a slightly slanted plane through concentric growth rings, which gives
- * arches near its center and straight grain at its edges. `knotShare` of the boards have a knot.
+ * arches near its center and straight grain at its edges. A board has a knot with `knotProbability`.
  */
 export function createWoodGrain(
   tileSize: number,
   ringWidth: number,
-  knotShare: number,
+  knotProbability: number,
 ): (position: PiecePosition) => WoodGrain {
   const sampleDrift = createNoise(tileSize, 110, { aspectRatio: 5, persistence: 0.33, octaveCount: 5 });
   const sampleRingSpacing = createNoise(tileSize, 16, { octaveCount: 2 });
@@ -32,9 +32,9 @@ export function createWoodGrain(
     const knotDeltaY = localY - Math.sin(piece.offsetX) * height * 0.3;
     const knotRadius = 5 + 7 * piece.tone;
     const knotDistance =
-      piece.wear < knotShare ? Math.sqrt((knotDeltaX / 1.4) ** 2 + knotDeltaY ** 2) : Infinity;
+      piece.wear < knotProbability ? Math.sqrt((knotDeltaX / 1.4) ** 2 + knotDeltaY ** 2) : Infinity;
     const knotInfluence =
-      piece.wear < knotShare
+      piece.wear < knotProbability
         ? computeFalloff(Math.sqrt((knotDeltaX / 2.6) ** 2 + knotDeltaY ** 2), knotRadius * 3)
         : 0;
     const deflectedY = localY - 0.9 * knotDeltaY * knotInfluence;

@@ -1,4 +1,4 @@
-import { createCourseLayout, describeGrid, drawLengths } from '../layouts';
+import { createCourseLayout, createGridCourses, drawLengths } from '../layouts';
 import { computeFalloff, lerp, smoothstep } from '../math';
 import { createNoise } from '../noise';
 import { type Material, parseColors } from '../texel';
@@ -25,7 +25,7 @@ export const OAK_PLANKS: Material = (tileSize) => {
 };
 
 export const WALNUT_SLATS: Material = (tileSize) => {
-  const locateSlat = createCourseLayout(tileSize, describeGrid(1, 36));
+  const locateSlat = createCourseLayout(tileSize, createGridCourses(1, 36));
   const sampleFibers = createNoise(tileSize, 9, { aspectRatio: 26, persistence: 0.95 });
   const sampleStreaks = createNoise(tileSize, 30, { aspectRatio: 12, persistence: 0.5 });
   const palette = parseColors('#573b29', '#6f4d34', '#835e40', '#97724f');
@@ -70,7 +70,7 @@ export const LAP_SIDING: Material = (tileSize) => {
 };
 
 export const BOARD_AND_BATTEN: Material = (tileSize) => {
-  const locateBay = createCourseLayout(tileSize, describeGrid(1, 8));
+  const locateBay = createCourseLayout(tileSize, createGridCourses(1, 8));
   const sampleGrain = createNoise(tileSize, 12, { aspectRatio: 18, persistence: 0.9 });
   const sampleBow = createNoise(tileSize, 120, { aspectRatio: 5, octaveCount: 3, persistence: 0.45 });
   const sampleSawMarks = createNoise(tileSize, 5, { aspectRatio: 6 });

@@ -18,7 +18,7 @@ const INSET_CROP: PhotoCrop = {
 };
 
 describe('dragCrop', () => {
-  it.each([
+  test.each([
     ['a corner resizes', [100, 20], [120, 40], [120, 40, 180, 80]],
     ['an edge resizes one axis', [300, 70], [350, 150], [100, 20, 250, 100]],
     ['the interior moves', [200, 70], [230, 90], [130, 40, 200, 100]],
@@ -30,7 +30,7 @@ describe('dragCrop', () => {
     expect(computeCropBounds(crop, SIZE, 2048)).toEqual({ x, y, width, height });
   });
 
-  it('keeps the frame inside the photo, and a square frame square, through drags and rotations', () => {
+  test('keeps the frame inside the photo, and a square frame square, through drags and rotations', () => {
     const edge = fc.integer({ min: 1, max: 600 });
     const point = fc.record({ x: fc.integer({ min: -50, max: 650 }), y: fc.integer({ min: -50, max: 650 }) });
     const steps = fc.array(fc.tuple(point, point, fc.boolean()), { minLength: 10, maxLength: 30 });
@@ -66,7 +66,7 @@ describe('dragCrop', () => {
   });
 });
 
-it('covers the same source pixels after each quarter turn', () => {
+test('covers the same source pixels after each quarter turn', () => {
   let crop = INSET_CROP;
   for (const expectedCount of [1, 2, 3, 0]) {
     crop = rotateCrop(crop);
@@ -75,7 +75,7 @@ it('covers the same source pixels after each quarter turn', () => {
   }
 });
 
-it('decodes enough pixels for the crop, up to 32 megapixels', () => {
+test('decodes enough pixels for the crop, up to 32 megapixels', () => {
   expect(computeDecodeEdge(INSET_CROP, SIZE, 2048)).toBe(4096);
   expect(
     computeDecodeEdge({ ...INSET_CROP, frame: { x: 0, y: 0, width: 0.05, height: 0.05 } }, SIZE, 2048),

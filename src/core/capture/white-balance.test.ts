@@ -12,7 +12,7 @@ function applyLight(hex: string, gains: number[]) {
   return convertRgbToHex([red, green, blue]);
 }
 
-it.each([
+test.each([
   ['a warm lamp', [1, 0.75, 0.4]],
   ['dim blue shade', [0.35, 0.42, 0.6]],
 ])('recovers colors photographed under %s', (_, gains) => {
@@ -24,10 +24,10 @@ it.each([
   }
 });
 
-it('changes nothing for a bright neutral reference', () => {
+test('changes nothing for a bright neutral reference', () => {
   expect(applyWhiteBalance('#4A7C59', '#F8F8F8')).toBe('#4A7C59');
 });
 
-it.each(['#000000', '#303030', '#C03020', '#3A63B0'])('refuses %s as a white reference', (hex) => {
+test.each(['#000000', '#303030', '#C03020', '#3A63B0'])('refuses %s as a white reference', (hex) => {
   expect(isPlausibleWhite(hex)).toBe(false);
 });

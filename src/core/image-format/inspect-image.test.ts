@@ -19,11 +19,11 @@ function getFailure(validate: () => unknown) {
 describe.each(FORMATS)('%s', (format) => {
   const createFile = () => createQuadrantImage().toFormat(format, { effort: 1 }).toBuffer();
 
-  it('is identified by its content', async () => {
+  test('is identified by its content', async () => {
     expect(inspectImage(await createFile())).toEqual({ format, width: 96, height: 64 });
   });
 
-  it('is refused when truncated at any length', async () => {
+  test('is refused when truncated at any length', async () => {
     const bytes = await createFile();
     const acceptedLengths = [...bytes.keys()].filter(
       (length) => !getFailure(() => inspectImage(bytes.subarray(0, length))),
@@ -31,7 +31,7 @@ describe.each(FORMATS)('%s', (format) => {
     expect(acceptedLengths).toEqual([]);
   });
 
-  it('throws only ImageImportError for a corrupted byte', async () => {
+  test('throws only ImageImportError for a corrupted byte', async () => {
     const bytes = await createFile();
     fc.assert(
       fc.property(fc.nat(bytes.length - 1), fc.nat(255), (offset, value) => {
@@ -42,7 +42,7 @@ describe.each(FORMATS)('%s', (format) => {
   });
 });
 
-it('identifies a HEIC container and detects its truncation', async () => {
+test('identifies a HEIC container and detects its truncation', async () => {
   const avif = await createQuadrantImage().avif({ effort: 0 }).toBuffer();
   const heic = Buffer.from(avif.toString('latin1').replaceAll('avif', 'heic'), 'latin1');
   expect(inspectImage(heic).format).toBe('heic');
@@ -50,19 +50,19 @@ it('identifies a HEIC container and detects its truncation', async () => {
   expect(getFailure(() => inspectImage(heic.subarray(0, -1)))).toBe('truncated');
 });
 
-it('accepts a progressive JPEG with a video after it', async () => {
+test('accepts a progressive JPEG with a video after it', async () => {
   const jpeg = await createQuadrantImage().jpeg({ progressive: true }).toBuffer();
   expect(inspectImage(Buffer.concat([jpeg, Buffer.from('....ftypmp42')])).format).toBe('jpeg');
 });
 
-it("does not mistake a thumbnail's end marker for the JPEG's", async () => {
+test("does not mistake a thumbnail's end marker for the JPEG's", async () => {
   const jpeg = await createQuadrantImage().jpeg().toBuffer();
   const thumbnailSegment = Buffer.from('ffe10006ffd8ffd9', 'hex');
   const truncated = Buffer.concat([jpeg.subarray(0, 2), thumbnailSegment, jpeg.subarray(2, -10)]);
   expect(getFailure(() => inspectImage(truncated))).toBe('truncated');
 });
 
-it.each([
+test.each([
   [20000, 12500, null],
   [20000, 12501, 'too-many-pixels'],
   [0, 100, 'unknown-format'],
@@ -71,7 +71,7 @@ it.each([
   expect(getFailure(() => inspectImage(bytes))).toBe(expectedFailure);
 });
 
-it.each([
+test.each([
   [0, 'empty'],
   [100_000_000, null],
   [100_000_001, 'too-many-bytes'],

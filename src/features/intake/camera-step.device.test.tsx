@@ -65,7 +65,7 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-it('queues one photo behind a silent frame capture on a double tap', async () => {
+test('queues one photo behind a silent frame capture on a double tap', async () => {
   await startCamera();
   await advanceTime(100);
   await fireEvent.press(screen.getByLabelText('Capture photo'));
@@ -78,7 +78,7 @@ it('queues one photo behind a silent frame capture on a double tap', async () =>
   expect([...platform.externalFiles.keys()]).toEqual(['file:///Camera/2.jpg']);
 });
 
-it('stops sampling and deletes the frame in progress when the screen loses focus', async () => {
+test('stops sampling and deletes the frame in progress when the screen loses focus', async () => {
   await startCamera();
   await advanceTime(900);
   mockIsFocused = false;
@@ -90,7 +90,7 @@ it('stops sampling and deletes the frame in progress when the screen loses focus
   expect(platform.externalFiles.size).toBe(0);
 });
 
-it('samples only while the app is in the foreground', async () => {
+test('samples only while the app is in the foreground', async () => {
   AppState.currentState = 'background';
   await startCamera();
   await advanceTime(2000);
@@ -101,7 +101,7 @@ it('samples only while the app is in the foreground', async () => {
   expect(onFrame).toHaveBeenCalledTimes(1);
 });
 
-it('opens the settings when denied, and queries the permission on return', async () => {
+test('opens the settings when denied, and queries the permission on return', async () => {
   mockIsGranted = false;
   await render(createElement());
   await fireEvent.press(screen.getByLabelText('Open settings'));

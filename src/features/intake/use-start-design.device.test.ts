@@ -19,7 +19,7 @@ async function readInitialSource() {
 
 beforeEach(() => jest.clearAllMocks());
 
-it('resumes a pick that outlived the activity, once', async () => {
+test('resumes a pick that outlived the activity, once', async () => {
   getPendingResultAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: PICKED_URI }] });
   await renderHook(useStartDesign);
   expect(router.navigate.mock.calls).toEqual([['/intake']]);
@@ -27,7 +27,7 @@ it('resumes a pick that outlived the activity, once', async () => {
   expect(await readInitialSource()).toBeNull();
 });
 
-it('opens one picker on a double tap and stays on cancel', async () => {
+test('opens one picker on a double tap and stays on cancel', async () => {
   launchImageLibraryAsync.mockResolvedValueOnce({ canceled: true, assets: null });
   const { result } = await renderHook(useStartDesign);
   await act(() => {
@@ -38,7 +38,7 @@ it('opens one picker on a double tap and stays on cancel', async () => {
   expect(router.navigate).not.toHaveBeenCalled();
 });
 
-it('passes a refusal of the gallery on to the intake screen', async () => {
+test('passes a refusal of the gallery on to the intake screen', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   launchImageLibraryAsync.mockRejectedValueOnce(new Error('User rejected permissions'));
   const { result } = await renderHook(useStartDesign);

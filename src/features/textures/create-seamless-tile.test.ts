@@ -1,7 +1,8 @@
 import path from 'node:path';
 import sharp from 'sharp';
 
-import { measureWrapEdgeRatio, readRgba } from '../../../test/texture-fixtures';
+import { readRgba } from '../../../test/rgba-image-fixture';
+import { measureWrapEdgeRatio } from '../../../test/texture-fixtures';
 import { blendEdges } from '../../core/texture/blend-edges';
 import { createSeamlessTile } from './create-seamless-tile';
 import { encodeTile } from './encode-tile';
@@ -22,7 +23,7 @@ async function createUnevenPhoto(textureId) {
   return { ...photo, pixels };
 }
 
-function createGreyImage(size, computeLevel) {
+function createGrayImage(size, computeLevel) {
   const pixels = new Uint8Array(4 * size * size).fill(255);
   for (let index = 0; index < size * size; index++) {
     pixels.fill(computeLevel(index % size, Math.floor(index / size)), 4 * index, 4 * index + 3);
@@ -62,26 +63,26 @@ test('the blend removes a light gradient without mutating its input', async () =
 });
 
 test('an evenly lit photo keeps its level', () => {
-  const levels = new Set(readGreenChannel(createSeamlessTile(createGreyImage(64, () => 200))));
+  const levels = new Set(readGreenChannel(createSeamlessTile(createGrayImage(64, () => 200))));
   expect(levels).toEqual(new Set([200]));
 });
 
 test('a regular pattern is cut at a whole number of periods', () => {
-  const tile = blendEdges(createGreyImage(300, (x, y) => (x % 47 < 4 || y % 29 < 4 ? 60 : 200)));
+  const tile = blendEdges(createGrayImage(300, (x, y) => (x % 47 < 4 || y % 29 < 4 ? 60 : 200)));
   expect([tile.width, tile.height]).toEqual([5 * 47, 9 * 29]);
 });
 
 test('motifs that do not line up are not superimposed', () => {
   const computeLevel = (x, y) =>
     Math.sin(x ** 1.3 / 23 + y / 31) + Math.sin(y ** 1.3 / 27 - x / 43) > 0.9 ? 30 : 230;
-  const levels = readGreenChannel(blendEdges(createGreyImage(400, computeLevel)));
+  const levels = readGreenChannel(blendEdges(createGrayImage(400, computeLevel)));
   const intermediateLevels = levels.filter((level) => level > 80 && level < 180);
   expect(intermediateLevels.length / levels.length).toBeLessThan(0.002);
 });
 
 test.each([1, 2, 9, 25, 40])('a photo of %i pixels a side gives an opaque tile', (size) => {
   const { pixels, width, height } = createSeamlessTile(
-    createGreyImage(size, (x, y) => (x * 37 + y * 91) % 256),
+    createGrayImage(size, (x, y) => (x * 37 + y * 91) % 256),
   );
   expect(Math.min(width, height)).toBeGreaterThanOrEqual(size / 2);
   expect(pixels.filter((value, offset) => offset % 4 === 3 && value === 255)).toHaveLength(width * height);

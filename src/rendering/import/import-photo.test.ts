@@ -84,7 +84,7 @@ afterEach(() => {
   expect(unreleasedCount).toBe(0);
 });
 
-it.each(VALID_FIXTURES)('imports $fileName upright, opaque and in sRGB', async (fixture) => {
+test.each(VALID_FIXTURES)('imports $fileName upright, opaque and in sRGB', async (fixture) => {
   platform.externalFiles.set(SOURCE_URI, await fixture.createBytes());
   const image = await importPhoto(platform, SOURCE_URI, 2048);
   expect({ width: image.width, height: image.height }).toEqual(fixture.expectedSize);
@@ -92,7 +92,7 @@ it.each(VALID_FIXTURES)('imports $fileName upright, opaque and in sRGB', async (
   expect(image.pixels.every((value, offset) => offset % 4 !== 3 || value === 255)).toBe(true);
 });
 
-it('cuts a crop from the original and rotates it clockwise', async () => {
+test('cuts a crop from the original and rotates it clockwise', async () => {
   platform.externalFiles.set(
     SOURCE_URI,
     await createQuadrantImage({ width: 2000, height: 1000 }).jpeg().toBuffer(),
@@ -115,7 +115,7 @@ it('cuts a crop from the original and rotates it clockwise', async () => {
   expect(decodeOptions).toEqual([600, 1200].map((edge) => ({ maxWidth: edge, maxHeight: edge })));
 });
 
-it('makes a square crop exactly square without enlarging it', async () => {
+test('makes a square crop exactly square without enlarging it', async () => {
   platform.externalFiles.set(
     SOURCE_URI,
     await createQuadrantImage({ width: 333, height: 101 }).png().toBuffer(),
@@ -126,7 +126,7 @@ it('makes a square crop exactly square without enlarging it', async () => {
   expect([image.width, image.height]).toEqual([101, 101]);
 });
 
-it.each([
+test.each([
   ['empty', 0, async () => new Uint8Array()],
   ['unknown-format', 0, async () => Buffer.from('<html>Not found</html>')],
   ['truncated', 0, async () => (await createQuadrantImage().jpeg().toBuffer()).subarray(0, -40)],
@@ -138,7 +138,7 @@ it.each([
   expect(mockManipulate).toHaveBeenCalledTimes(decodeCount);
 });
 
-it('refuses a file above 100 MB without reading it', async () => {
+test('refuses a file above 100 MB without reading it', async () => {
   const reader = { size: 100_000_001, read: jest.fn(), close: jest.fn() };
   const readUri = jest.fn();
   const importing = importPhoto({ ...platform, readUri, openUri: async () => reader }, SOURCE_URI, 2048);

@@ -20,7 +20,7 @@ const GRADIENT = {
   ),
 };
 
-it.each([
+test.each([
   [{ x: 10.9, y: 6 }, '#643C03'],
   [{ x: 10, y: 5 }, '#643200'],
   [{ x: 0, y: 0 }, '#141400'],
@@ -32,7 +32,7 @@ it.each([
   image.dispose();
 });
 
-it.each([1, 2, 6, 8])(
+test.each([1, 2, 6, 8])(
   'reads the center of a Display P3 frame with orientation %i in sRGB',
   async (orientation) => {
     const bytes = await sharp({ create: { width: 16, height: 16, channels: 3, background: '#F38845' } })
