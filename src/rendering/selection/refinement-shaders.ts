@@ -72,11 +72,11 @@ float estimateWallFraction(float2 position, float depth, float variation) {
   float3 wall = convertToLogColor(wallColor.eval(position).rgb);
   float3 difference = convertToLogColor(photo.eval(position).rgb) - wall;
   // A darker pixel is often a contact shadow.
-  float3 channelWeights = float3(difference.x < 0.0 ? mix(0.6, 0.3, interior) : 1.0, 1.0, 1.0);
+  float3 channelWeights = float3(difference.x < 0.0 ? mix(0.65, 0.3, interior) : 1.0, 1.0, 1.0);
   float ownDistance = length(channelWeights * difference);
   float tolerance = mix(0.12, 0.35, interior) + mix(1.0, 8.0, interior) * variation;
   // Trim is usually lighter than its wall.
-  if (difference.x > 0.0) tolerance *= mix(0.5, 1.0, smoothstep(-0.5, 0.0, depth));
+  tolerance *= mix(0.4, 1.0, difference.x > 0.0 ? smoothstep(-0.3, 0.5, depth) : smoothstep(-2.0, -0.7, depth));
   float fraction = 1.0;
   if (ownDistance > 0.3 * tolerance) {
     // A mixed pixel lies between the most and the least wall-like colors around it.
@@ -104,7 +104,9 @@ half4 main(float2 position) {
   // Wall-colored pixels outside the outline count only beside a contrasting object, and reach far only
   // where the outline is irregular, as around leaves.
   float contrast = smoothstep(0.08, 0.16, neighborhood.g - 1.5 * variation);
-  float reach = max(smoothstep(-1.2, -0.6, depth), smoothstep(0.0, 0.06, neighborhood.b) * (1.0 - guideSample.g));
+  // In a large photo, lens distortion moves a straight edge by several pixels.
+  float straightReach = min(0.7, 0.15 * cellSize);
+  float reach = max(smoothstep(-2.0, 0.0, depth / straightReach), smoothstep(0.0, 0.06, neighborhood.b) * (1.0 - guideSample.g));
   float coverage = max(outlineCoverage, smoothstep(0.4, 0.6, contrast * reach));
   if (coverage > 0.0) coverage *= estimateWallFraction(position, depth, variation);
   return half4(mix(coverage, outlineCoverage, guideSample.b));

@@ -3,9 +3,13 @@ import type { PhotoAnalysis } from './analyze-photo';
 import { getLineOffset, projectOntoLine, type Line } from './lines';
 
 /** Pixels by which an outline may leave a line and return to it, and still be snapped to it throughout. */
-const MAX_SNAP_DISTANCE = 2.5;
+const SNAP_DISTANCE = 2.5;
+const LONG_LINE_SNAP_DISTANCE = 3.5;
 /** Cracks that an outline must share with a line to be snapped to it. */
 const MIN_SNAP_LENGTH = 6;
+/** Pixels. The direction of a shorter line is too uncertain to extend it. */
+const MIN_EXTENDED_LENGTH = 60;
+const MAX_PARALLEL_SLOPE_DIFFERENCE = 0.03;
 
 /** The midpoint of a crack. */
 interface OutlinePoint extends Point {
@@ -73,22 +77,31 @@ function traceLoop(
   return points;
 }
 
+/** A thin joint has an edge on each side, and an outline that changed between them would show a notch. */
+function isOnParallelLine({ x, y, line }: OutlinePoint, { isSteep, slope, start, end }: Line): boolean {
+  const length = end - start;
+  return (
+    line?.isSteep === isSteep &&
+    length >= MIN_EXTENDED_LENGTH &&
+    Math.abs(line.slope - slope) < MAX_PARALLEL_SLOPE_DIFFERENCE &&
+    Math.abs((isSteep ? y : x) - (start + end) / 2) < 2 * length
+  );
+}
+
 /** The index of the last point of the straight run that starts at `start`, or -1 if there is none. */
 function findRunEnd(points: readonly OutlinePoint[], start: number, line: Line): number {
   let end = start;
   let sharedCount = 1;
+  const maxDistance = line.end - line.start >= MIN_EXTENDED_LENGTH ? LONG_LINE_SNAP_DISTANCE : SNAP_DISTANCE;
   for (let index = start + 1; index < points.length; index++) {
     const point = points[index];
-    if (point.line === line) {
-      end = index;
-      sharedCount++;
-    } else if (
-      line.isBarrier ||
-      point.line?.isBarrier ||
-      Math.abs(getLineOffset(line, point)) > MAX_SNAP_DISTANCE
-    ) {
-      break;
+    if (point.line !== line) {
+      if (line.isBarrier || point.line?.isBarrier || Math.abs(getLineOffset(line, point)) > maxDistance)
+        break;
+      if (!isOnParallelLine(point, line)) continue;
     }
+    end = index;
+    sharedCount++;
   }
   return line.isBarrier || sharedCount >= MIN_SNAP_LENGTH ? end : -1;
 }
