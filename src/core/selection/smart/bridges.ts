@@ -1,4 +1,4 @@
-import type { LineMap } from './lines';
+import type { Line, LineMap } from './lines';
 import type { Patch } from './patches';
 import type { Superpixels } from './superpixels';
 import type { SlicedTask } from './time-slicing';
@@ -10,6 +10,9 @@ const MAX_OCCLUDER_WIDTH = 10;
 const MAX_COLOR_DIFFERENCE = 0.07;
 /** A straight horizontal occluder counts against a bridge: it is usually the frame around a picture's mat. */
 const FRAME_SIMILARITY = -2;
+const MAX_FRAME_SLOPE = 0.35;
+/** Pixels of the larger segment. Two small ones, such as the folds of a curtain, say nothing about a wall. */
+const MIN_WALL_AREA = 400;
 /** Pixels between two scanned rows or columns. */
 const SCAN_STRIDE = 3;
 
@@ -21,18 +24,23 @@ export interface Bridge {
   length: number;
 }
 
+function isHorizontal({ isSteep, slope }: Line): boolean {
+  return !isSteep && Math.abs(slope) < MAX_FRAME_SLOPE;
+}
+
 /** 1 for equal colors, falling to 0 at MAX_COLOR_DIFFERENCE. */
 function computeSimilarity(first: Patch, second: Patch): number {
   const luminance = first.luminance - second.luminance;
   const redBlue = first.redBlue - second.redBlue;
   const greenMagenta = first.greenMagenta - second.greenMagenta;
-  const squaredDifference = luminance * luminance + 4 * (redBlue * redBlue + greenMagenta * greenMagenta);
+  const squaredDifference =
+    (luminance * luminance) / 2 + 4 * (redBlue * redBlue + greenMagenta * greenMagenta);
   return 1 - squaredDifference / (MAX_COLOR_DIFFERENCE * MAX_COLOR_DIFFERENCE);
 }
 
 export function* findBridges(
   { labels, width, height }: Superpixels,
-  { lineNumbers }: LineMap,
+  { lines, lineNumbers }: LineMap,
   superpixels: readonly Patch[],
   segmentByLabel: readonly Patch[],
 ): SlicedTask<Bridge[]> {
@@ -66,14 +74,12 @@ export function* findBridges(
         const similarity = computeSimilarity(superpixel, other);
         if (similarity <= 0) continue;
         const isColumn = stride > 1;
-        const isOnLine = lineNumbers[2 * (firstPixel + position * stride) + Number(isColumn)] > 0;
+        const lineNumber = lineNumbers[2 * (firstPixel + position * stride) + Number(isColumn)];
+        const isFrame = isColumn && lineNumber > 0 && isHorizontal(lines[lineNumber - 1]);
         const hasOccluder = runs[index].end < position;
-        if (hasOccluder || !isOnLine) {
-          extendBridge(
-            segmentByLabel[label],
-            segmentByLabel[other.index],
-            SCAN_STRIDE * (isColumn && isOnLine ? FRAME_SIMILARITY : similarity),
-          );
+        if (hasOccluder || lineNumber === 0) {
+          const length = SCAN_STRIDE * (isFrame ? FRAME_SIMILARITY : similarity);
+          extendBridge(segmentByLabel[label], segmentByLabel[other.index], length);
         }
         break;
       }
@@ -82,5 +88,7 @@ export function* findBridges(
 
   for (let y = 1; y < height; y += SCAN_STRIDE) yield scanLine(y * width, 1, width);
   for (let x = 1; x < width; x += SCAN_STRIDE) yield scanLine(x, width, height);
-  return [...bridgeByPair.values()].filter(({ length }) => length > 0);
+  return [...bridgeByPair.values()].filter(
+    ({ larger, length }) => length > 0 && larger.area >= MIN_WALL_AREA,
+  );
 }
