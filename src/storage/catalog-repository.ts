@@ -7,7 +7,7 @@ import type { ColorCatalog } from '../core/library/types';
 import { decodeDataFile, encodeDataFile } from './data-file';
 import type { Database } from './database';
 import { idSchema } from './field-schemas';
-import { CATALOG_FILE, CATALOG_FILE_NAME } from './store-schema';
+import { CATALOG_FILE, getCatalogFilePath } from './store-schema';
 import type { LiveList } from './tables';
 
 export interface CatalogRepository {
@@ -20,12 +20,8 @@ export interface CatalogRepository {
   deleteCatalog(catalogId: string): Promise<void>;
 }
 
-function getColorsPath(catalogId: string): string {
-  return `catalogs/${catalogId}/${CATALOG_FILE_NAME}`;
-}
-
 export function createCatalogRepository(database: Database): CatalogRepository {
-  const { files, tables, runExclusive, commit, commitDeletion, createId, getTimestamp } = database;
+  const { files, tables, runExclusive, commitChanges, commitDeletion, createId, getTimestamp } = database;
   return {
     catalogs: tables.createLiveList('catalogs', 'createdAt', (id, row) => ({ id, ...row })),
     importCatalog: (name, colors) =>
@@ -37,12 +33,12 @@ export function createCatalogRepository(database: Database): CatalogRepository {
           colorCount: colors.length,
           createdAt: getTimestamp(),
         };
-        await files.writeFile(getColorsPath(id), encodeDataFile(colors));
-        await commit([{ tableId: 'catalogs', id, row, filePaths: [getColorsPath(id)] }]);
+        await files.writeFile(getCatalogFilePath(id), encodeDataFile(colors));
+        await commitChanges([{ tableId: 'catalogs', id, row, filePaths: [getCatalogFilePath(id)] }]);
         return { id, ...row };
       }),
     async loadCatalogColors(catalogId) {
-      const colors = decodeDataFile(CATALOG_FILE, await files.readFile(getColorsPath(catalogId))).data;
+      const colors = decodeDataFile(CATALOG_FILE, await files.readFile(getCatalogFilePath(catalogId))).data;
       if (!colors)
         throw new LibraryError(tables.findRow('catalogs', catalogId) ? 'damaged-catalog' : 'not-found');
       return colors;
@@ -50,7 +46,7 @@ export function createCatalogRepository(database: Database): CatalogRepository {
     renameCatalog: (id, name) =>
       runExclusive(async () => {
         const row = { ...tables.getRow('catalogs', id), name: validateName(name, MAX_NAME_LENGTH) };
-        await commit([{ tableId: 'catalogs', id, row }]);
+        await commitChanges([{ tableId: 'catalogs', id, row }]);
       }),
     deleteCatalog: (id) =>
       runExclusive(() =>

@@ -17,7 +17,7 @@ export type CommittedChange = RowChange & { readonly filePaths?: readonly string
 /** The state that the repositories share. */
 export interface Database {
   readonly files: LibraryFiles;
-  /** The live store. Only `commit` changes it. */
+  /** The live store. Only `commitChanges` changes it. */
   readonly tables: Omit<Tables, 'applyChanges'>;
   readonly loadStatus: LoadStatus;
   /** The items whose last save the launch undid, because one of its files was incomplete. */
@@ -35,7 +35,7 @@ export interface Database {
   /** The number of `runExclusive` calls so far. */
   readonly getOperationCount: () => number;
   /** Writes a generation, then updates the live store. A rejection changes nothing. */
-  readonly commit: (changes: readonly CommittedChange[]) => Promise<void>;
+  readonly commitChanges: (changes: readonly CommittedChange[]) => Promise<void>;
   /** Commits `changes`, then deletes `directories`. */
   readonly commitDeletion: (
     changes: readonly CommittedChange[],
@@ -73,7 +73,7 @@ export async function openDatabase(documents: FileStore, createId: () => string)
     return [...retainedEntries, ...newEntries];
   }
 
-  async function commit(changes: readonly CommittedChange[]): Promise<void> {
+  async function commitChanges(changes: readonly CommittedChange[]): Promise<void> {
     for (const { tableId, row } of changes) {
       if (row) ROW_SCHEMAS[tableId].parse(row);
     }
@@ -102,12 +102,12 @@ export async function openDatabase(documents: FileStore, createId: () => string)
       return mutex.runExclusive(operation);
     },
     getOperationCount: () => operationCount,
-    commit,
+    commitChanges,
     async commitDeletion(changes, directories) {
-      await commit(changes);
+      await commitChanges(changes);
       // The second generation keeps the loss of either from reviving a row whose files are gone.
       // The deletion is committed, so no later failure rejects: garbage collection removes what remains.
-      await Promise.allSettled([commit([])]);
+      await Promise.allSettled([commitChanges([])]);
       await Promise.allSettled(directories.map((directory) => files.deleteEntry(directory)));
     },
   };

@@ -36,7 +36,7 @@ export interface DesignRepository {
 }
 
 export function createDesignRepository(database: Database): DesignRepository {
-  const { files, tables, runExclusive, commit, commitDeletion, createId, getTimestamp } = database;
+  const { files, tables, runExclusive, commitChanges, commitDeletion, createId, getTimestamp } = database;
   const designs = tables.createLiveList('designs', 'updatedAt', (id, row) => ({
     id,
     name: row.name,
@@ -70,13 +70,13 @@ export function createDesignRepository(database: Database): DesignRepository {
           updatedAt: getTimestamp(),
         };
         const saveCount = (tables.findRow('designs', design.id)?.saveCount ?? 0) + 1;
-        await commit([await writeRevision(database, savedDesign, thumbnailBytes, saveCount)]);
+        await commitChanges([await writeRevision(database, savedDesign, thumbnailBytes, saveCount)]);
         return savedDesign;
       }),
     renameDesign: (id, name) =>
       runExclusive(async () => {
         const row = { ...tables.getRow('designs', id), name: validateName(name, MAX_DESIGN_NAME_LENGTH) };
-        await commit([{ tableId: 'designs', id, row }]);
+        await commitChanges([{ tableId: 'designs', id, row }]);
       }),
     duplicateDesign: (designId) =>
       runExclusive(async () => {
@@ -90,7 +90,7 @@ export function createDesignRepository(database: Database): DesignRepository {
         const thumbnailBytes = await files.readFile(
           getThumbnailPath(designId, tables.getRow('designs', designId)),
         );
-        await commit([await writeRevision(database, copy, thumbnailBytes ?? new Uint8Array(), 1)]);
+        await commitChanges([await writeRevision(database, copy, thumbnailBytes ?? new Uint8Array(), 1)]);
         return copy;
       }),
     deleteDesign: (id) =>

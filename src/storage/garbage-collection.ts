@@ -13,7 +13,7 @@ import { Tables } from './tables';
 
 export const QUARANTINE_DIRECTORY = 'quarantine';
 
-interface Collection {
+interface CollectionContext {
   readonly database: Database;
   /** The live store and each valid retained generation. */
   readonly snapshots: readonly Database['tables'][];
@@ -40,7 +40,7 @@ async function removeSupersededDrafts({
   database,
   skippedDesignIds,
   removeEntry,
-}: Collection): Promise<void> {
+}: CollectionContext): Promise<void> {
   for (const id of await database.files.listDirectory(DRAFTS_DIRECTORY)) {
     if (skippedDesignIds.has(id) || (await readDraft(database, id))) skippedDesignIds.add(id);
     else await removeEntry(`${DRAFTS_DIRECTORY}/${id}`);
@@ -51,7 +51,7 @@ async function removeUnownedDirectories({
   database,
   skippedDesignIds,
   removeEntry,
-}: Collection): Promise<void> {
+}: CollectionContext): Promise<void> {
   for (const tableId of DIRECTORY_TABLE_IDS) {
     const rowIds = new Set(database.tables.listRowIds(tableId));
     for (const id of await database.files.listDirectory(tableId)) {
@@ -61,32 +61,32 @@ async function removeUnownedDirectories({
 }
 
 async function removeFilesExcept(
-  collection: Collection,
+  context: CollectionContext,
   directory: string,
-  keptPaths: readonly string[],
+  retainedPaths: readonly string[],
 ): Promise<void> {
-  for (const name of await collection.database.files.listDirectory(directory)) {
+  for (const name of await context.database.files.listDirectory(directory)) {
     const path = `${directory}/${name}`;
-    if (keptPaths.includes(path)) continue;
-    if (keptPaths.some((keptPath) => keptPath.startsWith(`${path}/`)))
-      await removeFilesExcept(collection, path, keptPaths);
-    else await collection.removeEntry(path);
+    if (retainedPaths.includes(path)) continue;
+    if (retainedPaths.some((retainedPath) => retainedPath.startsWith(`${path}/`)))
+      await removeFilesExcept(context, path, retainedPaths);
+    else await context.removeEntry(path);
   }
 }
 
-async function removeSupersededFiles(collection: Collection, designId: string): Promise<void> {
-  const { database, snapshots } = collection;
+async function removeSupersededFiles(context: CollectionContext, designId: string): Promise<void> {
+  const { database, snapshots } = context;
   const directory = getDesignDirectory(designId);
   const rows = snapshots.flatMap((snapshot) => snapshot.findRow('designs', designId) ?? []);
   const rowByRevisionId = new Map(rows.map((row) => [row.revisionId, row]));
-  const keptPaths: string[] = [];
+  const retainedPaths: string[] = [];
   for (const [revisionId, row] of rowByRevisionId) {
     const design = await readRevision(database.files, designId, row);
     // The references of a damaged design file are unknown, so every file stays.
     if (!design) return;
-    keptPaths.push(...listRevisionPaths(design, revisionId).map((path) => `${directory}/${path}`));
+    retainedPaths.push(...listRevisionPaths(design, revisionId).map((path) => `${directory}/${path}`));
   }
-  await removeFilesExcept(collection, directory, keptPaths);
+  await removeFilesExcept(context, directory, retainedPaths);
   if (rowByRevisionId.size <= 1) await database.files.deleteEntry(`${MARKERS_DIRECTORY}/${designId}`);
 }
 
@@ -99,7 +99,7 @@ export async function collectGarbage(database: Database): Promise<void> {
   const { snapshots, damagedPaths } = await readGenerations(database);
   const hasCorruption = database.loadStatus !== 'clean' || damagedPaths.length > 0;
   const quarantineDirectory = `${QUARANTINE_DIRECTORY}/${database.getTime()}`;
-  const collection: Collection = {
+  const context: CollectionContext = {
     database,
     snapshots: [tables, ...snapshots],
     skippedDesignIds: new Set(activeDesignIds),
@@ -109,10 +109,10 @@ export async function collectGarbage(database: Database): Promise<void> {
         : files.deleteEntry(path),
   };
 
-  await removeSupersededDrafts(collection);
-  await removeUnownedDirectories(collection);
+  await removeSupersededDrafts(context);
+  await removeUnownedDirectories(context);
   for (const designId of await files.listDirectory(MARKERS_DIRECTORY)) {
-    if (!collection.skippedDesignIds.has(designId)) await removeSupersededFiles(collection, designId);
+    if (!context.skippedDesignIds.has(designId)) await removeSupersededFiles(context, designId);
   }
 
   const tombstoneDeletions = tables
@@ -121,7 +121,7 @@ export async function collectGarbage(database: Database): Promise<void> {
     .map((id): RowChange => ({ tableId: 'deletedDesigns', id, row: null }));
   // The new generation drops the verified journal, so later damage to a file rolls nothing back.
   if (hasCorruption || database.hasLoadedJournal || tombstoneDeletions.length > 0)
-    await database.commit(tombstoneDeletions);
+    await database.commitChanges(tombstoneDeletions);
   // These go last: while one remains, an interrupted collection is repeated in quarantine mode.
-  for (const path of damagedPaths) await collection.removeEntry(path);
+  for (const path of damagedPaths) await context.removeEntry(path);
 }

@@ -37,7 +37,7 @@ export interface PaletteRepository {
 export function createPaletteRepository({
   tables,
   runExclusive,
-  commit,
+  commitChanges,
   createId,
   getTimestamp,
 }: Database): PaletteRepository {
@@ -45,7 +45,7 @@ export function createPaletteRepository({
 
   function commitPalette(id: string, fields: Partial<Row<'palettes'>>): Promise<void> {
     const row = { ...tables.getRow('palettes', id), ...fields, updatedAt: getTimestamp() };
-    return commit([{ tableId: 'palettes', id, row }]);
+    return commitChanges([{ tableId: 'palettes', id, row }]);
   }
 
   function updateColors(
@@ -69,12 +69,12 @@ export function createPaletteRepository({
           createdAt,
           updatedAt: createdAt,
         };
-        await commit([{ tableId: 'palettes', id, row }]);
+        await commitChanges([{ tableId: 'palettes', id, row }]);
         return { id, ...row };
       }),
     renamePalette: (id, name) =>
       runExclusive(() => commitPalette(id, { name: validateName(name, MAX_NAME_LENGTH) })),
-    deletePalette: (id) => runExclusive(() => commit([{ tableId: 'palettes', id, row: null }])),
+    deletePalette: (id) => runExclusive(() => commitChanges([{ tableId: 'palettes', id, row: null }])),
     addPaletteColors: (id, candidates, source) =>
       runExclusive(async () => {
         const { colors } = tables.getRow('palettes', id);
@@ -100,7 +100,7 @@ export function createPaletteRepository({
           .slice(MAX_RECENT_COLOR_COUNT - 1)
           .map(({ hex }): RowChange => ({ tableId: 'recentColors', id: hex, row: null }));
         const row = { color: createPaintColor(color.hex, color), useIndex };
-        await commit([{ tableId: 'recentColors', id: color.hex, row }, ...evictions]);
+        await commitChanges([{ tableId: 'recentColors', id: color.hex, row }, ...evictions]);
       }),
   };
 }

@@ -1,15 +1,17 @@
 import { listUserTextureIds } from '../core/library/design-references';
 import type { FileStore } from '../platform/types';
 import { decodeDataFile } from './data-file';
+import { getDesignDirectory } from './design-files';
 import { DESIGN_FILE } from './design-schema';
-import { CATALOG_FILE, CATALOG_FILE_NAME, type Row, type RowChange } from './store-schema';
+import { CATALOG_FILE, getCatalogFilePath, type Row, type RowChange } from './store-schema';
 
 async function rebuildDesignRow(files: FileStore, designId: string): Promise<Row<'designs'> | null> {
+  const directory = getDesignDirectory(designId);
   let row: Row<'designs'> | null = null;
-  for (const fileName of await files.listDirectory(`designs/${designId}`)) {
+  for (const fileName of await files.listDirectory(directory)) {
     const revisionId = /^design-(.+)\.json$/.exec(fileName)?.[1];
     if (!revisionId) continue;
-    const design = decodeDataFile(DESIGN_FILE, await files.readFile(`designs/${designId}/${fileName}`)).data;
+    const design = decodeDataFile(DESIGN_FILE, await files.readFile(`${directory}/${fileName}`)).data;
     if (!design || (row && row.updatedAt > design.updatedAt)) continue;
     const { name, updatedAt, content } = design;
     row = { name, updatedAt, revisionId, saveCount: 1, userTextureIds: listUserTextureIds(content) };
@@ -30,10 +32,7 @@ export async function rebuildRows(files: FileStore): Promise<RowChange[]> {
     changes.push({ tableId: 'textures', id, row });
   }
   for (const id of await files.listDirectory('catalogs')) {
-    const colors = decodeDataFile(
-      CATALOG_FILE,
-      await files.readFile(`catalogs/${id}/${CATALOG_FILE_NAME}`),
-    ).data;
+    const colors = decodeDataFile(CATALOG_FILE, await files.readFile(getCatalogFilePath(id))).data;
     if (colors)
       changes.push({
         tableId: 'catalogs',

@@ -87,3 +87,7 @@ export const CATALOG_FILE: DataFileType<PaintColor[]> = {
   schema: z.array(paintColorSchema).max(MAX_CATALOG_COLOR_COUNT),
 };
 export const CATALOG_FILE_NAME = 'colors.json';
+
+export function getCatalogFilePath(catalogId: string): string {
+  return `catalogs/${catalogId}/${CATALOG_FILE_NAME}`;
+}

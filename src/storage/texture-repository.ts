@@ -38,7 +38,7 @@ function createUserTexture(id: string, row: Row<'textures'>): UserTexture {
 }
 
 export function createTextureRepository(database: Database, drafts: DraftRepository): TextureRepository {
-  const { files, tables, runExclusive, commit, commitDeletion, createId, getTimestamp } = database;
+  const { files, tables, runExclusive, commitChanges, commitDeletion, createId, getTimestamp } = database;
 
   function listSavedDesignIds(textureId: string): string[] {
     return tables
@@ -76,7 +76,7 @@ export function createTextureRepository(database: Database, drafts: DraftReposit
           createdAt: getTimestamp(),
         };
         await files.writeFile(getImagePath(id), jpegBytes);
-        await commit([{ tableId: 'textures', id, row, filePaths: [getImagePath(id)] }]);
+        await commitChanges([{ tableId: 'textures', id, row, filePaths: [getImagePath(id)] }]);
         return createUserTexture(id, row);
       }),
     async readUserTexture(textureId) {
@@ -87,7 +87,7 @@ export function createTextureRepository(database: Database, drafts: DraftReposit
     renameTexture: (id, name) =>
       runExclusive(async () => {
         const row = { ...tables.getRow('textures', id), name: validateName(name, MAX_NAME_LENGTH) };
-        await commit([{ tableId: 'textures', id, row }]);
+        await commitChanges([{ tableId: 'textures', id, row }]);
       }),
     async countDesignsUsingTexture(textureId) {
       const draftDesignIds = (await drafts.listDrafts())

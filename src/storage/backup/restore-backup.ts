@@ -63,7 +63,7 @@ async function applyPlan(
       if ((await files.listDirectory(directory)).length === 0) createdDirectories.push(directory);
       changes.push(await extractItem(database, archive, plan, addition));
     }
-    await database.commit(changes);
+    await database.commitChanges(changes);
   } catch (error) {
     // The likely cause is a full disk, so the space is returned now and not at the next launch.
     await Promise.allSettled(createdDirectories.map((directory) => files.deleteEntry(directory)));
