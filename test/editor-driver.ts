@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createRoomPhoto, ROOM_SIZE } from '../e2e/support/room-photo';
-import { EMPTY_CONTENT } from '../src/core/design/defaults';
+import { createPhotoDesign } from '../src/core/design/defaults';
 import type { Design } from '../src/core/design/types';
 import { createImagePoint, type Point } from '../src/core/geometry/types';
 import type { PointerInput } from '../src/core/tools/pointer';
@@ -12,18 +12,7 @@ import type { Library } from '../src/storage/open-library';
 import { openTestLibrary } from './library-fixtures';
 
 export async function createRoomDesign(library: Library): Promise<Design> {
-  const timestamp = new Date().toISOString();
-  const design: Design = {
-    ...ROOM_SIZE,
-    id: randomUUID(),
-    name: 'Room',
-    sourceType: 'photo',
-    templateId: null,
-    baseImagePath: 'photo.jpg',
-    createdAt: timestamp,
-    updatedAt: timestamp,
-    content: EMPTY_CONTENT,
-  };
+  const design = createPhotoDesign(randomUUID(), 'Room', ROOM_SIZE);
   await library.writeDesignFile(design.id, design.baseImagePath, new Uint8Array(await createRoomPhoto()));
   return design;
 }

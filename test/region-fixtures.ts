@@ -1,20 +1,16 @@
 import type { PaintColor } from '../src/core/color/types';
 import { createRegion } from '../src/core/design/defaults';
 import type { Region } from '../src/core/design/types';
-import { createImagePoint, type Rectangle } from '../src/core/geometry/types';
+import { getRectangleCorners } from '../src/core/geometry/rectangle';
+import type { Rectangle } from '../src/core/geometry/types';
 
 /** A rectangular region, named after its id, with a color or the texture of the given id. */
 export function createFinishedRegion(
   id: string,
   material: PaintColor | string,
-  { x, y, width, height }: Rectangle = { x: 0, y: 0, width: 10, height: 10 },
+  bounds: Rectangle = { x: 0, y: 0, width: 10, height: 10 },
 ): Region {
-  const points = [
-    createImagePoint(x, y),
-    createImagePoint(x + width, y),
-    createImagePoint(x + width, y + height),
-    createImagePoint(x, y + height),
-  ];
+  const points = getRectangleCorners(bounds);
   return {
     ...createRegion(id, id, 'polygon', { kind: 'polygon', points }),
     finish:

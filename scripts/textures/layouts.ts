@@ -1,3 +1,4 @@
+import { GOLDEN_RATIO } from '../../src/core/golden-ratio';
 import { drawNormal, drawUniform, euclideanModulo } from './math';
 
 /** The random parameters of one brick, stone, board or tile. */
@@ -90,8 +91,6 @@ export interface CourseOptions {
   readonly getShift?: (courseIndex: number) => number;
   readonly cornerRadius?: number;
 }
-
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 /** Rectangles in horizontal courses. */
 export function createCourseLayout(

@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { UserFacingError } from '../core/user-facing-error';
 import { Text } from './text';
 import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, RADIUS, SPACING, useThemeColors } from './theme';
 
@@ -17,6 +18,16 @@ export function showNotice(message: string): void {
   );
   Toast.show({ text1: message, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Shows the message of a `UserFacingError`, and `fallbackMessage` for any other error. */
+export function showErrorNotice(error: unknown, fallbackMessage: string): void {
+  if (error instanceof UserFacingError) {
+    showNotice(error.message);
+  } else {
+    console.warn(error);
+    showNotice(fallbackMessage);
+  }
 }
 
 function Notice({ message }: { message?: string }): ReactElement {

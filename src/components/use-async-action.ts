@@ -1,22 +1,11 @@
 import { useRef, useState } from 'react';
 
-import { UserFacingError } from '../core/user-facing-error';
-import { showNotice } from './notices';
+import { showErrorNotice } from './notices';
 
 export interface AsyncAction<Arguments extends unknown[]> {
   /** Resolves to whether the action ran without an error. It never rejects. */
   run: (...actionArguments: Arguments) => Promise<boolean>;
   isRunning: boolean;
-}
-
-/** Shows the message of a `UserFacingError`, and `fallbackMessage` for any other error. */
-export function showErrorNotice(error: unknown, fallbackMessage: string): void {
-  if (error instanceof UserFacingError) {
-    showNotice(error.message);
-  } else {
-    console.warn(error);
-    showNotice(fallbackMessage);
-  }
 }
 
 /** Ignores calls while `action` is running, so a double tap does the work once, and reports a failure. */

@@ -9,6 +9,7 @@ import {
 } from '@shopify/react-native-skia';
 
 import type { RgbaImage } from '../core/geometry/types';
+import { runInDisposalScope } from './disposal-scope';
 
 export class ImageDecodeError extends Error {
   override readonly name = 'ImageDecodeError';
@@ -52,4 +53,9 @@ export function createImageFromRgba({ pixels, width, height }: RgbaImage): SkIma
     colorType: ColorType.RGBA_8888,
     alphaType: AlphaType.Unpremul,
   });
+}
+
+/** The file has no metadata. `quality` ranges from 1 to 100. */
+export function encodeRgbaAsJpeg(image: RgbaImage, quality: number): Uint8Array {
+  return runInDisposalScope((track) => encodeJpeg(track(createImageFromRgba(image)), quality));
 }

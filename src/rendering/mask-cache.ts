@@ -33,7 +33,7 @@ function getChildNode(parent: EditNode, step: MaskShape | MaskEdit): EditNode {
   return child;
 }
 
-/** Owns the rasterized masks of one design. A mask stays valid until `collect` finds it unused. */
+/** Owns the rasterized masks of one design. A mask stays valid until `evictUnused` finds it unused. */
 export class MaskCache {
   private readonly root: EditNode = { children: new WeakMap(), childCount: 0 };
   private readonly maskByKey = new Map<CacheKey, RasterMask>();
@@ -81,7 +81,7 @@ export class MaskCache {
   }
 
   /** Disposes every mask that is not recently used, pinned or in `retainedMasks`. */
-  collect(retainedMasks: ReadonlySet<RasterMask>): void {
+  evictUnused(retainedMasks: ReadonlySet<RasterMask>): void {
     for (const [key, mask] of this.maskByKey) {
       if (this.recentKeys.has(key) || this.pinnedPaths.has(key) || retainedMasks.has(mask)) continue;
       mask.image.dispose();
@@ -92,7 +92,7 @@ export class MaskCache {
   dispose(): void {
     this.recentKeys.clear();
     this.pinnedPaths.clear();
-    this.collect(new Set());
+    this.evictUnused(new Set());
   }
 
   /** The file of a raster shape that has not moved, where it can stand in for its rasterization. */

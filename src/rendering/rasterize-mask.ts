@@ -11,10 +11,10 @@ import {
 import { LRUCache } from 'lru-cache';
 
 import { MAX_IMAGE_EDGE } from '../core/design/defaults';
-import type { MaskEdit, MaskShape } from '../core/design/types';
+import { getShapeBounds } from '../core/design/masks';
+import type { MaskEdit } from '../core/design/types';
 import {
   createRectangleAtOrigin,
-  getBoundingRectangle,
   intersectRectangles,
   roundRectangleOutward,
   uniteRectangles,
@@ -33,11 +33,6 @@ interface CoverageBuffer {
 
 /** A slider replaces the last edit repeatedly, so the bytes of the mask under that edit are kept. */
 const recentCoverageByMask = new LRUCache<RasterMask, Uint8Array>({ max: 1, memoMethod: readCoverage });
-
-function getShapeBounds(shape: MaskShape): Rectangle {
-  if (shape.kind === 'raster') return shape.bounds;
-  return getBoundingRectangle(shape.points, shape.kind === 'stroke' ? shape.radius : 0);
-}
 
 /** The pixels of `clip` that `edits` can change, or null when there are none. */
 function getEditBounds(edits: readonly MaskEdit[], clip: Rectangle): Rectangle | null {

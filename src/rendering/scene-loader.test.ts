@@ -150,7 +150,7 @@ test('the mask cache holds at most 20 MB beyond the masks in use', async () => {
   const retainedMask = await loadMask(0);
   for (let index = 1; index <= 50; index++) {
     await loadMask(index);
-    cache.collect(new Set([retainedMask]));
+    cache.evictUnused(new Set([retainedMask]));
   }
   expect(listLiveImages()).toHaveLength(1 + Math.floor((20 * 2 ** 20) / coverage.length));
   expect(listLiveImages()).toContain(retainedMask.image);

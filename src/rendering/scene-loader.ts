@@ -92,7 +92,7 @@ export async function createSceneLoader(
   function runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
     return mutex.runExclusive(async () => {
       assertNotDisposed();
-      maskCache.collect(new Set([...sceneMasks, ...returnedMasks]));
+      maskCache.evictUnused(new Set([...sceneMasks, ...returnedMasks]));
       const result = await operation();
       assertNotDisposed();
       return result;

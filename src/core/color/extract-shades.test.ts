@@ -11,12 +11,12 @@ function createStripes(hexes, stripeWidth) {
   return createRgbaImage(240, 160, (x) => convertHexToRgb(hexes[Math.floor(x / stripeWidth) % hexes.length]));
 }
 
-test('returns the exact colors of flat areas, largest share first', () => {
+test('returns the exact colors of flat areas, largest area first', () => {
   const image = createStripes(['#C0392B', '#4A7C59', '#4A7C59', '#1F3A5F', '#1F3A5F', '#1F3A5F'], 40);
   expect(extractShades(image)).toEqual([
-    { hex: '#1F3A5F', share: expect.closeTo(3 / 6, 1) },
-    { hex: '#4A7C59', share: expect.closeTo(2 / 6, 1) },
-    { hex: '#C0392B', share: expect.closeTo(1 / 6, 1) },
+    { hex: '#1F3A5F', areaFraction: expect.closeTo(3 / 6, 1) },
+    { hex: '#4A7C59', areaFraction: expect.closeTo(2 / 6, 1) },
+    { hex: '#C0392B', areaFraction: expect.closeTo(1 / 6, 1) },
   ]);
 });
 
@@ -28,7 +28,7 @@ test('keeps the neighboring steps of a paint chip apart', () => {
 
 test('finds both colors of stripes whose period divides the sampling interval', () => {
   const image = createRgbaImage(256, 256, (x) => (x % 2 ? [200, 40, 40] : [240, 240, 240]));
-  expect(extractShades(image).map(({ share }) => share)).toEqual([
+  expect(extractShades(image).map(({ areaFraction }) => areaFraction)).toEqual([
     expect.closeTo(0.5, 1),
     expect.closeTo(0.5, 1),
   ]);
@@ -49,7 +49,7 @@ test.each(['#4A7C59', '#808080', '#C0392B', '#1F3A5F', '#E0D8C8', '#202020'])(
   },
 );
 
-test('any image gives 1 to 6 distinct shades whose shares total 1, the same each time', () => {
+test('any image gives 1 to 6 distinct shades whose area fractions total 1, the same each time', () => {
   const colorsArbitrary = fc.array(fc.tuple(fc.nat(255), fc.nat(255), fc.nat(255)), {
     minLength: 1,
     maxLength: 40,
@@ -61,7 +61,7 @@ test('any image gives 1 to 6 distinct shades whose shares total 1, the same each
       const shades = extractShades(image);
       expect(shades.length).toBeLessThanOrEqual(MAX_SHADE_COUNT);
       expect(new Set(shades.map(({ hex }) => hex)).size).toBe(shades.length);
-      expect(shades.reduce((sum, { share }) => sum + share, 0)).toBeCloseTo(1, 9);
+      expect(shades.reduce((sum, { areaFraction }) => sum + areaFraction, 0)).toBeCloseTo(1, 9);
       expect(extractShades(image)).toEqual(shades);
     }),
   );

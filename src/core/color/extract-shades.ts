@@ -8,7 +8,7 @@ export interface Shade {
   /** Uppercase `#RRGGBB`. */
   readonly hex: string;
   /** The fraction of the image that the shade stands for, 0 to 1. */
-  readonly share: number;
+  readonly areaFraction: number;
 }
 
 export const MAX_SHADE_COUNT = 6;
@@ -53,7 +53,7 @@ function mergeClusters(clusters: readonly Cluster[], shadingDistance: number): r
   );
 }
 
-/** The 1 to 6 dominant shades of an opaque image by deterministic k-means in Lab, largest share first. */
+/** The 1 to 6 dominant shades of an opaque image by deterministic k-means in Lab, largest area first. */
 export function extractShades(image: RgbaImage): Shade[] {
   const colors = buildLabHistogram(image);
   const clusters = runKMeans(colors, MAX_SHADE_COUNT);
@@ -63,6 +63,6 @@ export function extractShades(image: RgbaImage): Shade[] {
   for (let step = 0; step < MEDIAN_STEP_COUNT; step++) centers = moveCenters(colors, centers, 'median');
   const totalWeight = centers.reduce((sum, { weight }) => sum + weight, 0);
   return centers
-    .map((center) => ({ hex: convertLabToHex(center), share: center.weight / totalWeight }))
-    .sort((first, second) => second.share - first.share);
+    .map((center) => ({ hex: convertLabToHex(center), areaFraction: center.weight / totalWeight }))
+    .sort((first, second) => second.areaFraction - first.areaFraction);
 }

@@ -1,4 +1,5 @@
 import type { RgbaImage } from '../geometry/types';
+import { GOLDEN_RATIO } from '../golden-ratio';
 import { convertRgbToLab, type Lab } from './lab';
 
 export interface WeightedLab extends Lab {
@@ -13,9 +14,8 @@ export interface HistogramColor extends WeightedLab {
   squaredDistance: number;
 }
 
-/** Limits the standard error of a shade's share to 1.1 percentage points. */
+/** Limits the standard error of a shade's area fraction to 1.1 percentage points. */
 const MAX_SAMPLE_COUNT = 2048;
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 /** Samples `image` evenly, and returns the mean color of each occupied cell of a 32×32×32 sRGB grid. */
 export function buildLabHistogram({ pixels, width, height }: RgbaImage): HistogramColor[] {

@@ -11,18 +11,12 @@ export interface Lab {
   b: number;
 }
 
-export interface Rgb {
-  red: number;
-  green: number;
-  blue: number;
-}
-
 const WHITE_X = 0.3127 / 0.329;
 const WHITE_Z = (1 - 0.3127 - 0.329) / 0.329;
 const { cbrt } = Math;
 
 /** Both ranges are 0 to 1. */
-export function convertSrgbToLinear(encoded: number): number {
+function convertSrgbToLinear(encoded: number): number {
   return encoded <= 0.04045 ? encoded / 12.92 : Math.pow((encoded + 0.055) / 1.055, 2.4);
 }
 
@@ -50,7 +44,7 @@ export function createLab(): Lab {
   return { l: 0, a: 0, b: 0 };
 }
 
-export function convertLinearToLab(red: number, green: number, blue: number, target?: Lab): Lab {
+function convertLinearToLab(red: number, green: number, blue: number, target?: Lab): Lab {
   const x = (0.4123907992659593 * red + 0.357584339383878 * green + 0.1804807884018343 * blue) / WHITE_X;
   const y = computeLuminance(red, green, blue);
   const z = (0.0193308187155918 * red + 0.119194779794626 * green + 0.9505321522496607 * blue) / WHITE_Z;
@@ -73,28 +67,6 @@ function expandLabComponent(compressed: number): number {
   return compressed > 6 / 29 ? compressed * compressed * compressed : (compressed - 4 / 29) * (108 / 841);
 }
 
-/** Returns linear channels, which lie outside 0..1 for a color outside the sRGB gamut. */
-export function convertLabToLinear(lab: Readonly<Lab>, target?: Rgb): Rgb {
-  const compressedY = (lab.l + 16) / 116;
-  const x = expandLabComponent(compressedY + lab.a / 500) * WHITE_X;
-  const y = expandLabComponent(compressedY);
-  const z = expandLabComponent(compressedY - lab.b / 200) * WHITE_Z;
-  const linear = target ?? { red: 0, green: 0, blue: 0 };
-  linear.red = 3.2409699419045226 * x - 1.5373831775700939 * y - 0.4986107602930034 * z;
-  linear.green = -0.9692436362808796 * x + 1.8759675015077204 * y + 0.0415550574071756 * z;
-  linear.blue = 0.0556300796969936 * x - 0.2039769588889765 * y + 1.0569715142428784 * z;
-  return linear;
-}
-
-/** Returns sRGB bytes, each clamped to 0..255. */
-export function convertLabToRgb(lab: Readonly<Lab>, target?: Rgb): Rgb {
-  const rgb = convertLabToLinear(lab, target);
-  rgb.red = convertLinearToByte(rgb.red);
-  rgb.green = convertLinearToByte(rgb.green);
-  rgb.blue = convertLinearToByte(rgb.blue);
-  return rgb;
-}
-
 /** `hex` is `#RRGGBB`, in either case. */
 export function convertHexToLab(hex: string, target?: Lab): Lab {
   const [red, green, blue] = convertHexToRgb(hex);
@@ -103,6 +75,13 @@ export function convertHexToLab(hex: string, target?: Lab): Lab {
 
 /** Returns uppercase `#RRGGBB`, with each channel clamped to the sRGB gamut. */
 export function convertLabToHex(lab: Readonly<Lab>): string {
-  const { red, green, blue } = convertLabToRgb(lab);
-  return convertRgbToHex([red, green, blue]);
+  const compressedY = (lab.l + 16) / 116;
+  const x = expandLabComponent(compressedY + lab.a / 500) * WHITE_X;
+  const y = expandLabComponent(compressedY);
+  const z = expandLabComponent(compressedY - lab.b / 200) * WHITE_Z;
+  return convertRgbToHex([
+    convertLinearToByte(3.2409699419045226 * x - 1.5373831775700939 * y - 0.4986107602930034 * z),
+    convertLinearToByte(-0.9692436362808796 * x + 1.8759675015077204 * y + 0.0415550574071756 * z),
+    convertLinearToByte(0.0556300796969936 * x - 0.2039769588889765 * y + 1.0569715142428784 * z),
+  ]);
 }

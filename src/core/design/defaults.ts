@@ -1,4 +1,5 @@
-import type { DesignContent, Finish, MaskShape, Region, SelectionMode } from './types';
+import type { Size } from '../geometry/types';
+import type { Design, DesignContent, Finish, MaskShape, Region, SelectionMode } from './types';
 
 export const MAX_DESIGN_NAME_LENGTH = 60;
 /** Applies to regions, options, palettes and textures. */
@@ -24,6 +25,23 @@ export const EMPTY_CONTENT: DesignContent = {
     specificationByPaintKey: {},
   },
 };
+
+/** A design without regions. The caller writes the photo to its `baseImagePath`. */
+export function createPhotoDesign(id: string, name: string, { width, height }: Size): Design {
+  const createdAt = new Date().toISOString();
+  return {
+    id,
+    name,
+    sourceType: 'photo',
+    templateId: null,
+    baseImagePath: 'photo.jpg',
+    width,
+    height,
+    createdAt,
+    updatedAt: createdAt,
+    content: EMPTY_CONTENT,
+  };
+}
 
 export function createRegion(
   id: string,

@@ -1,6 +1,7 @@
 import { castDraft } from 'immer';
 
-import { createImagePoint, type Point } from '../geometry/types';
+import { getBoundingRectangle } from '../geometry/rectangle';
+import { createImagePoint, type Point, type Rectangle } from '../geometry/types';
 import { type ContentRecipe, updateRegions } from './regions';
 import type { MaskEdit, MaskShape, RegionMask, SelectionRequest } from './types';
 
@@ -24,6 +25,11 @@ export function getLastRequest(mask: RegionMask): SelectionRequest | null {
 export function replaceLastShape(mask: RegionMask, shape: MaskShape): RegionMask {
   if (mask.edits.length === 0) return { ...mask, base: shape };
   return { ...mask, edits: [...mask.edits.slice(0, -1), { ...getLastEdit(mask), shape }] };
+}
+
+export function getShapeBounds(shape: MaskShape): Rectangle {
+  if (shape.kind === 'raster') return shape.bounds;
+  return getBoundingRectangle(shape.points, shape.kind === 'stroke' ? shape.radius : 0);
 }
 
 function translateShape(shape: MaskShape, offset: Point): MaskShape {

@@ -1,4 +1,4 @@
-import type { Point, Rectangle, Size } from './types';
+import { createImagePoint, type Point, type Quadrilateral, type Rectangle, type Size } from './types';
 
 export function createRectangleAtOrigin({ width, height }: Size): Rectangle {
   return { x: 0, y: 0, width, height };
@@ -18,6 +18,15 @@ export function getBoundingRectangle(points: readonly Point[], margin = 0): Rect
     if (y > bottom) bottom = y;
   }
   return createRectangleFromEdges(left - margin, top - margin, right + margin, bottom + margin);
+}
+
+export function getRectangleCorners({ x, y, width, height }: Rectangle): Quadrilateral {
+  return [
+    createImagePoint(x, y),
+    createImagePoint(x + width, y),
+    createImagePoint(x + width, y + height),
+    createImagePoint(x, y + height),
+  ];
 }
 
 export function uniteRectangles(first: Rectangle, second: Rectangle): Rectangle {

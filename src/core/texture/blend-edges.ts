@@ -1,6 +1,7 @@
 import { cropRgbaImage } from '../geometry/crop-rgba-image';
 import { createRectangleAtOrigin } from '../geometry/rectangle';
 import type { RgbaImage } from '../geometry/types';
+import { GOLDEN_RATIO } from '../golden-ratio';
 import { findMinimumCostSeam } from './minimum-cost-seam';
 
 /** Fractions of the image's side. */
@@ -11,7 +12,6 @@ const FEATHER_FRACTION = 0.004;
 const PERIOD_SAMPLE_COUNT = 1500;
 /** A tile of half the side must match this much better than a whole one, because a short tile repeats visibly. */
 const SHORT_PERIOD_PENALTY = 0.15;
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 /** Addresses pixels as lines along one axis: pixel index = line * lineStride + position * positionStride. */
 interface AxisView {

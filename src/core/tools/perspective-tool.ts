@@ -1,10 +1,11 @@
 import { castDraft } from 'immer';
 
+import { getShapeBounds } from '../design/masks';
 import { type ContentRecipe, updateRegions } from '../design/regions';
 import type { Region } from '../design/types';
 import { getRegionPerspective, isValidQuadrilateral } from '../geometry/perspective';
 import { clampToImage } from '../geometry/polyline';
-import { getBoundingRectangle } from '../geometry/rectangle';
+import { getRectangleCorners } from '../geometry/rectangle';
 import { createImagePoint, type ImagePoint, type Quadrilateral } from '../geometry/types';
 import type { PointerInput } from './pointer';
 import type { Tool, ToolGuide, ToolHost } from './types';
@@ -12,19 +13,7 @@ import { startVertexDrag, type VertexDrag } from './vertex-editor';
 
 /** A region without a perspective starts from the bounds of its base shape. */
 function getCorners(region: Region): Quadrilateral {
-  const { base } = region.mask;
-  const { x, y, width, height } =
-    base.kind === 'raster'
-      ? base.bounds
-      : getBoundingRectangle(base.points, base.kind === 'stroke' ? base.radius : 0);
-  return (
-    getRegionPerspective(region)?.corners ?? [
-      createImagePoint(x, y),
-      createImagePoint(x + width, y),
-      createImagePoint(x + width, y + height),
-      createImagePoint(x, y + height),
-    ]
-  );
+  return getRegionPerspective(region)?.corners ?? getRectangleCorners(getShapeBounds(region.mask.base));
 }
 
 function setCorners(regionId: string, corners: Quadrilateral): ContentRecipe {

@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { create } from 'zustand';
 
-import { showErrorNotice } from '../../components/use-async-action';
+import { showErrorNotice } from '../../components/notices';
 import { BUNDLED_COLORS } from '../../core/catalog/bundled-catalog';
 import { type CatalogSegment, indexCatalog } from '../../core/catalog/catalog-index';
 import { useCatalogs, useLibrary } from '../../storage/library-context';

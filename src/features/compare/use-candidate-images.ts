@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { PixelRatio } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { showErrorNotice } from '../../components/use-async-action';
+import { showErrorNotice } from '../../components/notices';
 import { useSkiaResource } from '../../components/use-skia-resource';
 import type { Size } from '../../core/geometry/types';
 import { type Camera, computeViewTransform } from '../../core/geometry/viewport';

@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { ActionSheet } from '../../components/action-sheet';
-import { requestConfirmation, requestName } from '../../components/dialogs';
+import { requestDeletion, requestRename } from '../../components/dialogs';
 import { useAsyncAction } from '../../components/use-async-action';
 import { MAX_DESIGN_NAME_LENGTH } from '../../core/design/defaults';
 import type { DesignSummary } from '../../core/library/types';
@@ -25,27 +25,21 @@ export function DesignMenu({ design, onClose }: DesignMenuProps): ReactElement {
     if (openSheet === null) onClose();
   }, [onClose, openSheet]);
 
-  const rename = useAsyncAction(async () => {
-    const name = await requestName({
-      title: 'Rename design',
-      confirmLabel: 'Rename',
-      initialName: design.name,
-      maxLength: MAX_DESIGN_NAME_LENGTH,
-    });
+  const renameAction = useAsyncAction(async () => {
+    const name = await requestRename('design', design.name, MAX_DESIGN_NAME_LENGTH);
     if (name !== null) await library.renameDesign(design.id, name);
   }, 'Couldn’t rename the design.');
 
-  const duplicate = useAsyncAction(
+  const duplicateAction = useAsyncAction(
     () => library.duplicateDesign(design.id),
     'Couldn’t duplicate the design.',
   );
 
-  const deletion = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete “${design.name}”?`,
-      message: 'The design and its copy of the photo are removed from this app. This can’t be undone.',
-      confirmLabel: 'Delete',
-    });
+  const deleteAction = useAsyncAction(async () => {
+    const isConfirmed = await requestDeletion(
+      design.name,
+      'The design and its copy of the photo are removed from this app. This can’t be undone.',
+    );
     if (isConfirmed) await library.deleteDesign(design.id);
   }, 'Couldn’t delete the design.');
 
@@ -55,10 +49,10 @@ export function DesignMenu({ design, onClose }: DesignMenuProps): ReactElement {
       title={design.name}
       onClose={() => setOpenSheet(null)}
       actions={[
-        { label: 'Rename', icon: Pencil, onPress: rename.run },
-        { label: 'Duplicate', icon: Copy, onPress: duplicate.run },
+        { label: 'Rename', icon: Pencil, onPress: renameAction.run },
+        { label: 'Duplicate', icon: Copy, onPress: duplicateAction.run },
         { label: 'Share', icon: Share, onPress: () => setOpenSheet('share') },
-        { label: 'Delete', icon: Trash, isDestructive: true, onPress: deletion.run },
+        { label: 'Delete', icon: Trash, isDestructive: true, onPress: deleteAction.run },
       ]}
     />
   );

@@ -32,7 +32,7 @@ export function DesignsScreen(): ReactElement {
   // A save reorders the hidden grid, which must not delay the editor.
   const designs = useDeferredValue(useDesignSummaries());
   const [drafts, refreshDrafts] = useDrafts();
-  const opening = useOpenDesign();
+  const openAction = useOpenDesign();
   const { takePhoto, chooseFromGallery } = useStartDesign();
   const [isStartMenuOpen, setIsStartMenuOpen] = useState(false);
   const [menuDesign, setMenuDesign] = useState<DesignSummary | null>(null);
@@ -69,7 +69,7 @@ export function DesignsScreen(): ReactElement {
         contentContainerStyle={[styles.grid, designs.length > 0 && styles.gridAboveButton]}
         renderItem={({ item }) => (
           <View style={styles.cell}>
-            <DesignTile design={item} width={tileWidth} onOpen={opening.run} onOpenMenu={setMenuDesign} />
+            <DesignTile design={item} width={tileWidth} onOpen={openAction.run} onOpenMenu={setMenuDesign} />
           </View>
         )}
         ListHeaderComponent={
@@ -79,7 +79,7 @@ export function DesignsScreen(): ReactElement {
                 <DraftBanner
                   key={draft.design.id}
                   draft={draft}
-                  onContinue={() => opening.run(draft.design.id)}
+                  onContinue={() => openAction.run(draft.design.id)}
                   onDiscarded={refreshDrafts}
                 />
               ))}

@@ -25,7 +25,7 @@ export function DraftBanner({
   const editor = useEditor();
   const library = useLibrary();
 
-  const discard = useAsyncAction(async () => {
+  const discardAction = useAsyncAction(async () => {
     const message = isSaved
       ? 'The saved version stays as it is.'
       : 'This design was never saved, so it will be gone.';
@@ -46,7 +46,7 @@ export function DraftBanner({
           Unsaved changes
         </Text>
       </View>
-      <Button variant="plain" label="Discard" onPress={() => discard.run()} />
+      <Button variant="plain" label="Discard" onPress={() => discardAction.run()} />
       <Button variant="primary" label="Continue" onPress={onContinue} />
     </View>
   );

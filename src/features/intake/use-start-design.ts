@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { showErrorNotice } from '../../components/use-async-action';
+import { showErrorNotice } from '../../components/notices';
 import { recoverGalleryImage } from './gallery';
 import { IMPORT_FAILURE_TITLE } from './import-failure';
 import { startIntake, useStartIntake, type IntakeActions } from './use-start-intake';

@@ -7,9 +7,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SheetAction } from '../../components/action-sheet';
 import { MenuButton } from '../../components/menu-button';
+import { showErrorNotice } from '../../components/notices';
 import { ReorderHandle, ReorderList } from '../../components/reorder-list';
 import { SPACING, useThemeColors } from '../../components/theme';
-import { showErrorNotice, useAsyncAction } from '../../components/use-async-action';
+import { useAsyncAction } from '../../components/use-async-action';
 import { describeColor } from '../../core/color/describe-color';
 import { movePaletteColor } from '../../core/library/palette-colors';
 import type { Palette, PaletteColor } from '../../core/library/types';

@@ -3,7 +3,8 @@ import { type ReactElement, useCallback, useState } from 'react';
 
 import { Button } from '../../components/button';
 import { requestConfirmation } from '../../components/dialogs';
-import { showErrorNotice, useAsyncAction } from '../../components/use-async-action';
+import { showErrorNotice } from '../../components/notices';
+import { useAsyncAction } from '../../components/use-async-action';
 import { useLibrary } from '../../storage/library-context';
 import type { StorageUsage } from '../../storage/storage-usage';
 import { formatByteSize } from './format-byte-size';

@@ -1,10 +1,9 @@
 import type { RgbaImage } from '../../core/geometry/types';
-import { runInDisposalScope } from '../../rendering/disposal-scope';
-import { createImageFromRgba, encodeJpeg } from '../../rendering/image-codec';
+import { encodeRgbaAsJpeg } from '../../rendering/image-codec';
 
 /** High, because JPEG encodes a tile's opposite edges independently. */
 const TILE_JPEG_QUALITY = 98;
 
 export function encodeTile(tile: RgbaImage): Uint8Array {
-  return runInDisposalScope((track) => encodeJpeg(track(createImageFromRgba(tile)), TILE_JPEG_QUALITY));
+  return encodeRgbaAsJpeg(tile, TILE_JPEG_QUALITY);
 }

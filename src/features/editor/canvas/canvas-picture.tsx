@@ -4,8 +4,8 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { Magnifier } from '../../../components/magnifier';
+import { showErrorNotice } from '../../../components/notices';
 import { Progress } from '../../../components/progress';
-import { showErrorNotice } from '../../../components/use-async-action';
 import type { Viewport } from '../../../components/use-viewport';
 import { EMPTY_CONTENT } from '../../../core/design/defaults';
 import type { Design, RegionMask } from '../../../core/design/types';

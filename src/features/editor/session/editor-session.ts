@@ -46,6 +46,10 @@ export function createEditorSession(
     sampleColor: (point) => sampleImageColor(loader.photo, point),
     onError,
   });
+  tools.state.subscribe(({ toolId }, previousState) => {
+    // The timeout lets the tool bar show the choice first.
+    if (toolId === 'quick' && previousState.toolId !== 'quick') setTimeout(selector.prepareQuickSelect);
+  });
   const unsubscribeTools = tools.subscribeToEditor();
   const autosave = startDraftAutosave(editor, library, maskFiles, () =>
     showNotice('Your changes can’t be kept if the app closes. Free up some storage, then save.'),
@@ -57,7 +61,7 @@ export function createEditorSession(
     writeDraft: autosave.writeDraft,
     async saveDesign(name) {
       await tools.waitUntilIdle();
-      const content = editor.state.getState().history.present;
+      const content = editor.getContent();
       await maskFiles.writePendingMasks();
       const thumbnailBytes = encodeThumbnail(await loader.loadScene(content));
       editor.markSaved({

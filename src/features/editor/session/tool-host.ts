@@ -21,8 +21,6 @@ export function createToolHost({
   showNotice,
   createId,
 }: ToolHostDependencies): Omit<ToolHost, 'getOptions'> {
-  const getContent: ToolHost['getContent'] = () => editor.state.getState().history.present;
-
   function registerSelection(
     result: SelectionResult | null,
     request: SelectionRequest | null,
@@ -38,17 +36,17 @@ export function createToolHost({
 
   return {
     imageSize: getImageSize(loader.photo),
-    getContent,
+    getContent: () => editor.getContent(),
     getActiveRegion: () => getActiveRegion(editor.state.getState()),
     async findRegionsAt(point) {
-      const regions = getContent().regions.filter(({ visible }) => visible);
+      const regions = editor.getContent().regions.filter(({ visible }) => visible);
       const coverages = await Promise.all(regions.map(({ mask }) => loader.getCoverage(mask, point)));
       return regions.filter((_, index) => coverages[index] >= 0.5).reverse();
     },
     computeSelection: async (request, barriers, isPreview) =>
       registerSelection(await selector.select(request, barriers, { isPreview }), request, isPreview),
     computeInsideEdges: async (stroke) =>
-      registerSelection(await selector.selectInsideEdges(stroke, getContent().barriers), null, false),
+      registerSelection(await selector.selectInsideEdges(stroke, editor.getContent().barriers), null, false),
     previewContent: (recipe) => editor.previewContent(recipe),
     updateContent: (recipe) => editor.updateContent(recipe),
     selectRegions: (regionIds) => editor.selectRegions(regionIds),
