@@ -44,6 +44,8 @@ export interface PhotoSelector {
     stroke: StrokeShape,
     barriers: readonly SelectionBarrier[],
   ): Promise<SelectionResult | null>;
+  /** Makes Quick select's taps faster, for about 17 MB. Later calls do nothing. */
+  prepareQuickSelect(): void;
   dispose(): void;
 }
 
@@ -105,9 +107,7 @@ export function createPhotoSelector(photo: SkImage): PhotoSelector {
     return mask && { mask, coverageRatio };
   }
 
-  void getSmartSelector([]).then(() =>
-    isDisposed ? null : runInSlices(getQuickSelector().prepare(), () => isDisposed),
-  );
+  void getSmartSelector([]);
 
   return {
     async select(request, barriers, { isPreview = false } = {}) {
@@ -141,6 +141,9 @@ export function createPhotoSelector(photo: SkImage): PhotoSelector {
         surface?.mask.image.dispose();
         strokeMask.image.dispose();
       }
+    },
+    prepareQuickSelect() {
+      if (!quickSelector && !isDisposed) void runInSlices(getQuickSelector().prepare(), () => isDisposed);
     },
     dispose() {
       if (!isDisposed) workingImage.dispose();

@@ -4,7 +4,7 @@ import {
   intersectRectangles,
   roundRectangleOutward,
 } from '../../core/geometry/rectangle';
-import type { Rectangle, Size } from '../../core/geometry/types';
+import type { Size } from '../../core/geometry/types';
 import type { QuickSelection } from '../../core/selection/quick/quick-selector';
 import { runInDisposalScope } from '../disposal-scope';
 import { createImageShader } from '../image-sampling';

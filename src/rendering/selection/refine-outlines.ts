@@ -39,7 +39,7 @@ const NEIGHBORHOOD_SPACING = 3;
 
 type Polyline = readonly ImagePoint[];
 
-export interface RefinementInput {
+interface RefinementInput {
   readonly photo: SkImage;
   /** `photo` at the resolution at which `outlines` were computed. */
   readonly workingImage: SkImage;

@@ -1,15 +1,15 @@
 import type { RgbaImage } from '../../geometry/types';
-import { findBridges } from './bridges';
-import { createCutEdges } from './cut-edges';
-import type { CutEdge } from './minimum-cut';
 import { measureInvisibleLengths, scoreBoundary } from './boundary-model';
+import { findBridges } from './bridges';
 import { findCornerCandidates, type CornerCandidate } from './corners';
+import { createCutEdges } from './cut-edges';
 import { detectLines } from './detect-lines';
 import { measureLayouts, type SegmentLayout } from './layout';
 import { rasterizeLines, type Line, type LineMap } from './lines';
 import { convertToLogColor } from './log-color-image';
 import { measureRegions } from './measure-regions';
 import { mergeRegions } from './merge-regions';
+import type { CutEdge } from './minimum-cut';
 import { createPatches, type Patch } from './patches';
 import { findRoot, type Boundary } from './region-graph';
 import { removeStripes } from './stripes';
@@ -26,7 +26,7 @@ const SEGMENT_LOG_ODDS = -1.5;
 /** Boundaries with lower log odds lie inside a surface. */
 const SURFACE_LOG_ODDS = 0.25;
 
-/** Three nested partitions of the working copy: about 2000 superpixels, 400 segments and 100 surfaces. */
+/** Three nested partitions of the working copy: superpixels, segments and surfaces, from fine to coarse. */
 export interface PhotoAnalysis extends Superpixels, LineMap {
   /** Indexed by label. */
   readonly superpixels: readonly Patch[];

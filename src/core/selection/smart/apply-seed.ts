@@ -14,7 +14,7 @@ import { DEFAULT_SELECTION_THRESHOLD } from './threshold';
 import fittedWeights from './weights.json';
 
 // Measured with `npm run evaluate:selection`.
-/** The first tap is cautious, because a leak costs more trust than a second tap. */
+/** Higher than for later seeds, to keep the first-tap leak rate below 20 %. */
 const FIRST_SEED_MIN_LOG_ODDS = 0.8;
 const LATER_SEED_MIN_LOG_ODDS = -0.6;
 /** The weight of a surface's mean in the log odds of its segments. */

@@ -4,7 +4,7 @@ import type { CutEdge } from './minimum-cut';
 import type { Patch } from './patches';
 
 // The penalty for one pixel of outline, in pixels of area. Measured with `npm run evaluate:selection`.
-/** Where the photo shows no edge: an outline there looks torn. */
+/** Where the photo shows no edge, so that an outline would be irregular. */
 const INVISIBLE_PENALTY = 40;
 const WEAK_BOUNDARY_PENALTY = 1;
 /** For leaving out the smaller segment of a bridge. */
@@ -25,14 +25,8 @@ export function createCutEdges(segments: readonly Patch[], bridges: readonly Bri
     reverseCapacity: 0,
   }));
   for (const segment of segments) {
-    for (const {
-      neighbor,
-      cost,
-      length,
-      invisibleLength,
-      invisibleVerticalLength,
-      weakLength,
-    } of segment.links) {
+    for (const link of segment.links) {
+      const { neighbor, cost, length, invisibleLength, invisibleVerticalLength, weakLength } = link;
       if (segment.index > neighbor.index || cost === Infinity) continue;
       const penalty = INVISIBLE_PENALTY * invisibleLength + WEAK_BOUNDARY_PENALTY * weakLength;
       const invisibleShare = invisibleVerticalLength / clampValue(length, MIN_SHARE_LENGTH, MAX_SHARE_LENGTH);

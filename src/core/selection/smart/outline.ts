@@ -130,7 +130,7 @@ function straightenLoop(loop: readonly OutlinePoint[]): Point[] {
 }
 
 /** The ends of a run on `line`, half a pixel beyond the midpoints of its first and last cracks. */
-function extendRun(line: Line, first: Point, last: Point): Point[] {
+function extendRun(line: Line, first: OutlinePoint, last: OutlinePoint): Point[] {
   const margin = Math.sign(line.isSteep ? last.y - first.y : last.x - first.x) / 2 || first.direction / 2;
   return [
     projectOntoLine(line, { x: first.x - margin, y: first.y - margin }),

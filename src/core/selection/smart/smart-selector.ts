@@ -14,7 +14,7 @@ import { traceOutlines } from './outline';
 import { createEmptyState, locateSeed, type SelectionState } from './seed';
 import type { SlicedTask } from './time-slicing';
 
-export interface SmartSelection {
+interface SmartSelection {
   /** Closed polygons, filled by the even-odd rule. They are accurate to about one pixel of the working copy. */
   readonly outlines: ImagePoint[][];
   /** The selected fraction of the photo, from 0 to 1. */
