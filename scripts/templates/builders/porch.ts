@@ -7,7 +7,7 @@ import type { Material, Pair } from '../modeling/types';
 import type { LeafStyle } from './leaves';
 import { createGarland } from './shrubs';
 
-export const TREAD_DEPTH = 0.3;
+const TREAD_DEPTH = 0.3;
 
 /** A square column with a base and a capital, standing on the origin. */
 export function createColumn(material: Material, width: number, height: number): Object3D {

@@ -1,4 +1,4 @@
-import { type Object3D, Vector3 } from 'three';
+import type { Object3D, Vector3 } from 'three';
 
 import { createMatte } from '../materials/materials';
 import { createArray, createGroup, createInstance, setPose } from '../modeling/part';

@@ -37,8 +37,8 @@ const WAINSCOT_HEIGHT = 1.08;
 
 const BACK_WALL = createPaint('Back wall', '#CCD1CE', createWallPlane([0, 0], [3, 0], HEIGHT));
 const SIDE_WALL = createPaint('Side wall', '#CCD1CE', createWallPlane([0, 3], [0, 0], HEIGHT));
-const WAINSCOT = createPaint('Wainscot', '#D8D6CF');
-const VANITY = createPaint('Vanity', '#959D9E');
+const WAINSCOT = createPaint('Wainscot', '#D8D6CF', BACK_WALL.plane);
+const VANITY = createPaint('Vanity', '#959D9E', createWallPlane([1.95, 0.52], [2.77, 0.52], 0.79));
 const CEILING = createPaint('Ceiling', '#E0DFDB', createCeilingPlane([0, 3], HEIGHT));
 const TRIM = createPaint('Trim', '#DEDDD8');
 const MIRROR: Material = { colorHex: '#F2F4F3', roughness: 0, metallic: 1 };

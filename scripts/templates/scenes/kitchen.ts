@@ -53,8 +53,8 @@ const SINK_X: Pair = [2.1, 2.84];
 
 const BACK_WALL = createPaint('Back wall', '#D9D4C8', createWallPlane([0, 0], [3, 0], HEIGHT));
 const SIDE_WALL = createPaint('Side wall', '#D9D4C8', createWallPlane([0, 3], [0, 0], HEIGHT));
-const CABINETS = createPaint('Cabinets', '#A7AFA2');
-const ISLAND = createPaint('Island', '#939B91');
+const CABINETS = createPaint('Cabinets', '#A7AFA2', createWallPlane([0, 0.6], [3, 0.6], HEIGHT));
+const ISLAND = createPaint('Island', '#939B91', createWallPlane([2.18, 2.37], [3.18, 2.37], COUNTER_HEIGHT));
 const CEILING = createPaint('Ceiling', '#E0DFDB', createCeilingPlane([0, 3], HEIGHT));
 const TRIM = createPaint('Trim', '#DEDDD8');
 

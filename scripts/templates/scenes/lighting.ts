@@ -8,7 +8,7 @@ export function createOutdoorLighting(sunDirection: Triple): Lighting {
     sunDiameterDegrees: 0.9,
     ambientRadiance: 0.88,
     skyRadiance: 0.86,
-    exposure: 1.12,
+    exposure: 1.04,
     areaLights: [],
   };
 }
