@@ -1,21 +1,13 @@
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import { createRoomPhoto } from '../test/room-photo';
 import { expectAccessible } from './support/accessibility';
-import { chooseCatalogFile } from './support/catalogs';
-import {
-  drawPolygon,
-  getButton,
-  getCanvas,
-  getRadio,
-  tapButton,
-  tapTab,
-  waitForCanvas,
-} from './support/editor';
+import { getButton, getNameField, getRadio, tapButton, tapRadio, tapTab } from './support/controls';
+import { drawPolygon, getCanvas, waitForCanvas } from './support/editor';
 import { test } from './support/fake-camera';
-import { chooseGalleryFile } from './support/gallery';
+import { chooseCatalogFile, chooseGalleryFile } from './support/file-choosers';
 import { createPalette } from './support/palettes';
-import { createRoomPhoto } from './support/room-photo';
 import { expect } from './support/test';
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -52,7 +44,7 @@ test('accessibility: Home, intake, the editor’s panels and the exports have no
   await tapAndCheck(page, 'tab', 'Smart select', 'Polygon');
 
   await drawPolygon(page);
-  await getRadio(page, 'Sage').tap();
+  await tapRadio(page, 'Sage');
   await tapAndCheck(page, 'tab', 'Lasso', 'Quick select', 'Eraser', 'Move/select');
   await tapAndCheck(page, 'button', 'More colors');
   await tapButton(page, 'Paint details');
@@ -92,7 +84,7 @@ test('accessibility: palettes, Color Capture, catalogs, textures and Settings ha
   await chooseGalleryFile(page, 'room.jpg', await createRoomPhoto());
   await tapButton(page, 'Use photo');
   await tapAndCheck(page, 'button', 'Save');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Oak');
+  await getNameField(page).fill('Oak');
   await tapButton(page, 'Save');
   await waitAndCheck(getButton(page, 'More actions for Oak'));
 

@@ -1,14 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import { encodeAseFile } from '../test/ase-fixture';
-import { chooseCatalogFile } from './support/catalogs';
-import { getButton, tapButton } from './support/editor';
-import { createPalette, expectAlert } from './support/palettes';
+import { expectAlert, getButton, tapButton, tapMenuAction, tapRadio } from './support/controls';
+import { chooseCatalogFile } from './support/file-choosers';
+import { createPalette } from './support/palettes';
 import { listStoredFiles } from './support/stored-files';
 import { expect, test } from './support/test';
 
 async function countCatalogFiles(page: Page) {
-  return (await listStoredFiles(page, 'documents')).filter((path) => path.startsWith('catalogs/')).length;
+  return (await listStoredFiles(page, 'catalogs/')).length;
 }
 
 test('catalog import: preview, search, nearest match, and codes that outlive the catalog', async ({
@@ -36,30 +36,29 @@ test('catalog import: preview, search, nearest match, and codes that outlive the
   await chooseCatalogFile(page, 'Stone.ase', encodeAseFile([{ name: 'Grays', entries: [swatch] }]));
   await tapButton(page, 'Import 1 color');
   await tapButton(page, 'Stone');
-  await page.getByRole('radio', { name: 'ST 12 Flint' }).tap();
+  await tapRadio(page, 'ST 12 Flint');
   await createPalette(page, 'Kitchen');
   await expectAlert(page, 'Added 1 color to “Kitchen”.');
 
   await page.goto('/palettes');
   await tapButton(page, 'Kitchen');
   await tapButton(page, 'Add color');
-  await page.getByRole('radio', { name: 'Catalog' }).tap();
+  await tapRadio(page, 'Catalog');
   await page.getByLabel('Search colors').fill('ac0042');
   await expect(page.getByRole('radio', { name: 'Moss' })).toBeHidden();
-  await page.getByRole('radio', { name: 'Crème' }).tap();
+  await tapRadio(page, 'Crème');
   await expect(getButton(page, 'Paint details')).toContainText('AC 0042');
   await page.getByLabel('Hex color').fill('#4E805C');
   await page.keyboard.press('Enter');
   await expect(page.getByLabel('Code')).toHaveValue('');
-  await page.getByRole('radio', { name: 'Related' }).tap();
+  await tapRadio(page, 'Related');
   await expect(getButton(page, 'Moss')).toContainText('Very close · Acme · AC 7008');
   await tapButton(page, 'Moss');
   await tapButton(page, 'Add to palette');
 
   await tapButton(page, 'Back');
   await tapButton(page, 'Paint catalogs');
-  await tapButton(page, 'More actions for Acme 2027');
-  await tapButton(page, 'Delete catalog');
+  await tapMenuAction(page, 'Acme 2027', 'Delete catalog');
   await tapButton(page, 'Delete');
   await expect.poll(() => countCatalogFiles(page)).toBe(1);
   await tapButton(page, 'Back');

@@ -2,17 +2,19 @@ import type { Locator, Page } from '@playwright/test';
 
 import { convertHexToRgb } from '../src/core/color/hex';
 import { createQuadrantImage, QUADRANT_COLORS } from '../test/image-format-fixtures';
-import { drawPolygon, getButton, getMaxChannelDifference, openPhoto, tapButton } from './support/editor';
+import { expectAlert, getButton, tapButton } from './support/controls';
+import { drawPolygon, openPhoto } from './support/editor';
 import { CAMERA_CENTER_COLORS, CAMERA_QUADRANT_COLORS, test } from './support/fake-camera';
-import { chooseGalleryFile } from './support/gallery';
-import { createPalette, expectAlert } from './support/palettes';
+import { chooseGalleryFile } from './support/file-choosers';
+import { createPalette } from './support/palettes';
+import { getMaxChannelDifference } from './support/pixels';
 import { expect } from './support/test';
 import { dragFinger } from './support/touch';
 
 const HEX_PATTERN = /^#[0-9A-F]{6}$/;
 
 function isNearColor(firstHex: string, secondHex: string) {
-  return getMaxChannelDifference([...convertHexToRgb(firstHex)], [...convertHexToRgb(secondHex)]) <= 4;
+  return getMaxChannelDifference(convertHexToRgb(firstHex), convertHexToRgb(secondHex)) <= 4;
 }
 
 function getShades(page: Page) {
@@ -88,11 +90,7 @@ test.describe('with camera permission', () => {
       y: box.y + box.height / 2 + 60,
     }));
     const pickedColor = page.getByRole('checkbox', { name: 'Picked color' });
-    await dragFinger(page, [green, white], async () => {
-      await expectColors(pickedColor, [CAMERA_QUADRANT_COLORS[3]]);
-      // Prevents a fling, which suppresses the next tap.
-      await page.waitForTimeout(150);
-    });
+    await dragFinger(page, [green, white], () => expectColors(pickedColor, [CAMERA_QUADRANT_COLORS[3]]));
     await expect(pickedColor).toBeChecked();
 
     await page.getByRole('checkbox', { name: 'White balance' }).tap();

@@ -2,20 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { convertHexToRgb } from '../src/core/color/hex';
 import type { Point } from '../src/core/geometry/types';
-import { chooseCatalogFile } from './support/catalogs';
-import {
-  choosePhoto,
-  drawPolygon,
-  getButton,
-  getMaxChannelDifference,
-  readCanvasColors,
-  readImageColors,
-  saveNewDesign,
-  tapButton,
-  tapTab,
-} from './support/editor';
-import { ROOM, ROOM_SIZE } from './support/room-photo';
-import { countPixels, receiveSharedJpeg } from './support/share';
+import { ROOM, ROOM_SIZE } from '../test/room-photo';
+import { getButton, renameItem, tapButton, tapMenuAction, tapRadio, tapTab } from './support/controls';
+import { choosePhoto, drawPolygon, readWallColor, saveNewDesign } from './support/editor';
+import { chooseCatalogFile } from './support/file-choosers';
+import { countPixels, getMaxChannelDifference, readImageColors } from './support/pixels';
+import { receiveSharedJpeg } from './support/share';
 import { expect, test } from './support/test';
 import { dragFinger, pinchFingers } from './support/touch';
 
@@ -57,7 +49,7 @@ async function openPainterSheet(page: Page) {
 test('compare and export: three options, a catalog color and the painter’s sheet survive a reload', async ({
   page,
 }) => {
-  const readWall = async () => (await readCanvasColors(page, [ROOM.litWall]))[0];
+  const readWall = () => readWallColor(page);
   const wallColors: Record<string, number[]> = {};
 
   await test.step('save three options', async () => {
@@ -67,14 +59,14 @@ test('compare and export: three options, a catalog color and the painter’s she
     await drawPolygon(page);
     await tapButton(page, 'Options');
     for (const name of OPTION_NAMES.slice(0, 2)) {
-      await page.getByRole('radio', { name, exact: true }).tap();
+      await tapRadio(page, name);
       await tapButton(page, 'Save as option');
       wallColors[name] = await readWall();
     }
     await tapButton(page, 'More colors');
-    await page.getByRole('radio', { name: 'Catalog' }).tap();
+    await tapRadio(page, 'Catalog');
     await page.getByLabel('Search colors').fill('ac7008');
-    await page.getByRole('radio', { name: 'Moss', exact: true }).tap();
+    await tapRadio(page, 'Moss');
     await tapButton(page, 'Done');
     await tapButton(page, 'Save as option');
     wallColors.Moss = await readWall();
@@ -116,7 +108,7 @@ test('compare and export: three options, a catalog color and the painter’s she
   const sheet = await test.step('fill in and share the sheet', async () => {
     await openPainterSheet(page);
     await expect(page.getByLabel('Code')).toHaveValue('AC 7008');
-    await page.getByRole('radio', { name: 'Satin' }).tap();
+    await tapRadio(page, 'Satin');
     await page.getByLabel('Width (m)').fill('450');
     await page.getByLabel('Height (m)').fill('2.8');
     await expect(page.getByText('Enter 0,05 to 60 m.')).toBeVisible();
@@ -136,10 +128,7 @@ test('compare and export: three options, a catalog color and the painter’s she
   await test.step('reload', async () => {
     await page.getByLabel('Windows').fill('2');
     await getButton(page, 'Back').dispatchEvent('click');
-    await tapButton(page, 'More actions for Navy');
-    await tapButton(page, 'Rename');
-    await page.getByRole('textbox', { name: 'Name' }).fill('Evening');
-    await tapButton(page, 'Rename');
+    await renameItem(page, 'Navy', 'Evening');
     await saveNewDesign(page);
 
     await page.goto('/');
@@ -156,8 +145,7 @@ test('compare and export: three options, a catalog color and the painter’s she
     await expect(getButton(page, /^Apply /)).toHaveText(['Evening', ...OPTION_NAMES.slice(1)]);
     await tapButton(page, 'Apply Evening');
     await expect.poll(readWall).toEqual(wallColors.Navy);
-    await tapButton(page, 'More actions for Terracotta');
-    await tapButton(page, 'Delete option');
+    await tapMenuAction(page, 'Terracotta', 'Delete option');
     await expect(getButton(page, /^Apply /)).toHaveText(['Evening', 'Moss']);
   });
 });

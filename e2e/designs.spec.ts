@@ -1,30 +1,16 @@
 import type { Page } from '@playwright/test';
 
-import {
-  drawPolygon,
-  getButton,
-  getCanvas,
-  getMaxChannelDifference,
-  openPhoto,
-  readCanvasColors,
-  readImageColors,
-  saveNewDesign,
-  tapButton,
-  tapImage,
-  tapTab,
-} from './support/editor';
-import { ROOM } from './support/room-photo';
+import { ROOM } from '../test/room-photo';
+import { getButton, tapButton, tapDialogButton, tapMenuAction, tapRadio, tapTab } from './support/controls';
+import { drawPolygon, getCanvas, openPhoto, readWallColor, saveNewDesign, tapImage } from './support/editor';
+import { getMaxChannelDifference, readImageColors } from './support/pixels';
 import { listStoredFiles, readStoredFile, writeStoredFiles } from './support/stored-files';
 import { expect, test } from './support/test';
 import { sendTouchFrames } from './support/touch';
 
-async function readWall(page: Page) {
-  return (await readCanvasColors(page, [ROOM.litWall]))[0];
-}
-
 async function tapColor(page: Page, name: string) {
-  await page.getByRole('radio', { name, exact: true }).tap();
-  return readWall(page);
+  await tapRadio(page, name);
+  return readWallColor(page);
 }
 
 /** Paints the room's wall through a mask file, and returns its color on screen. */
@@ -35,19 +21,11 @@ async function paintRoom(page: Page) {
   return tapColor(page, 'Navy');
 }
 
-async function listFiles(page: Page, prefix: string) {
-  return (await listStoredFiles(page)).filter((path) => path.startsWith(prefix));
-}
-
-function tapDialogButton(page: Page, name: string) {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true }).tap();
-}
-
 test('acceptance 11: a confirmed Delete removes the design and its files', async ({ page }) => {
   const painted = await paintRoom(page);
   await saveNewDesign(page);
   await tapButton(page, 'Back');
-  const imagePaths = (await listFiles(page, 'designs/')).filter((path) => /\.(jpg|png)$/.test(path));
+  const imagePaths = (await listStoredFiles(page, 'designs/')).filter((path) => /\.(jpg|png)$/.test(path));
   expect(imagePaths).toHaveLength(3);
   const thumbnail = await readStoredFile(
     page,
@@ -65,7 +43,7 @@ test('acceptance 11: a confirmed Delete removes the design and its files', async
   await tapDialogButton(page, 'Delete');
 
   await expect(page.getByText('No designs yet')).toBeVisible();
-  await expect.poll(() => listFiles(page, 'designs/')).toEqual([]);
+  await expect.poll(() => listStoredFiles(page, 'designs/')).toEqual([]);
 });
 
 test('a duplicate is renamed as typed, and opens after its original is damaged and deleted', async ({
@@ -75,15 +53,13 @@ test('a duplicate is renamed as typed, and opens after its original is damaged a
   const painted = await paintRoom(page);
   await saveNewDesign(page);
   await tapButton(page, 'Back');
-  const photoPath = (await listFiles(page, 'designs/')).find(
+  const photoPath = (await listStoredFiles(page, 'designs/')).find(
     (path) => /\.jpg$/.test(path) && !path.includes('thumbnail'),
   )!;
-  await tapButton(page, 'More actions for Design 1');
-  await tapButton(page, 'Duplicate');
+  await tapMenuAction(page, 'Design 1', 'Duplicate');
   await getButton(page, 'More actions for Design 1 copy').waitFor();
   await page.reload();
-  await tapButton(page, 'More actions for Design 1 copy');
-  await tapButton(page, 'Rename');
+  await tapMenuAction(page, 'Design 1 copy', 'Rename');
   await page.getByRole('textbox').fill('  ');
   await tapDialogButton(page, 'Rename');
   await expect(page.getByText('Enter a name.')).toBeVisible();
@@ -96,12 +72,11 @@ test('a duplicate is renamed as typed, and opens after its original is damaged a
   await tapButton(page, /^Design 1, edited/);
   await expect(page.getByText('Can’t open this design')).toBeVisible();
   await tapButton(page, 'Back to designs');
-  await tapButton(page, 'More actions for Design 1');
-  await tapButton(page, 'Delete');
+  await tapMenuAction(page, 'Design 1', 'Delete');
   await tapDialogButton(page, 'Delete');
   await expect(getButton(page, /, edited /)).toHaveCount(1);
   await tapButton(page, /Hall, edited/);
-  expect(await readWall(page)).toEqual(painted);
+  expect(await readWallColor(page)).toEqual(painted);
 });
 
 test('Back asks Save, Discard or Cancel, and a failed save keeps the changes', async ({ page }) => {
@@ -137,7 +112,7 @@ test('Back asks Save, Discard or Cancel, and a failed save keeps the changes', a
   await tapButton(page, 'Back');
   await tapDialogButton(page, 'Discard');
   await tapButton(page, /^Design 1, edited/);
-  expect(await readWall(page)).toEqual(saved);
+  expect(await readWallColor(page)).toEqual(saved);
 });
 
 test('the next launch offers to continue a never-saved design, and a double tap saves it once', async ({
@@ -146,13 +121,13 @@ test('the next launch offers to continue a never-saved design, and a double tap 
   const painted = await paintRoom(page);
   await expect(async () => {
     const drafts = await Promise.all(
-      (await listFiles(page, 'drafts/')).map((path) => readStoredFile(page, path)),
+      (await listStoredFiles(page, 'drafts/')).map((path) => readStoredFile(page, path)),
     );
     expect(drafts.join()).toContain('Navy');
   }).toPass();
   await page.reload();
   await tapButton(page, 'Continue');
-  expect(await readWall(page)).toEqual(painted);
+  expect(await readWallColor(page)).toEqual(painted);
 
   await getButton(page, 'Save').dblclick();
   await page.getByRole('dialog').getByRole('button', { name: 'Save' }).dblclick();

@@ -1,19 +1,17 @@
+import { createRoomPhoto, ROOM } from '../test/room-photo';
+import { dragSlider, getButton, renameItem, tapButton, tapRadio, tapTab } from './support/controls';
 import {
   dragOnImage,
-  dragSlider,
   drawPolygon,
   enterHexColor,
-  getButton,
-  getMaxChannelDifference,
   locateImagePoints,
   openPhoto,
   readCanvasColors,
+  readWallColor,
   saveNewDesign,
-  tapButton,
   tapImage,
-  tapTab,
 } from './support/editor';
-import { createRoomPhoto, ROOM } from './support/room-photo';
+import { getMaxChannelDifference } from './support/pixels';
 import { expect, test } from './support/test';
 import { dragFinger, pinchFingers } from './support/touch';
 
@@ -77,7 +75,7 @@ test('acceptance 5: Remove paint keeps the region and restores the photo, and Un
   page,
 }) => {
   await openPhoto(page);
-  const readWall = async () => (await readCanvasColors(page, [ROOM.litWall]))[0];
+  const readWall = () => readWallColor(page);
   const original = await readWall();
   await drawPolygon(page);
   await enterHexColor(page, '24c');
@@ -95,10 +93,10 @@ test('acceptance 5: Remove paint keeps the region and restores the photo, and Un
 
 test('two taps turn a navy wall off-white, and opacity, light and the Eraser adjust it', async ({ page }) => {
   await openPhoto(page, await createRoomPhoto('#27364F'));
-  const readWall = async () => (await readCanvasColors(page, [ROOM.litWall]))[0];
+  const readWall = () => readWallColor(page);
   const original = await readWall();
   await tapImage(page, [ROOM.litWall]);
-  await page.getByRole('radio', { name: 'Warm White' }).tap();
+  await tapRadio(page, 'Warm White');
   await expect.poll(async () => Math.min(...(await readWall()))).toBeGreaterThan(180);
   const painted = await readWall();
 
@@ -106,9 +104,9 @@ test('two taps turn a navy wall off-white, and opacity, light and the Eraser adj
   await dragSlider(page, 'Opacity', 0, () => expect.poll(readWall).toEqual(original));
   await tapButton(page, 'Undo');
   await tapButton(page, 'Light');
-  await page.getByRole('radio', { name: 'Warm lamp' }).tap();
+  await tapRadio(page, 'Warm lamp');
   await expect.poll(async () => (await readWall())[2]).toBeLessThan(painted[2] - 10);
-  await page.getByRole('radio', { name: 'As photographed' }).tap();
+  await tapRadio(page, 'As photographed');
   await dragSlider(page, 'Brightness', -100);
   await expect.poll(async () => (await readWall())[1]).toBeLessThan(painted[1] - 20);
   await tapButton(page, 'Done');
@@ -121,7 +119,7 @@ test('two taps turn a navy wall off-white, and opacity, light and the Eraser adj
   await expect.poll(readWall).toEqual(original);
 });
 
-test('a typed color is applied by every way out of the finish panel', async ({ page }) => {
+test('a typed color is applied on every exit from the finish panel', async ({ page }) => {
   await openPhoto(page);
   await drawPolygon(page);
   await saveNewDesign(page);
@@ -161,7 +159,7 @@ test('a pinch zooms without marking, and a mouse draws a lasso', async ({ page }
   for (const { x, y } of corners) await page.mouse.move(x, y, { steps: 2 });
   await page.mouse.up();
   await page.getByRole('radio', { name: 'Navy', exact: true }).click();
-  await expect.poll(async () => (await readCanvasColors(page, [ROOM.litWall]))[0][0]).toBeLessThan(90);
+  await expect.poll(async () => (await readWallColor(page))[0]).toBeLessThan(90);
 });
 
 test('the region panel paints several regions, hides, renames and reorders', async ({ page }) => {
@@ -170,19 +168,16 @@ test('the region panel paints several regions, hides, renames and reorders', asy
   const readIsDark = async () => (await readCanvasColors(page, samples)).map(([red]) => red < 90);
   for (const point of samples) {
     await tapImage(page, [point]);
-    await page.getByRole('radio', { name: 'Sage', exact: true }).tap();
+    await tapRadio(page, 'Sage');
   }
   await tapButton(page, 'Regions');
   await page.getByRole('checkbox', { name: 'Include Wall 1' }).tap();
-  await page.getByRole('radio', { name: 'Navy', exact: true }).tap();
+  await tapRadio(page, 'Navy');
   await expect.poll(readIsDark).toEqual([true, true]);
 
   await tapButton(page, 'Hide Wall 1');
   await expect.poll(readIsDark).toEqual([false, true]);
-  await tapButton(page, 'More actions for Wall 2');
-  await tapButton(page, 'Rename');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Door');
-  await tapButton(page, 'Rename');
+  await renameItem(page, 'Wall 2', 'Door');
 
   const handle = (await page.getByLabel('Drag Wall 1').boundingBox())!;
   await dragFinger(

@@ -8,16 +8,12 @@ import {
   measureQuadrantError,
   VALID_FIXTURES,
 } from '../test/image-format-fixtures';
-import {
-  getButton,
-  getMaxChannelDifference,
-  readCanvasColors,
-  tapButton,
-  tapImage,
-  waitForCanvas,
-} from './support/editor';
+import { readRgba } from '../test/rgba-image-fixture';
+import { getButton, tapButton, tapRadio } from './support/controls';
+import { readCanvasColors, tapImage, waitForCanvas } from './support/editor';
 import { CAMERA_QUADRANT_COLORS, test } from './support/fake-camera';
-import { chooseGalleryFile } from './support/gallery';
+import { chooseGalleryFile } from './support/file-choosers';
+import { getMaxChannelDifference } from './support/pixels';
 import { listStoredFiles, readStoredFile } from './support/stored-files';
 import { expect } from './support/test';
 import { dragFinger } from './support/touch';
@@ -25,7 +21,7 @@ import { dragFinger } from './support/touch';
 const EXTREME_FILE_NAMES = ['one-pixel.png', 'panorama.jpg'];
 
 async function listStoredPhotos(page: Page) {
-  return (await listStoredFiles(page)).filter((path) => path.endsWith('/photo.jpg'));
+  return (await listStoredFiles(page, 'designs/')).filter((path) => path.endsWith('/photo.jpg'));
 }
 
 /** Waits for the editor and decodes the only stored photo, which must carry no metadata. */
@@ -35,8 +31,7 @@ async function readStoredPhoto(page: Page) {
   const photo = sharp(await readStoredFile(page, (await listStoredPhotos(page))[0]));
   const { exif, xmp, iptc } = await photo.metadata();
   expect(exif ?? xmp ?? iptc).toBeUndefined();
-  const { data, info } = await photo.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
-  return { width: info.width, height: info.height, pixels: data };
+  return readRgba(photo);
 }
 
 async function discardDesign(page: Page) {
@@ -53,8 +48,7 @@ test('a camera photo is cropped, rotated and stored once on a double tap', async
   await tapButton(page, 'Capture photo');
   const { x, y, width, height } = (await page.getByRole('img', { name: 'Crop frame' }).boundingBox())!;
   const cornerPath = [width, width / 2].map((offset) => ({ x: x + offset, y: y + height }));
-  // A finger that lifts at speed starts a fling in Chromium, which suppresses the next tap.
-  await dragFinger(page, cornerPath, () => page.waitForTimeout(150));
+  await dragFinger(page, cornerPath);
   await tapButton(page, 'Rotate');
   await getButton(page, 'Use photo').dblclick();
 
@@ -86,7 +80,7 @@ test('a denied camera offers the gallery, and unusable files are refused with no
     await expect(page.getByText(reason)).toBeVisible();
     await expect(page.getByText("Can't open this image.")).toBeVisible();
   }
-  expect((await listStoredFiles(page)).filter((path) => path.startsWith('designs/'))).toEqual([]);
+  expect(await listStoredFiles(page, 'designs/')).toEqual([]);
 });
 
 test('every ordinary format is stored upright, in sRGB and without metadata', async ({ page }) => {
@@ -116,7 +110,7 @@ test('one pixel, a panorama and 108 megapixels open and can be painted', async (
 
     const points = [{ x: width / 4, y: height / 4 }];
     await tapImage(page, points, expectedSize);
-    await page.getByRole('radio', { name: 'Navy' }).tap();
+    await tapRadio(page, 'Navy');
     const readNavyError = async () =>
       getMaxChannelDifference((await readCanvasColors(page, points, expectedSize))[0], [0x2f, 0x3e, 0x55]);
     await expect.poll(readNavyError, { message: fileName }).toBeLessThan(40);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { tapButton } from './support/editor';
-import { createPalette, expectAlert } from './support/palettes';
+import { expectAlert, getNameField, tapButton, tapMenuAction, tapRadio } from './support/controls';
+import { createPalette } from './support/palettes';
 import { expect, test } from './support/test';
 import { dragFinger } from './support/touch';
 
@@ -49,7 +49,7 @@ test('palettes: add by hex, picker and catalog, edit, reorder, rename and delete
 
   await test.step('RGB fields and the picker edit the same color', async () => {
     await tapButton(page, 'Add color');
-    await page.getByRole('radio', { name: 'Picker' }).tap();
+    await tapRadio(page, 'Picker');
     for (const [name, value] of Object.entries({ Red: '200', Green: '100', Blue: '256' })) {
       await page.getByRole('textbox', { name }).fill(value);
     }
@@ -69,9 +69,9 @@ test('palettes: add by hex, picker and catalog, edit, reorder, rename and delete
 
   await test.step('a catalog color keeps its name and takes a code', async () => {
     await tapButton(page, 'Add color');
-    await page.getByRole('radio', { name: 'Catalog' }).tap();
+    await tapRadio(page, 'Catalog');
     await page.getByLabel('Search colors').fill('navy');
-    await page.getByRole('radio', { name: 'Navy', exact: true }).tap();
+    await tapRadio(page, 'Navy');
     await tapButton(page, 'Add to palette');
     await tapButton(page, 'Navy');
     await page.getByLabel('Code').fill('N-1');
@@ -88,22 +88,18 @@ test('palettes: add by hex, picker and catalog, edit, reorder, rename and delete
       handles.map((box) => ({ x: box!.x + box!.width / 2, y: box!.y + box!.height / 2 })),
     );
     await expectPaletteColors(page, ['#C8C8C8', 'N-1 · #2F3E55', 'Acme · A-12 · #4A7C59']);
-    await tapButton(page, 'More actions for Moss');
-    await tapButton(page, 'Move up');
-    await tapButton(page, 'More actions for Light gray');
-    await tapButton(page, 'Delete color');
+    await tapMenuAction(page, 'Moss', 'Move up');
+    await tapMenuAction(page, 'Light gray', 'Delete color');
     await expectPaletteColors(page, ['Acme · A-12 · #4A7C59', 'N-1 · #2F3E55']);
     await page.goto('/palettes');
     await tapButton(page, 'Hall');
     await expectPaletteColors(page, ['Acme · A-12 · #4A7C59', 'N-1 · #2F3E55']);
   });
 
-  await tapButton(page, 'More actions for Hall');
-  await tapButton(page, 'Rename');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Stairs / 🏠');
+  await tapMenuAction(page, 'Hall', 'Rename');
+  await getNameField(page).fill('Stairs / 🏠');
   await page.keyboard.press('Enter');
-  await tapButton(page, 'More actions for Stairs / 🏠');
-  await tapButton(page, 'Delete palette');
+  await tapMenuAction(page, 'Stairs / 🏠', 'Delete palette');
   await tapButton(page, 'Delete');
   await expect(page.getByText('No palettes yet')).toBeVisible();
 });

@@ -4,14 +4,13 @@ import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
 
 import { createPopulatedLibrary } from '../test/library-fixtures';
-import { getButton, tapButton, tapTab } from './support/editor';
+import { getButton, tapButton, tapTab } from './support/controls';
+import { chooseFile } from './support/file-choosers';
 import { listStoredFiles, readStoredFile, writeStoredFiles } from './support/stored-files';
 import { expect, test } from './support/test';
 
-async function restoreFile(page: Page, buffer: Buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await tapButton(page, 'Restore');
-  await (await fileChooser).setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer });
+function restoreFile(page: Page, buffer: Buffer) {
+  return chooseFile(page, 'Restore', { name: 'backup.zip', mimeType: 'application/zip', buffer });
 }
 
 async function dismissDialog(page: Page, name: string, expectedText: string) {
@@ -38,7 +37,7 @@ test('settings: a backup restores everything after the whole store is damaged', 
   await restoreFile(page, backup.subarray(0, backup.length >> 1));
   await dismissDialog(page, 'Nothing was restored', 'damaged or incomplete');
 
-  const generationPaths = (await listStoredFiles(page)).filter((path) => path.startsWith('store/'));
+  const generationPaths = await listStoredFiles(page, 'store/');
   await writeStoredFiles(
     page,
     generationPaths.map((path) => [path, new Uint8Array(9)]),

@@ -1,17 +1,9 @@
 import sharp from 'sharp';
 
-import {
-  choosePhoto,
-  drawPolygon,
-  enterHexColor,
-  getButton,
-  getMaxChannelDifference,
-  readCanvasColors,
-  readImageColors,
-  saveNewDesign,
-  tapButton,
-} from './support/editor';
-import { createRoomPhoto, ROOM, ROOM_SIZE } from './support/room-photo';
+import { createRoomPhoto, ROOM, ROOM_SIZE } from '../test/room-photo';
+import { getButton, tapButton, tapMenuAction, tapRadio } from './support/controls';
+import { choosePhoto, drawPolygon, enterHexColor, readCanvasColors, saveNewDesign } from './support/editor';
+import { getMaxChannelDifference, readImageColors } from './support/pixels';
 import { receiveSharedJpeg } from './support/share';
 import { listStoredFiles } from './support/stored-files';
 import { expect, test } from './support/test';
@@ -44,21 +36,18 @@ test('acceptance 12: offline, a design is created, saved, reopened and shared as
   expect(screenColors[0][1] - screenColors[0][0]).toBeGreaterThan(20);
 
   await tapButton(page, 'Light');
-  await page.getByRole('radio', { name: 'Warm lamp' }).tap();
+  await tapRadio(page, 'Warm lamp');
   await tapButton(page, 'Share');
   const plain = await receiveSharedJpeg(page, () => getButton(page, 'Share photo').dblclick());
   expect(plain).toMatchObject({ name: 'Hall.jpg', ...ROOM_SIZE });
   expectSameColors(await readImageColors(plain.bytes, SAMPLES), screenColors);
 
   await tapButton(page, 'Back');
-  await tapButton(page, 'More actions for Hall');
-  await tapButton(page, 'Share');
+  await tapMenuAction(page, 'Hall', 'Share');
   const sideBySide = await receiveSharedJpeg(page, () => tapButton(page, 'Share side by side'));
   expect(sideBySide.height).toBe(ROOM_SIZE.height);
   const rightSamples = SAMPLES.map(({ x, y }) => ({ x: x + sideBySide.width - ROOM_SIZE.width, y }));
   expectSameColors(await readImageColors(sideBySide.bytes, SAMPLES), originalColors);
   expectSameColors(await readImageColors(sideBySide.bytes, rightSamples), screenColors);
-  expect((await listStoredFiles(page, 'cache')).filter((path) => path.startsWith('exports/'))).toHaveLength(
-    2,
-  );
+  expect(await listStoredFiles(page, 'exports/', 'cache')).toHaveLength(2);
 });

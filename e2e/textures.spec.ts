@@ -2,19 +2,19 @@ import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import {
-  choosePhoto,
   dragSlider,
-  drawPolygon,
   getButton,
-  getMaxChannelDifference,
+  getNameField,
   getRadio,
-  openPhoto,
-  readCanvasColors,
-  saveNewDesign,
+  renameItem,
   tapButton,
+  tapMenuAction,
+  tapRadio,
   tapTab,
-} from './support/editor';
-import { chooseGalleryFile } from './support/gallery';
+} from './support/controls';
+import { choosePhoto, drawPolygon, openPhoto, readCanvasColors, saveNewDesign } from './support/editor';
+import { chooseGalleryFile } from './support/file-choosers';
+import { getMaxChannelDifference } from './support/pixels';
 import { listStoredFiles } from './support/stored-files';
 import { expect, test } from './support/test';
 
@@ -40,7 +40,7 @@ async function openTextureForm(page: Page) {
 }
 
 async function saveTexture(page: Page, name: string) {
-  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await getNameField(page).fill(name);
   await tapButton(page, 'Save');
   await expect(page.getByText('Saved to My textures.')).toBeVisible();
 }
@@ -75,10 +75,6 @@ async function measureBoardUnevenness(locator: Locator) {
   return levels[Math.floor(levels.length * 0.75)] - levels[Math.floor(levels.length * 0.25)];
 }
 
-async function listTextureFiles(page: Page) {
-  return (await listStoredFiles(page, 'documents')).filter((path) => path.startsWith('textures/'));
-}
-
 test('acceptance 9: a texture created from a gallery image tiles at 200 % and survives a restart', async ({
   page,
 }) => {
@@ -98,11 +94,11 @@ test('acceptance 9: a texture created from a gallery image tiles at 200 % and su
 
   await tapButton(page, 'Save');
   await expect(page.getByText('Enter a name.')).toBeVisible();
-  await getRadio(page, 'Wood').tap();
+  await tapRadio(page, 'Wood');
   await saveTexture(page, 'Oak');
   await expect(getRadio(page, 'My textures')).toBeChecked();
   await expect(getButton(page, 'Oak')).toBeVisible();
-  await getRadio(page, 'Wood').tap();
+  await tapRadio(page, 'Wood');
   await expect(getButton(page, 'Lap siding')).toBeVisible();
   await expect(getButton(page, /^More actions for/)).toHaveAccessibleName('More actions for Oak');
 
@@ -111,8 +107,8 @@ test('acceptance 9: a texture created from a gallery image tiles at 200 % and su
   await drawPolygon(page);
   await tapButton(page, 'More colors');
   await tapTab(page, 'Texture');
-  await getRadio(page, 'My textures').tap();
-  await getRadio(page, 'Oak').tap();
+  await tapRadio(page, 'My textures');
+  await tapRadio(page, 'Oak');
   const defaultStripeWidth = measureStripeWidth(await readCanvasColors(page, WALL_LINE));
   await dragSlider(page, 'Scale', 200);
   await expect(page.getByRole('slider', { name: 'Scale' })).toHaveAttribute('aria-valuenow', '200');
@@ -135,7 +131,7 @@ test('deleting a texture asks first, and reverts the walls that have it', async 
   const originalColors = await readCanvasColors(page, WALL_LINE);
   await drawPolygon(page);
   await tapButton(page, 'Textures');
-  await getRadio(page, 'Red brick').tap();
+  await tapRadio(page, 'Red brick');
   const brickColors = await readCanvasColors(
     page,
     WALL_LINE.map(({ x }) => ({ x, y: x + 50 })),
@@ -144,7 +140,7 @@ test('deleting a texture asks first, and reverts the walls that have it', async 
 
   await test.step('a texture created in the editor is applied at once', async () => {
     await openTextureForm(page);
-    await expect(page.getByRole('textbox', { name: 'Name' })).toBeVisible();
+    await expect(getNameField(page)).toBeVisible();
     await tapButton(page, 'Back');
     await page
       .getByRole('dialog', { name: 'Discard this texture?' })
@@ -160,20 +156,16 @@ test('deleting a texture asks first, and reverts the walls that have it', async 
   await expect.poll(async () => (await captureOrangePixels(designTile)).length).toBeGreaterThan(1000);
 
   await tapTab(page, 'Textures');
-  await getRadio(page, 'My textures').tap();
-  await tapButton(page, 'More actions for Boards');
-  await tapButton(page, 'Rename');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Pine <b>');
-  await tapButton(page, 'Rename');
+  await tapRadio(page, 'My textures');
+  await renameItem(page, 'Boards', 'Pine <b>');
   for (const choice of ['Cancel', 'Delete']) {
-    expect(await listTextureFiles(page)).toHaveLength(1);
-    await tapButton(page, 'More actions for Pine <b>');
-    await tapButton(page, 'Delete texture');
+    expect(await listStoredFiles(page, 'textures/')).toHaveLength(1);
+    await tapMenuAction(page, 'Pine <b>', 'Delete texture');
     await expect(page.getByRole('dialog', { name: 'Delete “Pine <b>”?' })).toContainText('used in 1 design.');
     await tapButton(page, choice);
   }
   await expect(page.getByText('No textures of your own yet')).toBeVisible();
-  await expect.poll(() => listTextureFiles(page)).toEqual([]);
+  await expect.poll(() => listStoredFiles(page, 'textures/')).toEqual([]);
 
   await tapTab(page, 'Designs');
   await expect.poll(async () => (await captureOrangePixels(designTile)).length).toBe(0);

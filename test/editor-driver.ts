@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { createRoomPhoto, ROOM_SIZE } from '../e2e/support/room-photo';
 import { createPhotoDesign } from '../src/core/design/defaults';
 import type { Design } from '../src/core/design/types';
 import { createImagePoint, type Point } from '../src/core/geometry/types';
@@ -10,6 +9,7 @@ import { createEditorSession } from '../src/features/editor/session/editor-sessi
 import { createSceneLoader } from '../src/rendering/scene-loader';
 import type { Library } from '../src/storage/open-library';
 import { openTestLibrary } from './library-fixtures';
+import { createRoomPhoto, ROOM_SIZE } from './room-photo';
 
 export async function createRoomDesign(library: Library): Promise<Design> {
   const design = createPhotoDesign(randomUUID(), 'Room', ROOM_SIZE);

@@ -1,26 +1,14 @@
 import { expect, type Page } from '@playwright/test';
-import sharp from 'sharp';
 
 import type { Point, Size } from '../../src/core/geometry/types';
-import { createRoomPhoto, ROOM, ROOM_SIZE } from './room-photo';
+import { createRoomPhoto, ROOM, ROOM_SIZE } from '../../test/room-photo';
+import { tapButton, tapTab } from './controls';
+import { chooseGalleryFile } from './file-choosers';
+import { readImageColors } from './pixels';
 import { dragFinger } from './touch';
 
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function tapButton(page: Page, name: string | RegExp) {
-  return getButton(page, name).tap();
-}
-
-export function getRadio(page: Page, name: string) {
-  return page.getByRole('radio', { name, exact: true });
-}
-
-/** Also chooses a tool in the editor. */
-export function tapTab(page: Page, name: string) {
-  return page.getByRole('tab', { name, exact: true }).tap();
-}
+export { getButton, tapButton, tapTab } from './controls';
+export { getMaxChannelDifference } from './pixels';
 
 export function getCanvas(page: Page) {
   return page.getByRole('img', { name: 'Design canvas' });
@@ -33,11 +21,7 @@ export async function waitForCanvas(page: Page) {
 
 /** Goes from Home, or from its open New design menu, to the editor. */
 export async function choosePhoto(page: Page, photo?: Buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await tapButton(page, 'Choose from gallery');
-  await (
-    await fileChooser
-  ).setFiles({ name: 'room.jpg', mimeType: 'image/jpeg', buffer: photo ?? (await createRoomPhoto()) });
+  await chooseGalleryFile(page, 'room.jpg', photo ?? (await createRoomPhoto()));
   await tapButton(page, 'Use photo');
   await waitForCanvas(page);
 }
@@ -63,14 +47,14 @@ export async function tapImage(page: Page, points: Point[], imageSize?: Size) {
   await waitForCanvas(page);
 }
 
-export async function dragOnImage(page: Page, points: Point[], imageSize?: Size) {
-  await dragFinger(page, await locateImagePoints(page, points, imageSize));
+export async function dragOnImage(page: Page, points: Point[]) {
+  await dragFinger(page, await locateImagePoints(page, points));
   await waitForCanvas(page);
 }
 
-export async function drawPolygon(page: Page, points = ROOM.wallCorners, imageSize?: Size) {
+export async function drawPolygon(page: Page, points = ROOM.wallCorners) {
   await tapTab(page, 'Polygon');
-  await tapImage(page, points, imageSize);
+  await tapImage(page, points);
   await tapButton(page, 'Done');
 }
 
@@ -84,26 +68,6 @@ export async function enterHexColor(page: Page, hex: string) {
   await waitForCanvas(page);
 }
 
-export async function dragSlider(
-  page: Page,
-  name: string,
-  value: number,
-  beforeRelease?: () => Promise<unknown>,
-) {
-  const slider = page.getByRole('slider', { name });
-  await slider.scrollIntoViewIfNeeded();
-  const box = (await slider.boundingBox())!;
-  const [minimum, maximum, current] = await Promise.all(
-    ['min', 'max', 'now'].map(async (suffix) => Number(await slider.getAttribute(`aria-value${suffix}`))),
-  );
-  const thumbSize = 20;
-  const path = [current, value].map((position) => ({
-    x: box.x + thumbSize / 2 + ((box.width - thumbSize) * (position - minimum)) / (maximum - minimum),
-    y: box.y + box.height / 2,
-  }));
-  await dragFinger(page, path, beforeRelease);
-}
-
 /** Saves a design for the first time. */
 export async function saveNewDesign(page: Page, name?: string) {
   await tapButton(page, 'Save');
@@ -111,15 +75,6 @@ export async function saveNewDesign(page: Page, name?: string) {
   if (name) await dialog.getByRole('textbox').fill(name);
   await dialog.getByRole('button', { name: 'Save' }).tap();
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
-}
-
-/** Returns [red, green, blue] at each position of an encoded image. */
-export async function readImageColors(image: Buffer | string, points: Point[]) {
-  const { data, info } = await sharp(image).removeAlpha().raw().toBuffer({ resolveWithObject: true });
-  return points.map(({ x, y }) => {
-    const offset = (Math.floor(y) * info.width + Math.floor(x)) * 3;
-    return [...data.subarray(offset, offset + 3)];
-  });
 }
 
 /** Returns the [red, green, blue] that the screen shows at each image position. */
@@ -137,6 +92,7 @@ export async function readCanvasColors(page: Page, points: Point[], imageSize?: 
   );
 }
 
-export function getMaxChannelDifference(first: number[], second: number[]) {
-  return Math.max(...first.map((value, channel) => Math.abs(value - second[channel])));
+/** Returns the [red, green, blue] that the screen shows on the lit part of the room photo's wall. */
+export async function readWallColor(page: Page) {
+  return (await readCanvasColors(page, [ROOM.litWall]))[0];
 }

@@ -12,13 +12,3 @@ export async function receiveSharedJpeg(page: Page, share: () => Promise<unknown
   expect(Math.max(width, height)).toBeLessThanOrEqual(2048);
   return { name: download.suggestedFilename(), bytes, width, height };
 }
-
-/** Counts the pixels of an encoded image that are within 4 levels of `color` in every channel. */
-export async function countPixels(image: Buffer, color: readonly number[]) {
-  const pixels = await sharp(image).removeAlpha().raw().toBuffer();
-  let pixelCount = 0;
-  for (let offset = 0; offset < pixels.length; offset += 3) {
-    if (color.every((value, channel) => Math.abs(pixels[offset + channel] - value) <= 4)) pixelCount++;
-  }
-  return pixelCount;
-}

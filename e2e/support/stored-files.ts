@@ -26,9 +26,13 @@ async function runWithDatabase<Result>(
   }
 }
 
-/** Resolves to the sorted paths of all files, such as `designs/<id>/photo.jpg`. */
-export function listStoredFiles(page: Page, storeName: StoreName = 'documents'): Promise<string[]> {
-  return runWithDatabase(page, storeName, (database) =>
+/** Resolves to the sorted paths that start with `prefix`, such as `designs/<id>/photo.jpg`. */
+export async function listStoredFiles(
+  page: Page,
+  prefix: string,
+  storeName: StoreName = 'documents',
+): Promise<string[]> {
+  const paths = await runWithDatabase(page, storeName, (database) =>
     database.evaluate(
       (connection) =>
         new Promise<string[]>((resolve) => {
@@ -37,6 +41,7 @@ export function listStoredFiles(page: Page, storeName: StoreName = 'documents'):
         }),
     ),
   );
+  return paths.filter((path) => path.startsWith(prefix));
 }
 
 export async function readStoredFile(page: Page, path: string): Promise<Buffer> {
@@ -54,24 +59,18 @@ export async function readStoredFile(page: Page, path: string): Promise<Buffer> 
   return Buffer.from(bytes);
 }
 
-/** Writes all `files` in one transaction. Null bytes delete the file. The app reads them after a reload. */
-export function writeStoredFiles(
-  page: Page,
-  files: Iterable<readonly [string, Uint8Array | null]>,
-): Promise<void> {
+/** Writes all `files` in one transaction. The app reads them after a reload. */
+export function writeStoredFiles(page: Page, files: Iterable<readonly [string, Uint8Array]>): Promise<void> {
   return runWithDatabase(page, 'documents', (database) =>
     database.evaluate(
       (connection, entries) =>
         new Promise<void>((resolve, reject) => {
           const transaction = connection.transaction('files', 'readwrite');
-          for (const { path, bytes } of entries) {
-            if (bytes) transaction.objectStore('files').put(bytes, path);
-            else transaction.objectStore('files').delete(path);
-          }
+          for (const { path, bytes } of entries) transaction.objectStore('files').put(bytes, path);
           transaction.oncomplete = () => resolve();
           transaction.onabort = () => reject(transaction.error);
         }),
-      Array.from(files, ([path, bytes]) => ({ path, bytes: bytes && new Uint8Array(bytes) })),
+      Array.from(files, ([path, bytes]) => ({ path, bytes: new Uint8Array(bytes) })),
     ),
   );
 }

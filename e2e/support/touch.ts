@@ -33,11 +33,7 @@ function interpolatePath(points: Point[], stepsPerSegment: number): Point[] {
 /** Drags one finger through `points`, given in page coordinates. */
 export function dragFinger(page: Page, points: Point[], beforeRelease?: () => Promise<unknown>) {
   const frames = interpolatePath(points, 4).map((point) => [point]);
-  return sendTouchFrames(page, frames, async () => {
-    // A finger that lifts at speed starts a fling, and Chromium drops the click of the next tap.
-    await page.waitForTimeout(150);
-    await beforeRelease?.();
-  });
+  return sendTouchFrames(page, frames, beforeRelease);
 }
 
 /** Moves two fingers around `center` from `startDistance` to `endDistance` apart. */

@@ -1,6 +1,6 @@
-import { ROOM } from '../../../../e2e/support/room-photo';
 import { createEditorDriver, type EditorDriver } from '../../../../test/editor-driver';
 import { restartLibrary } from '../../../../test/library-fixtures';
+import { ROOM } from '../../../../test/room-photo';
 import { setTexture } from '../../../core/design/finishes';
 import { listImagePaths } from '../../../core/library/design-references';
 import { hasUnsavedChanges } from '../editor-store';

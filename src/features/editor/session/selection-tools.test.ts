@@ -1,5 +1,5 @@
-import { ROOM } from '../../../../e2e/support/room-photo';
 import { createEditorDriver, createPoints, type EditorDriver } from '../../../../test/editor-driver';
+import { ROOM } from '../../../../test/room-photo';
 
 let driver: EditorDriver;
 beforeEach(async () => {
