@@ -9,7 +9,7 @@ import { rasterizeLines, type Line, type LineMap } from './lines';
 import { convertToLogColor } from './log-color-image';
 import { measureRegions } from './measure-regions';
 import { mergeRegions } from './merge-regions';
-import type { CutEdge } from './minimum-cut';
+import { createCutSolver, type CutSolver } from './minimum-cut';
 import { createPatches, type Patch } from './patches';
 import { findRoot, type Boundary } from './region-graph';
 import { removeStripes } from './stripes';
@@ -37,7 +37,8 @@ export interface PhotoAnalysis extends Superpixels, LineMap {
   readonly surfaceIds: readonly number[];
   /** For each segment. */
   readonly layouts: readonly SegmentLayout[];
-  readonly cutEdges: readonly CutEdge[];
+  /** Its nodes are the segments. */
+  readonly findMinimumCut: CutSolver;
   readonly cornerCandidates: readonly CornerCandidate[];
 }
 
@@ -82,7 +83,7 @@ export function* analyzePhoto(
     superpixelsBySegment,
     surfaceIds: segmentGraph.regions.map((region) => findRoot(region).label),
     layouts: measureLayouts(labelMap, segments, segmentByLabel),
-    cutEdges: createCutEdges(segments, bridges),
+    findMinimumCut: createCutSolver(segments.length, createCutEdges(segments, bridges)),
     cornerCandidates,
   };
 }

@@ -1,5 +1,4 @@
 import type { PhotoAnalysis } from './analyze-photo';
-import { findMinimumCut } from './minimum-cut';
 import type { Patch } from './patches';
 import { measureSelectedShares, type LocatedSeed, type SelectionState } from './seed';
 import {
@@ -66,7 +65,7 @@ function chooseSegments(
   for (const { operation, segments } of [...earlierSeeds, seed]) {
     for (const { index } of segments) gains[index] = operation === 'add' ? Infinity : -Infinity;
   }
-  const isSelectedByIndex = findMinimumCut(gains, analysis.cutEdges);
+  const isSelectedByIndex = analysis.findMinimumCut(gains);
   return analysis.segments.filter(({ index }) => isSelectedByIndex[index] === isAdding);
 }
 

@@ -25,6 +25,7 @@ interface CornerSample {
 /** A line that may be a corner between two walls or a ceiling line, sampled across the whole photo. */
 export interface CornerCandidate {
   readonly line: Line;
+  /** Those with a visible step come first. */
   readonly samples: readonly CornerSample[];
 }
 
@@ -49,7 +50,9 @@ function sampleLine(
     const isVisible = sign * wideStep >= minStep && sign * (2 * step - wideStep) >= minStep;
     samples.push({ beforePixel: pixel - offset, afterPixel: pixel + offset, stepSign: isVisible ? sign : 0 });
   }
-  return samples;
+  return samples
+    .filter(({ stepSign }) => stepSign !== 0)
+    .concat(samples.filter(({ stepSign }) => stepSign === 0));
 }
 
 /** Strongest first. */
@@ -84,6 +87,7 @@ export function findCorners(
     let signSum = 0;
     for (let index = 0; index < samples.length; index++) {
       const sample = samples[index];
+      if (sample.stepSign === 0 && Math.abs(signSum) < MIN_LENGTH / SAMPLE_SPACING) break;
       if (!selectedFlags[labels[sample.beforePixel]] || !selectedFlags[labels[sample.afterPixel]]) continue;
       interiorCount++;
       signSum += sample.stepSign;

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { findMinimumCut } from './minimum-cut';
+import { createCutSolver } from './minimum-cut';
 
 const NODE_COUNT = 6;
 
@@ -13,7 +13,7 @@ function computeValue(isChosen, gains, edges) {
   return gains.reduce((sum, gain, index) => sum + (isChosen[index] ? gain : 0), 0) - penalty;
 }
 
-test('matches an exhaustive search', () => {
+test('matches an exhaustive search, also after an earlier call', () => {
   const node = fc.nat(NODE_COUNT - 1);
   const edge = fc.record({ first: node, second: node, capacity: fc.nat(9), reverseCapacity: fc.nat(9) });
   const gainList = fc.array(fc.integer({ min: -12, max: 12 }), {
@@ -29,7 +29,9 @@ test('matches an exhaustive search', () => {
           edges,
         ),
       );
-      expect(computeValue(findMinimumCut(gains, edges), gains, edges)).toBe(Math.max(...values));
+      const findMinimumCut = createCutSolver(NODE_COUNT, edges);
+      findMinimumCut([...gains].reverse());
+      expect(computeValue(findMinimumCut(gains), gains, edges)).toBe(Math.max(...values));
     }),
   );
 });

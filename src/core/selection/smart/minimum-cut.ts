@@ -18,6 +18,7 @@ interface FlowNode {
 
 interface FlowArc {
   readonly head: FlowNode;
+  readonly capacity: number;
   residual: number;
   reverse: FlowArc;
 }
@@ -43,11 +44,12 @@ function findSink(source: FlowNode, searchId: number): FlowNode | null {
   return null;
 }
 
-function augmentPath(source: FlowNode, sink: FlowNode): void {
+function augmentPath(source: FlowNode, sink: FlowNode, usedArcs: FlowArc[]): void {
   let flow = Math.min(source.supply, -sink.supply);
   for (let arc = sink.incomingArc; arc; arc = arc.reverse.head.incomingArc)
     flow = Math.min(flow, arc.residual);
   for (let arc = sink.incomingArc; arc; arc = arc.reverse.head.incomingArc) {
+    usedArcs.push(arc);
     arc.residual -= flow;
     arc.reverse.residual += flow;
   }
@@ -56,26 +58,46 @@ function augmentPath(source: FlowNode, sink: FlowNode): void {
 }
 
 /** Returns, for each node, whether it is in the set that maximizes its `gains` minus the capacity of the cut edges. */
-export function findMinimumCut(gains: readonly number[], edges: readonly CutEdge[]): boolean[] {
-  const nodes = gains.map((supply): FlowNode => ({
-    supply,
+export type CutSolver = (gains: readonly number[]) => boolean[];
+
+/** Builds the flow network once, because that takes longer than solving it. */
+export function createCutSolver(nodeCount: number, edges: readonly CutEdge[]): CutSolver {
+  const nodes = Array.from({ length: nodeCount }, (): FlowNode => ({
+    supply: 0,
     arcs: [],
     incomingArc: null,
     searchId: 0,
     isOnSourceSide: false,
   }));
   for (const { first, second, capacity, reverseCapacity } of edges) {
-    const forward: FlowArc = { head: nodes[second], residual: capacity, reverse: null! };
-    forward.reverse = { head: nodes[first], residual: reverseCapacity, reverse: forward };
+    const forward: FlowArc = { head: nodes[second], capacity, residual: capacity, reverse: null! };
+    forward.reverse = {
+      head: nodes[first],
+      capacity: reverseCapacity,
+      residual: reverseCapacity,
+      reverse: forward,
+    };
     nodes[first].arcs.push(forward);
     nodes[second].arcs.push(forward.reverse);
   }
   let searchId = 0;
-  for (const source of nodes) {
-    while (source.supply > 0 && !source.isOnSourceSide) {
-      const sink = findSink(source, ++searchId);
-      if (sink) augmentPath(source, sink);
+
+  return function findMinimumCut(gains) {
+    const usedArcs: FlowArc[] = [];
+    nodes.forEach((node, index) => {
+      node.supply = gains[index];
+      node.isOnSourceSide = false;
+    });
+    for (const source of nodes) {
+      while (source.supply > 0 && !source.isOnSourceSide) {
+        const sink = findSink(source, ++searchId);
+        if (sink) augmentPath(source, sink, usedArcs);
+      }
     }
-  }
-  return nodes.map(({ isOnSourceSide }) => isOnSourceSide);
+    for (const arc of usedArcs) {
+      arc.residual = arc.capacity;
+      arc.reverse.residual = arc.reverse.capacity;
+    }
+    return nodes.map(({ isOnSourceSide }) => isOnSourceSide);
+  };
 }
