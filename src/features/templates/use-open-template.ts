@@ -31,5 +31,5 @@ export function useOpenTemplate(): AsyncAction<[Template]> {
     if (!navigation.isFocused()) return library.discardDraft(design.id);
     editor.openDesign(design, { isSaved: false });
     router.replace('/editor');
-  }, "Can't open this template. Free up some storage and try again.");
+  }, 'Can’t open this template. Free up some storage and try again.');
 }
