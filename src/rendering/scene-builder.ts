@@ -133,7 +133,7 @@ export class SceneBuilder {
   ): TextureShading {
     const { atlas } = finish;
     const meanShading = this.createPaintShading(wall, atlas.meanHex, 0);
-    const { referenceLights, bounceGain } = meanShading.light;
+    const { referenceLights, lightGain } = meanShading.light;
     const { outdoorLikelihood } = this.analyzer.analysis;
     const projection = createWallProjection(
       getRegionPerspective(region),
@@ -146,7 +146,7 @@ export class SceneBuilder {
       lightMap: this.lightMaps.getOrCreate(wall.key + atlas.meanHex, () =>
         createLightMap(this.photo, wall.masks, meanShading, wall.model.isRough),
       ),
-      defaultLight: createColor((channel) => referenceLights[0][channel] * bounceGain[channel]),
+      defaultLight: createColor((channel) => referenceLights[0][channel] * lightGain[channel]),
       exposure: 2 ** brightness,
     };
   }

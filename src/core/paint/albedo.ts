@@ -13,11 +13,12 @@ import {
 } from './linear-color';
 import { MODEL_PARAMETERS } from './model-parameters';
 import type { PhotoAnalysis } from './photo-analysis';
-import { measureLitLuminance, type Surface } from './surfaces';
+import { measureLitLuminance, type Surface } from './surface';
 import { findWhiteReference, type WhiteReference } from './white-reference';
 
-/** The reflectance of white trim or paper. */
+/** The reflectance of a `WhiteSample`, such as paper, and that of glossy white trim. */
 const WHITE_ALBEDO = 0.85;
+const TRIM_ALBEDO = 0.87;
 /** White paints are slightly warm. */
 const WHITE_PAINT_WARMTH = 0.07;
 /** The log chroma beyond which a wall's tint is its paint rather than its light. */
@@ -54,7 +55,7 @@ function estimateLightTint({ logColor }: Surface, white: WhiteReference): Linear
   const whiteWeight = (1 - wallWeight) * white.confidence * whiteTintWeight;
   return createTint(
     whiteWeight * (white.warmth - WHITE_PAINT_WARMTH) + wallWeight * wallWarmth,
-    wallWeight * logColor.magenta,
+    whiteWeight * white.magenta + wallWeight * logColor.magenta,
   );
 }
 
@@ -72,13 +73,14 @@ export function estimateAlbedo(analysis: PhotoAnalysis, surface: Surface): Linea
   );
   const confidence = white.confidence * credibility;
 
-  const measuredAlbedo = WHITE_ALBEDO / Math.exp(white.logRatio * whiteRatioExponent);
+  const measuredAlbedo = TRIM_ALBEDO / Math.exp(white.logRatio * whiteRatioExponent);
   const priorAlbedo = litLuminance / (analysis.isSunny ? SUNNY_ILLUMINATION : typicalIllumination);
   const blendedAlbedo = priorAlbedo * (measuredAlbedo / priorAlbedo) ** (confidence * whiteLevelWeight);
 
   // No channel of a paint reflects less than its sheen or more than the lightest paint does.
   const luminance = getLuminance(surface.color) + BLACK_LEVEL;
-  const lowestAlbedo = (specularReflectance * luminance) / (Math.min(...surface.color) + 2 * BLACK_LEVEL);
+  const lowestAlbedo =
+    (specularReflectance * getLuminance(surface.color)) / (Math.min(...surface.color) + 2 * BLACK_LEVEL);
   const highestAlbedo = (maxAlbedo * luminance) / (Math.max(...surface.color) + BLACK_LEVEL);
   const maxIllumination = MAX_ILLUMINATION + (MAX_WHITE_WALL_ILLUMINATION - MAX_ILLUMINATION) * litLuminance;
   const albedo = Math.min(

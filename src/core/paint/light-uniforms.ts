@@ -1,7 +1,9 @@
+import { clampValue } from '../clamp';
 import { MAX_ILLUMINATION } from './albedo';
 import {
   convertLinearToLog,
   createColor,
+  createTint,
   dividePixel,
   getLuminance,
   scaleColor,
@@ -11,9 +13,9 @@ import { MODEL_PARAMETERS } from './model-parameters';
 import { MAX_OLD_PAINT_COUNT } from './old-paints';
 import type { WallModel } from './wall-model';
 
-/** Walls deepen their own color, but the eye adapts to part of that cast. At 1, off-white looks yellow. */
-const BOUNCE_SATURATION = 0.65;
 const MAX_BOUNCE_ALBEDO = 0.9;
+/** Log units. The estimate of the light's warmth is shrunk toward neutral by about this much. */
+const WARMTH_MARGIN = 0.1;
 /** The albedo at which half of `sheenContrast` applies. */
 const SHEEN_ALBEDO = 0.05;
 
@@ -24,8 +26,8 @@ export type LightUniforms = {
   readonly referenceLights: readonly LinearColor[];
   /** The exponent of the shading, and the share of the light's local tint that is kept. */
   readonly responses: readonly (readonly [number, number])[];
-  /** The factor by which the new finish changes the room's light through interreflection. */
-  readonly bounceGain: LinearColor;
+  /** The factor by which the new finish changes the light, through interreflection and exposure. */
+  readonly lightGain: LinearColor;
   /** Bounced light fills shadows, so a higher gain has a lower exponent of shading. */
   readonly bounceExponent: LinearColor;
 };
@@ -35,41 +37,60 @@ export function convertOpacityToWeight(opacity: number): number {
   return 1 - (1 - opacity / 100) ** 2;
 }
 
+/**
+ * Repeated reflection multiplies direct light by the geometric series 1 / (1 - bounce * albedo). Only the
+ * first reflection tints it, because the eye adapts to the rest. With all of them, off-white looks yellow.
+ */
+function computeBounceFactor(albedo: LinearColor, bounce: number): LinearColor {
+  const luminance = getLuminance(albedo);
+  const neutralFactor = 1 / (1 - bounce * Math.min(luminance, MAX_BOUNCE_ALBEDO));
+  return createColor((channel) => neutralFactor * (1 + bounce * (albedo[channel] - luminance)));
+}
+
+/**
+ * The part of `light` that is due to the old paint. Its tint is limited to the one that `light` has:
+ * removing more would turn white over a red wall mint green.
+ */
+function computeOldBounceFactor({ roomAlbedo, bounce }: WallModel, light: LinearColor): LinearColor {
+  const factor = computeBounceFactor(roomAlbedo, bounce);
+  const cast = convertLinearToLog(factor);
+  const { warmth, magenta } = convertLinearToLog(light);
+  const tint = createTint(
+    clampValue(cast.warmth, Math.min(0, warmth) - WARMTH_MARGIN, Math.max(0, warmth) + WARMTH_MARGIN),
+    clampValue(cast.magenta, Math.min(0, magenta), Math.max(0, magenta)),
+  );
+  return scaleColor(tint, getLuminance(factor));
+}
+
+/**
+ * A camera exposed for a dark wall would clip a light one, so the excess of `level` over 1 fades as
+ * `albedo` approaches white. It fades with zero slope, which keeps the differences between off-whites.
+ */
+function computeExposure(level: number, albedo: number): number {
+  if (level <= 1) return 1;
+  return (1 + (Math.min(level, MAX_ILLUMINATION) - 1) * Math.max(0, 1 - albedo) ** 1.5) / level;
+}
+
 /** The light on a wall once its finish has `newAlbedo`. `brightness` is in stops. */
 export function computeLightUniforms(
   wall: WallModel,
   newAlbedo: LinearColor,
   brightness: number,
 ): LightUniforms {
-  const { bounce, roomAlbedo } = wall;
   const { sheenContrast, tintFalloff, bounceUniformity } = MODEL_PARAMETERS;
-  // Repeated reflection multiplies direct light by the geometric series 1 / (1 - bounce * albedo).
-  const getBounceFactor = (albedo: LinearColor, channel: number): number => {
-    const luminance = getLuminance(albedo);
-    return (
-      1 /
-      (1 -
-        bounce * Math.min(luminance + BOUNCE_SATURATION * (albedo[channel] - luminance), MAX_BOUNCE_ALBEDO))
-    );
-  };
-  const bounceGain = createColor(
-    (channel) => getBounceFactor(newAlbedo, channel) / getBounceFactor(roomAlbedo, channel),
-  );
   const paints = Array.from(
     { length: MAX_OLD_PAINT_COUNT },
     (_, index) => wall.paints[index] ?? wall.paints[0],
   );
   const lights = paints.map(({ color, albedo }) => dividePixel(color, albedo));
-
-  // A camera exposed for a dark wall would clip a light one. This curve lowers the exposure of light
-  // paints and remains strictly increasing in albedo.
+  const oldFactor = computeOldBounceFactor(wall, lights[0]);
+  const newFactor = computeBounceFactor(newAlbedo, wall.bounce);
+  const bounceGain = createColor((channel) => newFactor[channel] / oldFactor[channel]);
   const level = Math.sqrt(getLuminance(lights[0]) * wall.litIllumination) * getLuminance(bounceGain);
-  const limitedLevel = Math.min(level, MAX_ILLUMINATION);
-  const overexposure = Math.max(0, limitedLevel - 1) * getLuminance(newAlbedo);
-  const exposure = (2 ** brightness * limitedLevel) / level / (1 + overexposure);
+  const exposure = 2 ** brightness * computeExposure(level, getLuminance(newAlbedo));
   return {
     oldColors: paints.map(({ color }) => color),
-    referenceLights: lights.map((light) => scaleColor(light, exposure)),
+    referenceLights: lights,
     responses: paints.map(({ color, albedo }) => {
       const { warmth, magenta } = convertLinearToLog(color);
       return [
@@ -77,7 +98,7 @@ export function computeLightUniforms(
         1 / (1 + tintFalloff * (warmth ** 2 + magenta ** 2)),
       ];
     }),
-    bounceGain,
+    lightGain: scaleColor(bounceGain, exposure),
     bounceExponent: createColor((channel) => bounceGain[channel] ** -bounceUniformity - 1),
   };
 }

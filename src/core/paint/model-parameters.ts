@@ -25,11 +25,11 @@ export const MODEL_PARAMETERS = {
   wallTintWeight: 0.32,
   /** The fraction of the light leaving a wall that returns to it. */
   indoorBounce: 0.68,
-  outdoorBounce: 0.12,
+  outdoorBounce: 0.08,
   /** 0 when bounced light has the same shadows as direct light, 1 when it has none. */
   bounceUniformity: 0.26,
   /** How quickly the local tint of the light is discounted as the old paint's log chroma grows. */
-  tintFalloff: 1.1,
+  tintFalloff: 1.5,
   /** The share of a black wall's log contrast that is sheen rather than shading. */
   sheenContrast: 0.46,
 };

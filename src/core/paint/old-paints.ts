@@ -1,8 +1,10 @@
 import { CELL_EDGE, getPixelColor, type Cell, type CellGrid } from './cell-grid';
-import { convertLinearToLog, getMedianColor, type LinearColor } from './linear-color';
+import { convertLinearToLog, type LinearColor } from './linear-color';
 import { measurePaintDistance, TEXTURE_LIMITS } from './paint-distance';
+import { measureBorderColors } from './paint-edges';
 import type { PhotoAnalysis } from './photo-analysis';
-import { createSurface, type Surface } from './surfaces';
+import { getPoolingDepth } from './room';
+import { createSurface, type Surface } from './surface';
 
 /** The paint shader keeps one old paint in each RGB channel of its presence map. */
 export const MAX_OLD_PAINT_COUNT = 3;
@@ -15,8 +17,6 @@ const MIN_PAINT_DISTANCE = 1.25;
 const MIN_DISTINCT_LEVEL = 0.08;
 /** A mask with less than this share on its largest surface is trim or clutter, and is measured by itself. */
 const MIN_SURFACE_SHARE = 0.15;
-/** In cells: two paints are adjacent across a chair rail or a corner board of this width. */
-const ADJACENCY_RADIUS = 3;
 
 /** A cell under a mask, with the color of its covered part. */
 export interface MaskedCell extends Cell {
@@ -26,8 +26,8 @@ export interface MaskedCell extends Cell {
 
 export interface OldPaint {
   readonly surface: Surface;
-  /** The part of `surface` under the mask. */
-  readonly cells: readonly MaskedCell[];
+  /** The cells with this paint under the mask. */
+  readonly cells: readonly Cell[];
 }
 
 /** `coverage` has one byte for each pixel of `grid.image`. */
@@ -88,41 +88,39 @@ export function createSinglePaint(grid: CellGrid, maskedCells: readonly MaskedCe
   return { surface: createSurface(grid, cells), cells };
 }
 
-/** The colors of the cells of `paint` that are within `ADJACENCY_RADIUS` of `other` in their row or column. */
-function listColorsNear({ cells, width }: CellGrid, paint: OldPaint, other: OldPaint): LinearColor[] {
-  const isNearByCell = new Uint8Array(cells.length);
-  for (const { index, column } of other.cells) {
-    for (let distance = 1; distance <= ADJACENCY_RADIUS; distance++) {
-      if (column >= distance) isNearByCell[index - distance] = 1;
-      if (column + distance < width) isNearByCell[index + distance] = 1;
-      if (index >= distance * width) isNearByCell[index - distance * width] = 1;
-      if (index + distance * width < cells.length) isNearByCell[index + distance * width] = 1;
-    }
-  }
-  return paint.cells.filter(({ index }) => isNearByCell[index]).map(({ color }) => color);
-}
-
-/** The colors of two paints where they meet, and so share their light. Null when they do not meet. */
-export function measureBorderColors(
-  grid: CellGrid,
-  first: OldPaint,
-  second: OldPaint,
-): [LinearColor, LinearColor] | null {
-  const firstColors = listColorsNear(grid, first, second);
-  if (firstColors.length === 0) return null;
-  return [getMedianColor(firstColors), getMedianColor(listColorsNear(grid, second, first))];
-}
-
-function arePaintsDistinct({ grid, shadeLimits }: PhotoAnalysis, first: OldPaint, second: OldPaint): boolean {
+function arePaintsDistinct(analysis: PhotoAnalysis, first: OldPaint, second: OldPaint): boolean {
+  if (first.surface.otherPaints.includes(second.surface)) return true;
+  const { grid, shadeLimits } = analysis;
   const areColorsDistinct = ([firstColor, secondColor]: LinearColor[]): boolean =>
     measurePaintDistance(convertLinearToLog(firstColor), convertLinearToLog(secondColor), shadeLimits) >
     MIN_PAINT_DISTANCE;
-  const medianColors = [first, second].map(({ cells }) => getMedianColor(cells.map(({ color }) => color)));
+  const medianColors = [first.surface.color, second.surface.color];
   return (
     medianColors.some((color) => Math.max(...color) >= MIN_DISTINCT_LEVEL) &&
     areColorsDistinct(medianColors) &&
-    areColorsDistinct(measureBorderColors(grid, first, second) ?? medianColors)
+    areColorsDistinct(measureBorderColors(grid, first.cells, second.cells) ?? medianColors)
   );
+}
+
+/** The largest wall with the paint of `surface`. Masks on either one are then measured against the same color. */
+function findMainSurface(analysis: PhotoAnalysis, surface: Surface): Surface {
+  const { walls, mainSurfaceCache } = analysis;
+  if (!walls.includes(surface)) return surface;
+  if (!mainSurfaceCache.has(surface)) {
+    const mainWall = walls
+      .slice(0, walls.indexOf(surface))
+      .find(
+        (wall) =>
+          Math.abs(wall.logColor.level - surface.logColor.level) <= getPoolingDepth(wall, surface) &&
+          !arePaintsDistinct(
+            analysis,
+            { surface: wall, cells: wall.cells },
+            { surface, cells: surface.cells },
+          ),
+      );
+    mainSurfaceCache.set(surface, mainWall ? findMainSurface(analysis, mainWall) : surface);
+  }
+  return mainSurfaceCache.get(surface)!;
 }
 
 /** The paints under a mask, the most extensive first. `maskedCells` is not empty. */
@@ -130,11 +128,12 @@ export function findOldPaints(analysis: PhotoAnalysis, maskedCells: readonly Mas
   const { grid, surfaceByCell } = analysis;
   const cellsBySurface = new Map<Surface, MaskedCell[]>();
   for (const cell of maskedCells) {
-    const surface = surfaceByCell[cell.index];
+    const cellSurface = surfaceByCell[cell.index];
     const { logColor } = grid.cells[cell.index];
     const isOnSurface =
       cell.logColor === logColor || measurePaintDistance(cell.logColor, logColor, TEXTURE_LIMITS) <= 1;
-    if (!surface || !isOnSurface) continue;
+    if (!cellSurface || !isOnSurface) continue;
+    const surface = findMainSurface(analysis, cellSurface);
     if (!cellsBySurface.has(surface)) cellsBySurface.set(surface, []);
     cellsBySurface.get(surface)!.push(cell);
   }

@@ -1,15 +1,20 @@
+import { clampValue } from '../clamp';
 import { calibrateAlbedo, estimateAlbedo, type WhiteSample } from './albedo';
 import {
   BLACK_LEVEL,
+  convertLinearToLog,
   createColor,
+  createTint,
+  dividePixel,
   getLuminance,
   getWeightedMeanColor,
+  scaleColor,
   type LinearColor,
 } from './linear-color';
 import { MODEL_PARAMETERS } from './model-parameters';
 import { measurePaintDistance } from './paint-distance';
 import type { PhotoAnalysis } from './photo-analysis';
-import type { Surface } from './surfaces';
+import type { Surface } from './surface';
 
 /** The paint distance at which another wall has half its weight. */
 const POOLING_DISTANCE = 1.4;
@@ -17,6 +22,8 @@ const POOLING_DISTANCE = 1.4;
 const POOLING_DEPTH = 1;
 /** The weight of a surface that is not a wall by its shape, such as the part of one below a table. */
 const FRAGMENT_WEIGHT = 0.3;
+/** Log units. White balance leaves a wall's light warm at times, but hardly blue, green or magenta. */
+const MAX_RESIDUAL_TINT = 0.05;
 /** Walls that fill this share of the photo enclose the room. */
 const ENCLOSING_EXTENT = 0.17;
 
@@ -39,26 +46,43 @@ function getOwnAlbedo(
   return albedoCache.get(surface)!;
 }
 
+/** The largest log ratio between two walls that are assumed to share a paint. */
+export function getPoolingDepth(first: Surface, second: Surface): number {
+  const chromas = [first, second].map(({ logColor }) => Math.hypot(logColor.warmth, logColor.magenta));
+  return POOLING_DEPTH * (1 + Math.min(1, ...chromas));
+}
+
+function limitTint(light: LinearColor): LinearColor {
+  const { warmth, magenta } = convertLinearToLog(light);
+  const tint = createTint(
+    Math.max(warmth, -MAX_RESIDUAL_TINT),
+    clampValue(magenta, -MAX_RESIDUAL_TINT, MAX_RESIDUAL_TINT),
+  );
+  return scaleColor(tint, getLuminance(light));
+}
+
 /** The geometric mean of the estimates for `surface` and for the walls that seem to share its paint. */
 export function poolAlbedo(
   analysis: PhotoAnalysis,
   surface: Surface,
   whiteSample: WhiteSample | null,
 ): LinearColor {
-  const members = [...new Set([surface, ...analysis.walls])];
+  const members = [...new Set([surface, ...analysis.walls])].filter(
+    (member) => !surface.otherPaints.includes(member),
+  );
   const weights = members.map((member) => {
-    const chromas = [surface, member].map(({ logColor }) => Math.hypot(logColor.warmth, logColor.magenta));
-    const limits = { ...analysis.shadeLimits, maxDepth: POOLING_DEPTH * (1 + Math.min(1, ...chromas)) };
+    const limits = { ...analysis.shadeLimits, maxDepth: getPoolingDepth(surface, member) };
     const affinity =
       1 / (1 + (measurePaintDistance(surface.logColor, member.logColor, limits) / POOLING_DISTANCE) ** 16);
     // A wall in shade, such as the one around a window, gives the less reliable estimate.
-    const reliability = member.cells.length * Math.sqrt(getLuminance(member.color) + BLACK_LEVEL);
+    const reliability = member.cells.length * (getLuminance(member.color) + BLACK_LEVEL);
     return affinity * reliability * (analysis.walls.includes(member) ? 1 : FRAGMENT_WEIGHT);
   });
   const albedos = members.map((member) => getOwnAlbedo(analysis, member, whiteSample));
   const logAlbedos = albedos.map((albedo) => createColor((channel) => Math.log(albedo[channel])));
   const meanLogAlbedo = getWeightedMeanColor(logAlbedos, weights);
-  return createColor((channel) => Math.exp(meanLogAlbedo[channel]));
+  const albedo = createColor((channel) => Math.exp(meanLogAlbedo[channel]));
+  return whiteSample ? albedo : dividePixel(surface.color, limitTint(dividePixel(surface.color, albedo)));
 }
 
 /**

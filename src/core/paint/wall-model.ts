@@ -9,17 +9,12 @@ import {
   type LinearColor,
 } from './linear-color';
 
-import {
-  createSinglePaint,
-  findOldPaints,
-  measureBorderColors,
-  type MaskedCell,
-  type OldPaint,
-} from './old-paints';
+import { createSinglePaint, findOldPaints, type MaskedCell, type OldPaint } from './old-paints';
+import { measureBorderColors } from './paint-edges';
 import { createPaintMaps, type PaintMaps } from './paint-maps';
 import type { PhotoAnalysis } from './photo-analysis';
 import { estimateInterreflection, poolAlbedo, type Interreflection } from './room';
-import { isBesideOutline, measureLitLuminance } from './surfaces';
+import { isBesideOutline, measureLitLuminance } from './surface';
 
 /** The median log step between adjacent cells of brick or stone is above this, and of plaster below. */
 const ROUGH_LEVEL_STEP = 0.07;
@@ -71,7 +66,7 @@ function reconcileAlbedos(
       if (reconciledIndices.includes(second)) continue;
       // Two sides of a house differ in light as well as in paint.
       if (analysis.isSunny && isBesideOutline(paints[second].cells, paints[first].surface.outline)) continue;
-      const borderColors = measureBorderColors(analysis.grid, paints[first], paints[second]);
+      const borderColors = measureBorderColors(analysis.grid, paints[first].cells, paints[second].cells);
       if (!borderColors) continue;
 
       const continuousAlbedo = dividePixel(borderColors[1], dividePixel(borderColors[0], albedos[first]));

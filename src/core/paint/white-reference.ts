@@ -4,7 +4,7 @@ import { CELL_EDGE, getPixelColor, type Cell, type CellGrid } from './cell-grid'
 import { BLACK_LEVEL, convertLinearToLog, getLuminance, isClipped } from './linear-color';
 import { MODEL_PARAMETERS } from './model-parameters';
 import type { PhotoAnalysis } from './photo-analysis';
-import type { Surface } from './surfaces';
+import type { Surface } from './surface';
 
 const DIRECTIONS: readonly Point[] = [
   { x: 1, y: 0 },
@@ -34,6 +34,7 @@ export interface WhiteReference {
   readonly logRatio: number;
   /** Its `LogColor` warmth, under the light at the wall's median. */
   readonly warmth: number;
+  readonly magenta: number;
   /** From 0 to 1. */
   readonly confidence: number;
 }
@@ -77,10 +78,11 @@ function sampleRay(analysis: PhotoAnalysis, surface: Surface, cell: Cell, direct
   if (isCeilingOrSky) confidence *= MODEL_PARAMETERS.largeObjectWeight;
   if (logRatio < MIN_BRIGHTER_LOG_RATIO) confidence *= MODEL_PARAMETERS.dimSampleWeight;
 
-  const { warmth } = convertLinearToLog(color);
+  const { warmth, magenta } = convertLinearToLog(color);
   return {
     logRatio,
     warmth: warmth - cell.logColor.warmth + surface.logColor.warmth,
+    magenta,
     confidence,
   };
 }
@@ -114,13 +116,14 @@ export function findWhiteReference(analysis: PhotoAnalysis, surface: Surface): W
   const firstQuantile = MODEL_PARAMETERS.whiteQuantile - QUANTILE_RADIUS;
   const getWindowFraction = (weight: number): number =>
     clampValue((weight / totalWeight - firstQuantile) / (2 * QUANTILE_RADIUS), 0, 1);
-  const reference = { logRatio: 0, warmth: 0 };
+  const reference = { logRatio: 0, warmth: 0, magenta: 0 };
   let cumulativeWeight = 0;
-  for (const { logRatio, warmth, confidence } of samples) {
+  for (const { logRatio, warmth, magenta, confidence } of samples) {
     const share = getWindowFraction(cumulativeWeight + confidence) - getWindowFraction(cumulativeWeight);
     cumulativeWeight += confidence;
     reference.logRatio += share * logRatio;
     reference.warmth += share * warmth;
+    reference.magenta += share * magenta;
   }
   return { ...reference, confidence: totalWeight / (totalWeight + HALF_CONFIDENCE_WEIGHT) };
 }

@@ -4,6 +4,7 @@ import {
   createPaintedRegion,
   createRoom,
   getLab,
+  getRange,
   getRgb,
   HEIGHT,
   mapPixels,
@@ -76,6 +77,21 @@ describe('illumination belongs to the photo', () => {
     expect(luminanceRatio / (0.95 / 0.25)).toBeLessThan(1.25);
   });
 
+  test('a patch matches the whole room when its two walls are lit in different colors', async () => {
+    const room = createRoom(
+      () => SAGE,
+      () => 0.6,
+    );
+    const { renderRegions } = await openPhoto(
+      createRgbaImage(WIDTH, HEIGHT, (x, y) =>
+        getRgb(room, x, y).map((value, channel) => value * (x < 120 ? 1 : [0.935, 1, 1.07][channel])),
+      ),
+    );
+    const whole = await renderRegions([createPaintedRegion(WHOLE_WALL, OFF_WHITE)]);
+    const patch = await renderRegions([createPaintedRegion(PATCH, OFF_WHITE)]);
+    expect(measureLargestDifference(whole, patch, 140, 50, 160, 70)).toBeLessThan(1);
+  });
+
   test('a diagonal shadow that crosses two regions leaves no seam', async () => {
     const { renderRegions } = await openPhoto(
       createRoom(
@@ -128,6 +144,9 @@ test.each([
   ['side by side', (x) => (x < 82 ? NAVY : OFF_WHITE)],
   ['one above the other', (_, y) => (y < 70 ? BEIGE : '#2F6670')],
   ['both saturated', (x, y) => (x + y < 150 ? TERRACOTTA : '#4F7396')],
+  ['both neutral above one baseboard', (x) => (x < 110 ? OFF_WHITE : '#808080')],
+  ['a gray wainscot', (_, y) => (y < 76 ? OFF_WHITE : '#808080')],
+  ['a white wainscot', (_, y) => (y < 88 ? '#808080' : OFF_WHITE)],
 ])('a region over two old colors, %s, comes out as one paint', async (_, getWallHex) => {
   const { renderRegions } = await openPhoto(
     await wrapInSharp(createRoom(getWallHex, () => 0.6))
@@ -142,6 +161,25 @@ test.each([
   expect(computeDeltaE2000(getLab(image, 20, 40), getLab(image, 170, 100))).toBeLessThan(1.5);
   expect(differences.filter((difference) => difference > 3).length / differences.length).toBeLessThan(0.02);
   expect(Math.max(...differences)).toBeLessThan(8);
+});
+
+test('brightness leaves no line between two old colors', async () => {
+  const { renderRegions } = await openPhoto(
+    createRoom(
+      (x) => (x < 82 ? BEIGE : '#4F7396'),
+      () => 0.6,
+    ),
+  );
+  const image = await renderRegions([createPaintedRegion(WHOLE_WALL, SAGE, 100)], { brightness: -1 });
+  expect(getRange(mapPixels(60, 60, 104, 61, (x, y) => getLab(image, x, y).l))).toBeLessThan(2);
+});
+
+test.each(['#B03030', '#E08A90', '#2F8F7F'])('off-white over %s has no complementary cast', async (hex) => {
+  const photo = await openPhoto(createRgbaImage(WIDTH, HEIGHT, () => convertHexToRgb(hex)));
+  const swatch = convertHexToLab(OFF_WHITE);
+  expect(
+    computeDeltaE2000({ ...(await renderPatchColor(photo, OFF_WHITE)), l: swatch.l }, swatch),
+  ).toBeLessThan(4);
 });
 
 describe.each([
@@ -181,7 +219,7 @@ describe.each([
   });
 });
 
-test.each([NAVY, '#3A3B3F', '#181818', '#FFFFFF'])(
+test.each([NAVY, '#3A3B3F', '#181818', '#000000', '#FFFFFF'])(
   'a photo of nothing but %s can become off-white',
   async (hex) => {
     const photo = await openPhoto(createRgbaImage(WIDTH, HEIGHT, () => convertHexToRgb(hex)));

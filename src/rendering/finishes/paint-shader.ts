@@ -59,7 +59,7 @@ float3 divideByPaint(float3 color, float3 oldColor, float3 referenceLight, float
   // Lens flare colors the darkest pixels. There, only warmth is kept: the axis along which lights differ.
   tint = mix(0.5 * (tint.r - tint.b) * float3(1.0, 0.0, -1.0), tint, smoothstep(0.02, 0.08, luminance));
   shading *= expandHighlight(luminance) / expandHighlight(oldLuminance);
-  return referenceLight * pow(shading, response.x) * (1.0 + response.y * clamp(tint, -0.4, 0.6));
+  return referenceLight * pow(shading, response.x) * (1.0 + response.y * clamp(tint, -0.3, 0.4));
 }`;
 
 const SINGLE_PAINT_SKSL = `
@@ -103,7 +103,7 @@ float3 getIllumination(float2 position, float3 color) {
 
 const NEW_PAINT_SKSL = `
 uniform float3 albedo;
-uniform float3 bounceGain;
+uniform float3 lightGain;
 uniform float3 bounceExponent;
 uniform float grainRetention;
 ${TONE_CURVE_SKSL}
@@ -119,7 +119,7 @@ float3 getFinishColor(float2 position, float2 wallPosition, float3 wallPixel) {
   float3 color = decodeSrgb(saturate(smoothed + mix(float3(grain * grainRetention), detail, isDetail)));
   float3 illumination = getIllumination(wallPosition, color);
   float shading = getLuminance(illumination) / getLuminance(referenceLights[0]);
-  return encodeRadiance(albedo * illumination * bounceGain * pow(float3(min(shading, 4.0)), bounceExponent));
+  return encodeRadiance(albedo * illumination * lightGain * pow(float3(min(shading, 4.0)), bounceExponent));
 }`;
 
 const createSinglePaintShader = defineLayerShader(OLD_PAINT_SKSL + SINGLE_PAINT_SKSL + NEW_PAINT_SKSL);
@@ -129,7 +129,7 @@ const createMultiplePaintsShader = defineLayerShader(OLD_PAINT_SKSL + MULTIPLE_P
 function computeGrainRetention({ albedo, light }: PaintShading): number {
   const gains = light.oldColors.map(
     (oldColor, index) =>
-      (getLuminance(albedo) * getLuminance(light.bounceGain) * getLuminance(light.referenceLights[index])) /
+      (getLuminance(albedo) * getLuminance(light.lightGain) * getLuminance(light.referenceLights[index])) /
       (getLuminance(oldColor) + BLACK_LEVEL),
   );
   return Math.max(1, ...gains) ** (-1 / 2.2);

@@ -1,16 +1,16 @@
 import type { Cell, CellGrid } from './cell-grid';
-import {
-  convertLinearToLog,
-  estimateQuantile,
-  getLuminance,
-  getMedianColor,
-  isClipped,
-  type LinearColor,
-  type LogColor,
-} from './linear-color';
 import type { Environment } from './environment';
+import { getLuminance, isClipped } from './linear-color';
 import { measurePaintDistance, TEXTURE_LIMITS, type ShadeLimits } from './paint-distance';
+import { hasPaintEdge } from './paint-edges';
 import { findSegments } from './segments';
+import {
+  createSurface,
+  isBesideOutline,
+  measureLitLuminance,
+  measureRowOverlap,
+  type Surface,
+} from './surface';
 
 /** Smaller segments belong to no surface. */
 const MIN_SEGMENT_CELL_COUNT = 6;
@@ -22,6 +22,8 @@ const MAX_SHADOW_SHARE = 0.6;
 const MAX_SHADOW_DISTANCE = 2;
 /** Fractions of the photo's height that a wall spans, unlike a ceiling, a floor or most furniture. */
 const EYE_LEVEL = { top: 0.4, bottom: 0.45 };
+/** The sky and the roof above a facade can fill this fraction of the photo's height. */
+const MAX_FACADE_TOP = 0.5;
 /** A fraction of the photo's area. */
 const MIN_WALL_EXTENT = 0.015;
 const MIN_SIDE_SEGMENT_CELL_COUNT = 30;
@@ -30,75 +32,23 @@ const MAX_ROOF_LUMINANCE = 0.45;
 /** A cell below this share of the lit luminance is in shade. */
 const MIN_SUNLIT_SHARE = 0.4;
 
-/** An area of the photo that appears to have one paint. It depends on the photo alone, never on a mask. */
-export interface Surface {
-  /** The cells of the main segments, from which the paint is measured. */
-  readonly cells: readonly Cell[];
-  /** The cells of other sizable segments beside the main ones, which have trim of their own. */
-  readonly sideCells: readonly Cell[];
-  /** The median of `cells`. */
-  readonly color: LinearColor;
-  readonly logColor: LogColor;
-  readonly outline: Outline;
-}
-
-/** The first and last row in each column. An empty column holds Infinity and -Infinity. */
-interface Outline {
-  readonly topRows: readonly number[];
-  readonly bottomRows: readonly number[];
-  readonly topRow: number;
-  readonly bottomRow: number;
-}
-
 /** The segments of one surface while they are collected. */
 interface Group {
   readonly largest: Surface;
   readonly mainCells: Cell[];
   readonly sideCells: Cell[];
   readonly isWall: boolean;
+  readonly otherPaints: Group[];
 }
 
 export interface SurfaceMap {
   readonly surfaces: readonly Surface[];
-  /** The surfaces that are walls by their size and position. */
+  /** The surfaces that are walls by their size and position, the largest first. */
   readonly walls: readonly Surface[];
   /** By cell index. */
   readonly surfaceByCell: readonly (Surface | null)[];
   /** The connected part of its surface that each cell lies in. */
   readonly segmentByCell: readonly (Surface | null)[];
-}
-
-function traceOutline(cells: readonly Cell[], columnCount: number): Outline {
-  const topRows = new Array<number>(columnCount).fill(Infinity);
-  const bottomRows = new Array<number>(columnCount).fill(-Infinity);
-  for (const { column, row } of cells) {
-    if (row < topRows[column]) topRows[column] = row;
-    if (row > bottomRows[column]) bottomRows[column] = row;
-  }
-  return { topRows, bottomRows, topRow: Math.min(...topRows), bottomRow: Math.max(...bottomRows) };
-}
-
-/**
- * True when most of `cells` lie beside or inside `outline`. Walls are side by side in a photo, whereas
- * the ceiling, sky and floor are above or below them.
- */
-export function isBesideOutline(
-  cells: readonly Cell[],
-  { topRows, bottomRows, topRow, bottomRow }: Outline,
-): boolean {
-  const besideCells = cells.filter(({ column, row }) =>
-    topRows[column] === Infinity
-      ? row >= topRow && row <= bottomRow
-      : row >= topRows[column] && row <= bottomRows[column],
-  );
-  return 2 * besideCells.length > cells.length;
-}
-
-/** The rows that two outlines share, as a fraction of the taller one. */
-function measureRowOverlap(first: Outline, second: Outline): number {
-  const sharedRowCount =
-    Math.min(first.bottomRow, second.bottomRow) - Math.max(first.topRow, second.topRow) + 1;
-  return sharedRowCount / (Math.max(first.bottomRow - first.topRow, second.bottomRow - second.topRow) + 1);
 }
 
 /** False for a segment that can be a door, a window, a roof or a patch of sun rather than more of the wall. */
@@ -139,11 +89,6 @@ function findAdjoiningWall(
     .sort((first, second) => second[1] - first[1])[0]?.[0];
 }
 
-/** The luminance of the well-lit part of `cells`. */
-export function measureLitLuminance(cells: readonly Cell[]): number {
-  return estimateQuantile(cells, ({ color }) => getLuminance(color), 0.85);
-}
-
 /** A camera balances white for the sun, so a sunny surface is measured on its lit side only. */
 function finishGroup(grid: CellGrid, { mainCells, sideCells }: Group, isSunny: boolean): Surface {
   const minLuminance = isSunny ? MIN_SUNLIT_SHARE * measureLitLuminance(mainCells) : 0;
@@ -160,9 +105,8 @@ export function findSurfaces(
   const isOutdoors = outdoorLikelihood > 0.5;
   const isWallShaped = ({ outline: { topRow, bottomRow }, color }: Surface): boolean => {
     const isSkyOrWindow = isOutdoors ? topRow === 0 : isClipped(color);
-    return (
-      !isSkyOrWindow && topRow <= EYE_LEVEL.top * grid.height && bottomRow >= EYE_LEVEL.bottom * grid.height
-    );
+    const maxTop = isOutdoors && bottomRow < grid.height - 1 ? MAX_FACADE_TOP : EYE_LEVEL.top;
+    return !isSkyOrWindow && topRow <= maxTop * grid.height && bottomRow >= EYE_LEVEL.bottom * grid.height;
   };
   const groups: Group[] = [];
   const groupByCell = new Array<Group | null>(grid.cells.length).fill(null);
@@ -170,21 +114,38 @@ export function findSurfaces(
   for (const cells of findSegments(grid)) {
     if (cells.length < MIN_SEGMENT_CELL_COUNT) break;
     const segment = createSurface(grid, cells);
-    const besideGroup = groups.find(
-      ({ largest }) =>
-        measurePaintDistance(largest.logColor, segment.logColor, shadeLimits) <= 1 &&
-        isBesideOutline(cells, largest.outline),
+    const isWall = isWallShaped(segment);
+    const measureDistance = ({ largest }: Group): number =>
+      measurePaintDistance(largest.logColor, segment.logColor, shadeLimits);
+    const otherPaint = groups.find(
+      (group) =>
+        !isOutdoors &&
+        (group.isWall || isWall) &&
+        measureDistance(group) <= MAX_SHADOW_DISTANCE &&
+        hasPaintEdge(grid, group.largest, segment),
     );
-    let group = besideGroup?.isWall
-      ? besideGroup
-      : (findAdjoiningWall(grid, segment, groupByCell, shadeLimits) ?? besideGroup);
+    const canJoinGroup = (group: Group): boolean =>
+      group !== otherPaint &&
+      group.otherPaints.every((other) => measureDistance(other) >= measureDistance(group));
+    const besideGroup = groups.find(
+      (group) =>
+        measureDistance(group) <= 1 && canJoinGroup(group) && isBesideOutline(cells, group.largest.outline),
+    );
+    const adjoiningWall = besideGroup?.isWall
+      ? undefined
+      : findAdjoiningWall(grid, segment, groupByCell, shadeLimits);
+    let group = adjoiningWall && canJoinGroup(adjoiningWall) ? adjoiningWall : besideGroup;
     if (!group) {
-      group = { largest: segment, mainCells: [...cells], sideCells: [], isWall: isWallShaped(segment) };
+      group = { largest: segment, mainCells: [...cells], sideCells: [], isWall, otherPaints: [] };
       groups.push(group);
     } else if (group === besideGroup && isMainSegment(segment, group.largest, isSunny)) {
       group.mainCells.push(...cells);
     } else if (group === besideGroup && cells.length >= MIN_SIDE_SEGMENT_CELL_COUNT) {
       group.sideCells.push(...cells);
+    }
+    if (otherPaint) {
+      group.otherPaints.push(otherPaint);
+      otherPaint.otherPaints.push(group);
     }
     for (const { index } of cells) {
       groupByCell[index] = group;
@@ -193,21 +154,13 @@ export function findSurfaces(
   }
 
   const surfaceByGroup = new Map(groups.map((group) => [group, finishGroup(grid, group, isSunny)]));
+  for (const [group, surface] of surfaceByGroup) {
+    surface.otherPaints.push(...group.otherPaints.map((other) => surfaceByGroup.get(other)!));
+  }
   const surfaceByCell = groupByCell.map((group) => group && surfaceByGroup.get(group)!);
   const surfaces = [...surfaceByGroup.values()];
-  const walls = surfaces.filter(
-    (surface) => surface.cells.length >= MIN_WALL_EXTENT * grid.cells.length && isWallShaped(surface),
-  );
+  const walls = surfaces
+    .filter((surface) => surface.cells.length >= MIN_WALL_EXTENT * grid.cells.length && isWallShaped(surface))
+    .sort((first, second) => second.cells.length - first.cells.length);
   return { surfaces, walls, surfaceByCell, segmentByCell };
-}
-
-export function createSurface(grid: CellGrid, cells: readonly Cell[]): Surface {
-  const color = getMedianColor(cells.map((cell) => cell.color));
-  return {
-    cells,
-    sideCells: [],
-    color,
-    logColor: convertLinearToLog(color),
-    outline: traceOutline(cells, grid.width),
-  };
 }
