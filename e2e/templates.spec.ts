@@ -1,16 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import {
-  enterHexColor,
-  getButton,
-  getMaxChannelDifference,
-  readCanvasColors,
-  saveNewDesign,
-  tapButton,
-  tapImage,
-  tapTab,
-  waitForCanvas,
-} from './support/editor';
+import { getButton, tapButton, tapTab } from './support/controls';
+import { enterHexColor, readCanvasColors, saveNewDesign, tapImage, waitForCanvas } from './support/editor';
+import { getMaxChannelDifference } from './support/pixels';
 import { expect, test } from './support/test';
 
 const INTERIOR_NAMES = ['Living room', 'Bedroom', 'Kitchen', 'Bathroom'];

@@ -7,9 +7,6 @@ import { chooseGalleryFile } from './file-choosers';
 import { readImageColors } from './pixels';
 import { dragFinger } from './touch';
 
-export { getButton, tapButton, tapTab } from './controls';
-export { getMaxChannelDifference } from './pixels';
-
 export function getCanvas(page: Page) {
   return page.getByRole('img', { name: 'Design canvas' });
 }

@@ -136,13 +136,9 @@ export function createFramedArt(
   );
 }
 
-/** Centered on the origin. `uvSize` stretches the pattern to fit. */
-export function createRug(
-  material: Material,
-  [width, length]: Pair,
-  uvSize: Pair = [width, length],
-): Object3D {
-  return createSurface(material, [160, 160], uvSize, (u, v) => {
+/** Centered on the origin. */
+export function createRug(material: Material, [width, length]: Pair): Object3D {
+  return createSurface(material, [160, 160], [width, length], (u, v) => {
     const [x, z] = [(u - 0.5) * width, (0.5 - v) * length];
     const isEdge = Math.min(u, v, 1 - u, 1 - v) === 0;
     const pile = 0.015 + 0.003 * sampleNoise(x * 23, z * 23, 0.5) + 0.004 * sampleNoise(x * 3, z * 3, 0.5);

@@ -120,11 +120,11 @@ export function createBedcover(material: Material, cover: Bedcover): Object3D {
       0.014 * sampleCreases(flatX * 4, flatZ * 8 - flatX * 3, seed) +
       0.007 * sampleCreases(flatX * 13 + flatZ * 4, flatZ * 7, seed + 11);
     const radius = bendRadius + lift + hangingFolds + loft + hemRoll * (thickness + creases);
-    const reach = radius * Math.sin(angle) + drop * Math.cos(angle);
+    const projection = radius * Math.sin(angle) + drop * Math.cos(angle);
     return [
-      edgeX + outwardX * reach,
+      edgeX + outwardX * projection,
       top - bendRadius + radius * Math.cos(angle) - drop * Math.sin(angle),
-      edgeZ + outwardZ * reach,
+      edgeZ + outwardZ * projection,
     ];
   });
 }

@@ -6,16 +6,16 @@ import { createDisc, createRod, createSpline, createSurface, createTube } from '
 import type { Pair, Triple } from '../modeling/types';
 
 /** A gooseneck faucet on the origin whose spout reaches toward +z. */
-export function createFaucet(stemHeight: number, reach: number): Object3D {
+export function createFaucet(stemHeight: number, projection: number): Object3D {
   const arc = createArray(9, (index): Triple => {
     const angle = (index * Math.PI) / 8;
-    return [0, stemHeight + (reach / 2) * Math.sin(angle), (reach / 2) * (1 - Math.cos(angle))];
+    return [0, stemHeight + (projection / 2) * Math.sin(angle), (projection / 2) * (1 - Math.cos(angle))];
   });
   const valveY = Math.max(0.05, stemHeight - 0.17);
   return createGroup(
     createDisc(BRASS, 0.028, [0, 0.014]),
     createRod(BRASS, [0, 0, 0], arc[0], 0.012),
-    createTube(BRASS, [...arc, [0, stemHeight - 0.03, reach]], 0.012),
+    createTube(BRASS, [...arc, [0, stemHeight - 0.03, projection]], 0.012),
     createRod(BRASS, [-0.08, valveY, 0], [0.08, valveY, 0], 0.011),
     [-1, 1].flatMap((side) => [
       createRod(BRASS, [side * 0.08, valveY - 0.05, 0], [side * 0.08, valveY + 0.04, 0], 0.017, 0.012),

@@ -131,15 +131,15 @@ export function createGableRoof(gable: Gable, depth: number, overhang: number): 
   );
 }
 
-/** A pipe down a wall at z = 0, from a gutter at height `top` that projects by `reach`. */
-export function createDownspout(material: Material, x: number, top: number, reach: number): Object3D {
+/** A pipe down a wall at z = 0, from a gutter at y = `top` and z = `projection`. */
+export function createDownspout(material: Material, x: number, top: number, projection: number): Object3D {
   const z = 0.11;
   return createGroup(
     createTube(
       material,
       [
-        [x, top, reach],
-        [x, top - 0.14, reach - 0.02],
+        [x, top, projection],
+        [x, top - 0.14, projection - 0.02],
         [x, top - 0.42, z + 0.03],
         [x, top - 0.62, z],
       ],

@@ -25,12 +25,12 @@ function scatterOnSphere(center: Vector3, radius: number, leafCount: number, rou
   });
 }
 
-export function createBoxwood(radius: number, colorHexes: ColorRange = ['#4B693D', '#8FA75A']): Object3D {
+export function createBoxwood(radius: number): Object3D {
   const center = getUpVector(radius * 0.75);
   return createGroup(
     createEllipsoid(SHRUB_INTERIOR, center.toArray(), [radius * 0.72, radius * 0.72, radius * 0.72]),
     createLeaves(
-      { length: 0.05, width: 0.032, colorHexes },
+      { length: 0.05, width: 0.032, colorHexes: ['#4B693D', '#8FA75A'] },
       scatterOnSphere(center, radius, Math.round(36_000 * radius ** 2), 0.16),
     ),
   );
@@ -78,12 +78,9 @@ function scatterFromTuft(count: number, spread: number): Leaf[] {
   });
 }
 
-export function createOrnamentalGrass(
-  height: number,
-  colorHexes: ColorRange = ['#7F9858', '#DAD3A0'],
-): Object3D {
+export function createOrnamentalGrass(height: number): Object3D {
   return createLeaves(
-    { length: height * 1.7, width: 0.007, colorHexes, segmentCount: 8, droop: 0.48 },
+    { length: height * 1.7, width: 0.007, colorHexes: ['#7F9858', '#DAD3A0'], segmentCount: 8, droop: 0.48 },
     scatterFromTuft(1400, 0.85),
   );
 }

@@ -42,11 +42,8 @@ export function createSurface(
   return new Part(geometry, material);
 }
 
-export function createSpline(points: readonly Triple[], isClosed = false): CatmullRomCurve3 {
-  return new CatmullRomCurve3(
-    points.map((point) => new Vector3(...point)),
-    isClosed,
-  );
+export function createSpline(points: readonly Triple[]): CatmullRomCurve3 {
+  return new CatmullRomCurve3(points.map((point) => new Vector3(...point)));
 }
 
 /** An open-ended tube along the spline through `points`. */

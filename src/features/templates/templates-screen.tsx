@@ -20,7 +20,7 @@ const KIND_FILTERS: readonly { value: TemplateKind | null; label: string }[] = [
 
 export function TemplatesScreen(): ReactElement {
   const [kind, setKind] = useState<TemplateKind | null>(null);
-  const opening = useOpenTemplate();
+  const openAction = useOpenTemplate();
   const templates = BUNDLED_TEMPLATES.filter((template) => kind === null || template.kind === kind);
 
   const insets = useSafeAreaInsets();
@@ -43,11 +43,11 @@ export function TemplatesScreen(): ReactElement {
             key={template.id}
             template={template}
             width={tileWidth}
-            onPress={() => opening.run(template)}
+            onPress={() => openAction.run(template)}
           />
         ))}
       </ScrollView>
-      {opening.isRunning && <Progress label="Opening template" />}
+      {openAction.isRunning && <Progress label="Opening template" />}
     </Screen>
   );
 }
