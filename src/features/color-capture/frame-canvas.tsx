@@ -1,11 +1,11 @@
-import { Canvas, Circle, Group, Image } from '@shopify/react-native-skia';
+import { Canvas, Circle, Group } from '@shopify/react-native-skia';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue, type DerivedValue } from 'react-native-reanimated';
 
 import { Magnifier } from '../../components/magnifier';
-import { MIPMAP_SAMPLING } from '../../components/scaled-image';
+import { ScaledImage } from '../../components/scaled-image';
 import { useViewport } from '../../components/use-viewport';
 import { clampToImage } from '../../core/geometry/polyline';
 import type { ImagePoint, RgbaImage, Size, ViewportPoint } from '../../core/geometry/types';
@@ -81,9 +81,7 @@ export function FrameCanvas({
     viewportSize,
     onPointer: handlePointer,
   });
-  const photo = (
-    <Image image={image} x={0} y={0} width={frame.width} height={frame.height} sampling={MIPMAP_SAMPLING} />
-  );
+  const photo = <ScaledImage image={image} size={frame} />;
   return (
     <GestureDetector gesture={gesture}>
       <View accessible role="img" aria-label="Captured photo" collapsable={false} style={viewportSize}>
