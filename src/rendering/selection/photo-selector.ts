@@ -6,7 +6,7 @@ import type { SelectionBarrier, SelectionRequest, SelectionSeed, StrokeShape } f
 import { createRectangleAtOrigin, limitSize } from '../../core/geometry/rectangle';
 import type { ImagePoint, Rectangle } from '../../core/geometry/types';
 import { createQuickSelector, type QuickSelector } from '../../core/selection/quick/quick-selector';
-import { WORKING_MAX_EDGE } from '../../core/selection/smart/analyze-photo';
+import { WORKING_MAX_EDGE } from '../../core/selection/smart/segment-photo';
 import { prepareSmartSelector, type SmartSelector } from '../../core/selection/smart/smart-selector';
 import { runInSlices } from '../../core/selection/smart/time-slicing';
 import { createImageFromRgba } from '../image-codec';

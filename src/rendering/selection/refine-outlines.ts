@@ -13,6 +13,7 @@ import {
 } from '@shopify/react-native-skia';
 
 import type { SelectionBarrier } from '../../core/design/types';
+import { computeDistance } from '../../core/geometry/polyline';
 import {
   createRectangleAtOrigin,
   getBoundingRectangle,
@@ -73,7 +74,7 @@ function mapBoundsToCanvas(canvas: SkCanvas, bounds: Rectangle, size: Size): voi
 function findStraightEdges(outlines: readonly Polyline[], minLength: number): Polyline[] {
   return outlines
     .flatMap((outline) => outline.map((start, index) => [start, outline[(index + 1) % outline.length]]))
-    .filter(([start, end]) => Math.hypot(end.x - start.x, end.y - start.y) >= minLength);
+    .filter(([start, end]) => computeDistance(start, end) >= minLength);
 }
 
 /** The `guide` of the refinement shaders, blurred by one cell. */

@@ -58,7 +58,7 @@ function doubleCapacity(values: Int32Array): Int32Array {
 
 /** Continues `fill` to `tolerance`, which must be above that of its first checkpoint. */
 function growFill(fill: SpanFill, tolerance: number): void {
-  // No closures or helper calls: Hermes keeps every variable in a register, which saves about 10 %.
+  // No closures or function calls: Hermes keeps every variable in a register, which saves about 10 %.
   const { closed, frontierLinks, levelByColorIndex, computeLevel } = fill;
   const { width, colorIndices } = fill.image;
   const [base] = fill.checkpoints;

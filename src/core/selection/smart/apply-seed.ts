@@ -1,6 +1,6 @@
-import type { PhotoAnalysis } from './analyze-photo';
+import type { Segmentation } from './segment-photo';
 import type { Patch } from './patches';
-import { measureSelectedShares, type LocatedSeed, type SelectionState } from './seed';
+import { measureSelectedFractions, type LocatedSeed, type SelectionState } from './seed';
 import {
   excludeOppositeSeeds,
   limitColorDistance,
@@ -28,7 +28,7 @@ const COLOR_LIMIT_THRESHOLD = 35;
 const MIN_COLOR_LIMIT = 0.015;
 
 function poolLogOdds(
-  { segments, surfaceIds, superpixels }: PhotoAnalysis,
+  { segments, surfaceIds, superpixels }: Segmentation,
   logOdds: readonly number[],
 ): number[] {
   const sums = new Float32Array(superpixels.length);
@@ -49,29 +49,29 @@ function chooseSegments(
   selectionThreshold: number,
   weights: SeedWeights,
 ): Patch[] {
-  const { analysis, earlierSeeds, selectedShares } = context;
+  const { segmentation, earlierSeeds, selectedFractions } = context;
   const isAdding = seed.operation === 'add';
   const thresholdOffset = THRESHOLD_GAIN * (selectionThreshold - DEFAULT_SELECTION_THRESHOLD);
   const addLogOdds = earlierSeeds.length === 0 ? FIRST_SEED_MIN_LOG_ODDS : LATER_SEED_MIN_LOG_ODDS;
   const minLogOdds = isAdding ? addLogOdds - thresholdOffset : thresholdOffset;
-  const logOdds = poolLogOdds(analysis, scoreSegments(context, seed, weights));
+  const logOdds = poolLogOdds(segmentation, scoreSegments(context, seed, weights));
 
   // The gain of selecting a segment is the expected number of its right pixels minus that of its wrong ones.
   const sign = isAdding ? 1 : -1;
-  const gains = analysis.segments.map(({ index, area }) => {
-    const isSelected = selectedShares[index] > 0.5;
+  const gains = segmentation.segments.map(({ index, area }) => {
+    const isSelected = selectedFractions[index] > 0.5;
     return sign * area * (isSelected === isAdding ? 1 : Math.tanh((logOdds[index] - minLogOdds) / 2));
   });
   for (const { operation, segments } of [...earlierSeeds, seed]) {
     for (const { index } of segments) gains[index] = operation === 'add' ? Infinity : -Infinity;
   }
-  const isSelectedByIndex = analysis.findMinimumCut(gains);
-  return analysis.segments.filter(({ index }) => isSelectedByIndex[index] === isAdding);
+  const isSelectedByIndex = segmentation.findMinimumCut(gains);
+  return segmentation.segments.filter(({ index }) => isSelectedByIndex[index] === isAdding);
 }
 
 /** Returns the next state. An add seed never deselects, and a subtract seed never selects. */
 export function applySeed(
-  analysis: PhotoAnalysis,
+  segmentation: Segmentation,
   state: SelectionState,
   seed: LocatedSeed,
   selectionThreshold: number,
@@ -80,14 +80,14 @@ export function applySeed(
   const isAdding = seed.operation === 'add';
   const isLimitedToWall = isAdding && selectionThreshold <= WHOLE_ROOM_THRESHOLD;
   const context = {
-    analysis,
+    segmentation,
     earlierSeeds: state.seeds,
-    selectedShares: measureSelectedShares(analysis, state),
+    selectedFractions: measureSelectedFractions(segmentation, state),
   };
 
   let segments = stopAtBarriers(context, seed, chooseSegments(context, seed, selectionThreshold, weights));
   if (isLimitedToWall) segments = limitToWallSpan(context, seed, segments);
-  let superpixels = segments.flatMap(({ index }) => analysis.superpixelsBySegment[index]);
+  let superpixels = segments.flatMap(({ index }) => segmentation.superpixelsBySegment[index]);
   if (isLimitedToWall) superpixels = stopAtCorners(context, seed, superpixels);
   if (isAdding && selectionThreshold < COLOR_LIMIT_THRESHOLD) {
     const maxColorDistance =

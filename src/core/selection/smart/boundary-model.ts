@@ -41,10 +41,10 @@ export function measureInvisibleLengths(boundary: Boundary): void {
     TEXTURE_MASKING * measureSharedTexture(boundary) +
     (SHADING_MASKING * abs(boundary.signedShadingSum)) / boundary.length;
   const contrast = measureCoherentStep(boundary) / (VISIBLE_STEP + masking);
-  const invisibleShare = (1 - boundary.lineLength / boundary.length) * exp(-contrast * contrast);
+  const invisibleFraction = (1 - boundary.lineLength / boundary.length) * exp(-contrast * contrast);
   // A horizontal crack counts half, because a ceiling line or the top of a sofa can fade completely.
-  boundary.invisibleLength = invisibleShare * (boundary.length - boundary.horizontalLength / 2);
-  boundary.invisibleVerticalLength = invisibleShare * (boundary.length - boundary.horizontalLength);
+  boundary.invisibleLength = invisibleFraction * (boundary.length - boundary.horizontalLength / 2);
+  boundary.invisibleVerticalLength = invisibleFraction * (boundary.length - boundary.horizontalLength);
 }
 
 /**
@@ -53,10 +53,10 @@ export function measureInvisibleLengths(boundary: Boundary): void {
  */
 export function scoreBoundary(boundary: Boundary, weights: BoundaryWeights): number {
   const { first, second, length } = boundary;
-  const horizontalShare = boundary.horizontalLength / length;
-  const verticalShare = 1 - horizontalShare;
-  const horizontalLineShare = boundary.horizontalLineLength / length;
-  const verticalLineShare = boundary.lineLength / length - horizontalLineShare;
+  const horizontalFraction = boundary.horizontalLength / length;
+  const verticalFraction = 1 - horizontalFraction;
+  const horizontalLineFraction = boundary.horizontalLineLength / length;
+  const verticalLineFraction = boundary.lineLength / length - horizontalLineFraction;
 
   const firstRedBlue = first.redBlueSum / first.area;
   const firstGreen = first.greenMagentaSum / first.area;
@@ -77,8 +77,8 @@ export function scoreBoundary(boundary: Boundary, weights: BoundaryWeights): num
   );
 
   const crossTexture = max(
-    (first.xTextureSum * verticalShare + first.yTextureSum * horizontalShare) / first.area,
-    (second.xTextureSum * verticalShare + second.yTextureSum * horizontalShare) / second.area,
+    (first.xTextureSum * verticalFraction + first.yTextureSum * horizontalFraction) / first.area,
+    (second.xTextureSum * verticalFraction + second.yTextureSum * horizontalFraction) / second.area,
   );
   const firstStripes = first.stripeSum / first.area;
   const secondStripes = second.stripeSum / second.area;
@@ -87,14 +87,14 @@ export function scoreBoundary(boundary: Boundary, weights: BoundaryWeights): num
     weights.bias +
     (weights.meanStep * boundary.logStepSum) / length +
     (weights.invisibility * boundary.invisibleLength) / length +
-    (weights.horizontalLine * horizontalLineShare * 0.015) / (0.015 + crossTexture) +
+    (weights.horizontalLine * horizontalLineFraction * 0.015) / (0.015 + crossTexture) +
     (weights.straightness * (abs(boundary.signedNormalXSum) + abs(boundary.signedNormalYSum))) / length +
     weights.chromaDifference * log(0.03 + chromaDifference) +
     weights.saturation * log(0.1 + saturation) +
     weights.sharedTexture * log(0.005 + measureSharedTexture(boundary)) +
     weights.crossTexture * log(0.003 + crossTexture) +
     weights.sharedStripes * min(firstStripes, secondStripes) +
-    weights.stripeEnd * max(firstStripes, secondStripes) * (verticalShare + verticalLineShare) +
+    weights.stripeEnd * max(firstStripes, secondStripes) * (verticalFraction + verticalLineFraction) +
     weights.area * log(first.area * second.area)
   );
 }

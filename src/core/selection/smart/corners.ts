@@ -1,4 +1,4 @@
-import { getLineOffset, type Line } from './lines';
+import { getAxes, getLineOffset, type Line } from './lines';
 import { getContrastGain, type LogColorImage } from './log-color-image';
 
 // Measured with `npm run evaluate:selection`.
@@ -9,7 +9,7 @@ const MIN_LENGTH = 36;
 /** Log units between the two surfaces. */
 const MIN_STEP = 0.02;
 /** The fraction of the line's extent within the selection that must show the step. */
-const MIN_VISIBLE_SHARE = 0.65;
+const MIN_VISIBLE_FRACTION = 0.65;
 /** Pixels from the line to a sample. A thin groove or cable ends within this distance. */
 const SAMPLE_DISTANCE = 3;
 /** Pixels between two samples along the line. */
@@ -29,13 +29,9 @@ export interface CornerCandidate {
   readonly samples: readonly CornerSample[];
 }
 
-function sampleLine(
-  { luminance, width, height }: LogColorImage,
-  { isSteep, intercept, slope }: Line,
-): CornerSample[] {
-  const [majorStride, minorStride, majorSize, minorSize] = isSteep
-    ? [width, 1, height, width]
-    : [1, width, width, height];
+function sampleLine(image: LogColorImage, { isSteep, intercept, slope }: Line): CornerSample[] {
+  const { luminance } = image;
+  const { majorStride, minorStride, majorSize, minorSize } = getAxes(image, isSteep);
   const offset = SAMPLE_DISTANCE * minorStride;
   const samples: CornerSample[] = [];
   for (let major = 0; major < majorSize; major += SAMPLE_SPACING) {
@@ -93,7 +89,7 @@ export function findCorners(
       signSum += sample.stepSign;
     }
     const isCorner =
-      Math.abs(signSum) >= Math.max(MIN_LENGTH / SAMPLE_SPACING, MIN_VISIBLE_SHARE * interiorCount);
+      Math.abs(signSum) >= Math.max(MIN_LENGTH / SAMPLE_SPACING, MIN_VISIBLE_FRACTION * interiorCount);
     if (isCorner && !corners.some((corner) => isDuplicate(line, corner))) corners.push(line);
   }
   return corners;

@@ -11,10 +11,10 @@ const WEAK_BOUNDARY_PENALTY = 1;
 const BRIDGE_PENALTY = 15;
 
 // An invisible vertical boundary also costs a multiple of the area behind it, which no score outweighs.
-const MIN_INVISIBLE_SHARE = 0.12;
+const MIN_INVISIBLE_FRACTION = 0.12;
 const CONTINUITY_GAIN = 6;
 /** Pixels. A short gap in an edge proves nothing, and a long one suffices however long the edge is. */
-const [MIN_SHARE_LENGTH, MAX_SHARE_LENGTH] = [35, 90];
+const [MIN_FRACTION_LENGTH, MAX_FRACTION_LENGTH] = [35, 90];
 
 /** The penalties for selecting only one of two segments. */
 export function createCutEdges(segments: readonly Patch[], bridges: readonly Bridge[]): CutEdge[] {
@@ -29,8 +29,9 @@ export function createCutEdges(segments: readonly Patch[], bridges: readonly Bri
       const { neighbor, cost, length, invisibleLength, invisibleVerticalLength, weakLength } = link;
       if (segment.index > neighbor.index || cost === Infinity) continue;
       const penalty = INVISIBLE_PENALTY * invisibleLength + WEAK_BOUNDARY_PENALTY * weakLength;
-      const invisibleShare = invisibleVerticalLength / clampValue(length, MIN_SHARE_LENGTH, MAX_SHARE_LENGTH);
-      const continuity = CONTINUITY_GAIN * Math.max(0, invisibleShare - MIN_INVISIBLE_SHARE);
+      const invisibleFraction =
+        invisibleVerticalLength / clampValue(length, MIN_FRACTION_LENGTH, MAX_FRACTION_LENGTH);
+      const continuity = CONTINUITY_GAIN * Math.max(0, invisibleFraction - MIN_INVISIBLE_FRACTION);
       edges.push({
         first: segment.index,
         second: neighbor.index,

@@ -1,4 +1,4 @@
-import type { Line } from './lines';
+import { getAxes, type Line } from './lines';
 import type { LogColorImage } from './log-color-image';
 import { processInChunks, type SlicedTask } from './time-slicing';
 
@@ -30,12 +30,9 @@ interface EdgePoint {
 type EdgePointGrid = (EdgePoint | undefined)[][];
 
 /** Finds the extrema of the luminance derivative across one strip, after subtracting smooth shading. */
-function findEdgePoints(
-  { luminance, width, height }: LogColorImage,
-  isSteep: boolean,
-  strip: number,
-): EdgePoint[] {
-  const [majorStride, minorStride, minorSize] = isSteep ? [width, 1, width] : [1, width, height];
+function findEdgePoints(image: LogColorImage, isSteep: boolean, strip: number): EdgePoint[] {
+  const { luminance } = image;
+  const { majorStride, minorStride, minorSize } = getAxes(image, isSteep);
   const minSquaredContrast = MIN_CONTRAST ** 2;
   const points: EdgePoint[] = [];
   // A sliding window of two means and five central differences, in variables for speed under Hermes.
@@ -185,7 +182,7 @@ function convertFitToLine({ points, slope, intercept }: LineFit, isSteep: boolea
 }
 
 function* detectOrientedLines(image: LogColorImage, isSteep: boolean): SlicedTask<Line[]> {
-  const [majorSize, minorSize] = isSteep ? [image.height, image.width] : [image.width, image.height];
+  const { majorSize, minorSize } = getAxes(image, isSteep);
   const grid: EdgePointGrid = [];
   const startPoints: EdgePoint[] = [];
   const lines: Line[] = [];

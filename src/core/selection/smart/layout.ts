@@ -1,15 +1,15 @@
 import type { Patch } from './patches';
 import type { Superpixels } from './superpixels';
 
-/** Evidence for or against a wall that does not depend on any tap. A share is a fraction of the perimeter. */
+/** Evidence for or against a wall that does not depend on any tap. Each fraction is of the perimeter. */
 export interface SegmentLayout {
   /** Cracks. */
   readonly perimeter: number;
-  readonly topBorderShare: number;
-  readonly bottomBorderShare: number;
-  readonly sideBorderShare: number;
+  readonly topBorderFraction: number;
+  readonly bottomBorderFraction: number;
+  readonly sideBorderFraction: number;
   /** Straight lines above minus those below: a wall is below the ceiling line. */
-  readonly upperLineShare: number;
+  readonly upperLineFraction: number;
 }
 
 export function measureLayouts(
@@ -38,10 +38,10 @@ export function measureLayouts(
     );
     return {
       perimeter,
-      topBorderShare: top[index] / perimeter,
-      bottomBorderShare: bottom[index] / perimeter,
-      sideBorderShare: sideLength / perimeter,
-      upperLineShare: links.reduce((sum, { upperLineLength }) => sum + upperLineLength, 0) / perimeter,
+      topBorderFraction: top[index] / perimeter,
+      bottomBorderFraction: bottom[index] / perimeter,
+      sideBorderFraction: sideLength / perimeter,
+      upperLineFraction: links.reduce((sum, { upperLineLength }) => sum + upperLineLength, 0) / perimeter,
     };
   });
 }

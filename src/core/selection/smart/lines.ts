@@ -25,6 +25,20 @@ export interface LineMap {
   readonly lineNumbers: Uint16Array;
 }
 
+/** Strides are steps of a row-major pixel index, and sizes are pixels. */
+interface Axes {
+  readonly majorStride: number;
+  readonly minorStride: number;
+  readonly majorSize: number;
+  readonly minorSize: number;
+}
+
+export function getAxes({ width, height }: Size, isSteep: boolean): Axes {
+  return isSteep
+    ? { majorStride: width, minorStride: 1, majorSize: height, minorSize: width }
+    : { majorStride: 1, minorStride: width, majorSize: width, minorSize: height };
+}
+
 export function createBarrierLine(first: Point, second: Point): Line {
   const isSteep = Math.abs(second.y - first.y) > Math.abs(second.x - first.x);
   const [major, minor] = isSteep ? (['y', 'x'] as const) : (['x', 'y'] as const);
@@ -60,13 +74,11 @@ export function isLineBetween(line: Line, first: Point, second: Point): boolean 
 }
 
 /** Draws each line as a staircase of cracks without gaps. A later line overwrites an earlier one. */
-export function rasterizeLines(lines: readonly Line[], { width, height }: Size): LineMap {
+export function rasterizeLines(lines: readonly Line[], size: Size): LineMap {
   const { round } = Math;
-  const lineNumbers = new Uint16Array(2 * width * height);
+  const lineNumbers = new Uint16Array(2 * size.width * size.height);
   lines.forEach(({ isSteep, intercept, slope, start, end }, lineIndex) => {
-    const [majorStride, minorStride, majorSize, minorSize] = isSteep
-      ? [width, 1, height, width]
-      : [1, width, width, height];
+    const { majorStride, minorStride, majorSize, minorSize } = getAxes(size, isSteep);
     const parallelCrack = isSteep ? 0 : 1;
     const majorStart = Math.max(0, Math.floor(start));
     const majorEnd = Math.min(majorSize, end);

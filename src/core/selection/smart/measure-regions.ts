@@ -1,6 +1,12 @@
 import type { LineMap } from './lines';
 import type { LogColorImage } from './log-color-image';
-import { addBoundary, createRegion, findBoundary, type Region, type RegionGraph } from './region-graph';
+import {
+  addBoundary,
+  createImageRegion,
+  findBoundary,
+  type ImageRegion,
+  type RegionGraph,
+} from './region-graph';
 import type { Superpixels } from './superpixels';
 import { processInChunks, type SlicedTask } from './time-slicing';
 
@@ -22,8 +28,8 @@ interface RegionSource extends LogColorImage, Superpixels, LineMap {
 function measureCrack(
   source: RegionSource,
   graph: RegionGraph,
-  region: Region,
-  neighbor: Region,
+  region: ImageRegion,
+  neighbor: ImageRegion,
   x: number,
   y: number,
   isTop: boolean,
@@ -94,7 +100,7 @@ function measureRow(source: RegionSource, graph: RegionGraph, y: number): void {
   const maxStep = MAX_TEXTURE_STEP;
   for (let x = 0, index = y * width; x < width;) {
     const label = labels[index];
-    const region = (regions[label] ??= createRegion(label, index));
+    const region = (regions[label] ??= createImageRegion(label, index));
     if (x > 0) measureCrack(source, graph, region, regions[labels[index - 1]], x, y, false);
     const runStart = x;
     let leftLuminance = luminance[index];

@@ -1,5 +1,5 @@
 import type { Point } from '../../geometry/types';
-import type { PhotoAnalysis } from './analyze-photo';
+import type { Segmentation } from './segment-photo';
 import { getLineOffset, projectOntoLine, type Line } from './lines';
 
 /** Pixels by which an outline may leave a line and return to it, and still be snapped to it throughout. */
@@ -24,12 +24,12 @@ function createBorderLine(isSteep: boolean, intercept: number): Line {
 
 /** Follows the outline that includes the top crack of `startPixel`, and marks its top cracks in `visitedFlags`. */
 function traceLoop(
-  analysis: PhotoAnalysis,
+  segmentation: Segmentation,
   selectedFlags: Uint8Array,
   startPixel: number,
   visitedFlags: Uint8Array,
 ): OutlinePoint[] {
-  const { labels, lines, lineNumbers, width, height } = analysis;
+  const { labels, lines, lineNumbers, width, height } = segmentation;
   const [leftBorder, rightBorder] = [createBorderLine(true, 0), createBorderLine(true, width)];
   const [topBorder, bottomBorder] = [createBorderLine(false, 0), createBorderLine(false, height)];
   const isSelected = (x: number, y: number): boolean =>
@@ -139,15 +139,15 @@ function extendRun(line: Line, first: OutlinePoint, last: OutlinePoint): Point[]
 }
 
 /** Returns closed polygons that enclose the selection by the even-odd rule. Takes time in proportion to their length. */
-export function traceOutlines(analysis: PhotoAnalysis, selectedFlags: Uint8Array): Point[][] {
-  const { labels, width, superpixels } = analysis;
+export function traceOutlines(segmentation: Segmentation, selectedFlags: Uint8Array): Point[][] {
+  const { labels, width, superpixels } = segmentation;
   const visitedFlags = new Uint8Array(labels.length);
   const outlines: Point[][] = [];
   // The first pixel inside any outline is the first pixel of a superpixel.
   for (const { index, firstPixel } of superpixels) {
     const upperFlag = firstPixel < width ? 0 : selectedFlags[labels[firstPixel - width]];
     if (selectedFlags[index] === upperFlag || visitedFlags[firstPixel]) continue;
-    outlines.push(straightenLoop(traceLoop(analysis, selectedFlags, firstPixel, visitedFlags)));
+    outlines.push(straightenLoop(traceLoop(segmentation, selectedFlags, firstPixel, visitedFlags)));
   }
   return outlines;
 }

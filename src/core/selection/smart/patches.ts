@@ -8,7 +8,7 @@ export interface Appearance {
   readonly greenMagenta: number;
   /** The logarithm of the mean luminance gradient. */
   readonly texture: number;
-  readonly stripeShare: number;
+  readonly stripeFraction: number;
 }
 
 /** An immutable summary of a superpixel or a segment, at its centroid. */
@@ -46,7 +46,7 @@ export function createPatches({ regions, boundaries }: RegionGraph): Patch[] {
     redBlue: region.redBlueSum / region.area,
     greenMagenta: region.greenMagentaSum / region.area,
     texture: Math.log(0.004 + (region.xTextureSum + region.yTextureSum) / region.area),
-    stripeShare: region.stripeSum / region.area,
+    stripeFraction: region.stripeSum / region.area,
     links: [],
   }));
   const patchByLabel = new Map(regions.map(({ label }, index) => [label, patches[index]]));

@@ -1,11 +1,11 @@
 /** Pixel sums of a connected region. Dividing a sum by `area` gives the mean. */
-export interface Region {
+export interface ImageRegion {
   /** The label of one of its superpixels. */
   readonly label: number;
   /** The row-major index of that superpixel's first pixel. */
   readonly firstPixel: number;
   /** The region that absorbed this one. */
-  parent: Region | null;
+  parent: ImageRegion | null;
   boundaries: Boundary[];
   area: number;
   xSum: number;
@@ -21,8 +21,8 @@ export interface Region {
 
 /** Sums over the cracks between two regions. A signed sum is `first` minus `second`, so that noise cancels. */
 export interface Boundary {
-  first: Region;
-  second: Region;
+  first: ImageRegion;
+  second: ImageRegion;
   /** Cracks. 0 once the boundary has been merged away. */
   length: number;
   horizontalLength: number;
@@ -48,11 +48,11 @@ export interface Boundary {
 }
 
 export interface RegionGraph {
-  readonly regions: Region[];
+  readonly regions: ImageRegion[];
   readonly boundaries: Boundary[];
 }
 
-export function createRegion(label: number, firstPixel: number): Region {
+export function createImageRegion(label: number, firstPixel: number): ImageRegion {
   return {
     label,
     firstPixel,
@@ -70,7 +70,7 @@ export function createRegion(label: number, firstPixel: number): Region {
   };
 }
 
-export function findBoundary(first: Region, second: Region): Boundary | null {
+export function findBoundary(first: ImageRegion, second: ImageRegion): Boundary | null {
   const isFirstShorter = first.boundaries.length < second.boundaries.length;
   const { boundaries } = isFirstShorter ? first : second;
   const other = isFirstShorter ? second : first;
@@ -81,7 +81,7 @@ export function findBoundary(first: Region, second: Region): Boundary | null {
   return null;
 }
 
-export function addBoundary(graph: RegionGraph, first: Region, second: Region): Boundary {
+export function addBoundary(graph: RegionGraph, first: ImageRegion, second: ImageRegion): Boundary {
   const boundary = {
     first,
     second,
@@ -128,7 +128,7 @@ function absorbBoundary(target: Boundary, source: Boundary, sign: number): void 
 }
 
 /** Adds the pixels and the boundaries of `source` to its neighbor `target`. */
-export function absorbRegion(target: Region, source: Region): void {
+export function absorbRegion(target: ImageRegion, source: ImageRegion): void {
   source.parent = target;
   target.area += source.area;
   target.xSum += source.xSum;
@@ -156,7 +156,7 @@ export function absorbRegion(target: Region, source: Region): void {
   }
 }
 
-export function findRoot(region: Region): Region {
+export function findRoot(region: ImageRegion): ImageRegion {
   let root = region;
   while (root.parent) root = root.parent;
   return root;

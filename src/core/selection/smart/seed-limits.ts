@@ -11,8 +11,8 @@ import type { SeedContext } from './seed-model';
 // Measured with `npm run evaluate:selection`.
 /** Pixels by which a detached patch may lie to the left or right of its wall. */
 const SPAN_MARGIN = 8;
-/** The `stripeShare` from which a segment counts as siding. */
-const MIN_SIDING_SHARE = 0.25;
+/** The `stripeFraction` from which a segment counts as siding. */
+const MIN_SIDING_FRACTION = 0.25;
 /** Log units of luminance between two stretches of siding that face the same way. */
 const MAX_SIDING_DIFFERENCE = 0.15;
 /** Pixels of a segment that may lie beyond a corner. Cutting off so few would only leave a notch. */
@@ -26,11 +26,11 @@ function createFlags(patchCount: number, patches: readonly Patch[]): Uint8Array 
 
 /** Drops the segments behind a barrier, even where a path leads around its end. */
 export function stopAtBarriers(
-  { analysis }: SeedContext,
+  { segmentation }: SeedContext,
   { points, costs }: LocatedSeed,
   segments: Patch[],
 ): Patch[] {
-  const barriers = analysis.lines.filter(({ isBarrier }) => isBarrier);
+  const barriers = segmentation.lines.filter(({ isBarrier }) => isBarrier);
   if (barriers.length === 0) return segments;
   const isVisible = (segment: Patch): boolean =>
     points.some((point) => !barriers.some((barrier) => isLineBetween(barrier, point, segment)));
@@ -47,7 +47,7 @@ function isWithinSpan({ x }: Point, bounds: Rectangle): boolean {
 
 function isSameSiding(first: Patch, second: Patch): boolean {
   return (
-    Math.min(first.stripeShare, second.stripeShare) > MIN_SIDING_SHARE &&
+    Math.min(first.stripeFraction, second.stripeFraction) > MIN_SIDING_FRACTION &&
     Math.abs(first.luminance - second.luminance) < MAX_SIDING_DIFFERENCE
   );
 }
@@ -57,21 +57,21 @@ function isSameSiding(first: Patch, second: Patch): boolean {
  * A seed beside the existing selection asks for more than one stretch of wall, and keeps them.
  */
 export function limitToWallSpan(
-  { analysis, selectedShares }: SeedContext,
+  { segmentation, selectedFractions }: SeedContext,
   seed: LocatedSeed,
   segments: Patch[],
 ): Patch[] {
   const getBounds = (members: readonly Patch[], margin: number): Rectangle =>
     getBoundingRectangle(
-      members.flatMap(({ index }) => analysis.superpixelsBySegment[index]),
+      members.flatMap(({ index }) => segmentation.superpixelsBySegment[index]),
       margin,
     );
-  const selected = analysis.segments.filter(({ index }) => selectedShares[index] > 0);
+  const selected = segmentation.segments.filter(({ index }) => selectedFractions[index] > 0);
   const selectedBounds = getBounds(selected, 0);
   if (selected.length > 0 && !seed.points.every((point) => isWithinSpan(point, selectedBounds)))
     return segments;
 
-  const chosenFlags = createFlags(analysis.segments.length, segments);
+  const chosenFlags = createFlags(segmentation.segments.length, segments);
   const { costs } = findShortestPaths(
     chosenFlags.length,
     seed.segments,
@@ -92,20 +92,20 @@ export function limitToWallSpan(
  * ask for the whole room.
  */
 export function stopAtCorners(
-  { analysis, earlierSeeds }: SeedContext,
+  { segmentation, earlierSeeds }: SeedContext,
   seed: LocatedSeed,
   superpixels: Patch[],
 ): Patch[] {
-  const { segmentByLabel } = analysis;
+  const { segmentByLabel } = segmentation;
   const [seedPoint] = seed.points;
-  const topRow = superpixels.filter(({ firstPixel }) => firstPixel < analysis.width);
+  const topRow = superpixels.filter(({ firstPixel }) => firstPixel < segmentation.width);
   const isCeilingLine = (line: Line): boolean =>
     getLineOffset(line, seedPoint) > 0 &&
     topRow.some((point) => point.x > line.start && point.x < line.end && getLineOffset(line, point) < 0);
   const corners = findCorners(
-    analysis.cornerCandidates,
-    analysis.labels,
-    createFlags(analysis.superpixels.length, superpixels),
+    segmentation.cornerCandidates,
+    segmentation.labels,
+    createFlags(segmentation.superpixels.length, superpixels),
   )
     .filter((line) => line.isSteep || isCeilingLine(line))
     .map((line) => ({ line, seedOffset: getLineOffset(line, seedPoint) }));
@@ -115,9 +115,9 @@ export function stopAtCorners(
   if (corners.length === 0 || addSeeds.some(({ points }) => points.some(isBeyond))) return superpixels;
 
   const farSuperpixels = superpixels.filter(isBeyond);
-  const farAreas = new Uint32Array(analysis.segments.length);
+  const farAreas = new Uint32Array(segmentation.segments.length);
   for (const { index, area } of farSuperpixels) farAreas[segmentByLabel[index].index] += area;
-  const farFlags = createFlags(analysis.superpixels.length, farSuperpixels);
+  const farFlags = createFlags(segmentation.superpixels.length, farSuperpixels);
   const isOverhang = ({ index, area }: Patch): boolean =>
     farAreas[index] < Math.min(MAX_OVERHANG_AREA, area / 2);
   return superpixels.filter(({ index }) => !farFlags[index] || isOverhang(segmentByLabel[index]));
@@ -135,11 +135,11 @@ export function limitColorDistance(
 
 /** Drops the segments of earlier seeds with the opposite operation, and splits a segment that holds both kinds. */
 export function excludeOppositeSeeds(
-  { analysis, earlierSeeds }: SeedContext,
+  { segmentation, earlierSeeds }: SeedContext,
   seed: LocatedSeed,
   superpixels: Patch[],
 ): Patch[] {
-  const { segmentByLabel } = analysis;
+  const { segmentByLabel } = segmentation;
   const oppositeSources = new Set<Patch>();
   for (const { operation, superpixels: sources } of [...earlierSeeds, seed]) {
     for (const source of sources) {
@@ -150,7 +150,7 @@ export function excludeOppositeSeeds(
   if (oppositeSources.size === 0) return superpixels;
 
   const oppositeFlags = createFlags(
-    analysis.segments.length,
+    segmentation.segments.length,
     [...oppositeSources].map(({ index }) => segmentByLabel[index]),
   );
   const isTapped = (segment: Patch): boolean => seed.costs[segment.index] === 0;
@@ -159,7 +159,7 @@ export function excludeOppositeSeeds(
   );
   if (!seed.segments.some(({ index }) => oppositeFlags[index])) return remaining;
   const { origins } = findShortestPaths(
-    analysis.superpixels.length,
+    segmentation.superpixels.length,
     [...oppositeSources, ...seed.superpixels],
     MAX_PATH_COST,
   );

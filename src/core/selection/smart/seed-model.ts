@@ -1,4 +1,4 @@
-import type { PhotoAnalysis } from './analyze-photo';
+import type { Segmentation } from './segment-photo';
 import { computeColorDistance, type Appearance, type Patch } from './patches';
 import { estimateAppearances, rankPathCosts, type LocatedSeed } from './seed';
 import type fittedWeights from './weights.json';
@@ -11,10 +11,10 @@ const HORIZON_RATIO = 0.55;
 const { abs, exp, log, max, min, sqrt } = Math;
 
 export interface SeedContext {
-  readonly analysis: PhotoAnalysis;
+  readonly segmentation: Segmentation;
   readonly earlierSeeds: readonly LocatedSeed[];
   /** The fraction of each segment that `earlierSeeds` selected. */
-  readonly selectedShares: Float32Array;
+  readonly selectedFractions: Float32Array;
 }
 
 // Each addend to a measurement is its noise floor.
@@ -41,18 +41,19 @@ function compareSeedPaths(segment: Patch, seeds: readonly LocatedSeed[]): number
 }
 
 /** The length of the weak boundaries with selected neighbors minus that with unselected ones. */
-function measureSelectedAffinity({ links }: Patch, selectedShares: Float32Array): number {
+function measureSelectedAffinity({ links }: Patch, selectedFractions: Float32Array): number {
   let sum = 0;
-  for (const { neighbor, weakLength } of links) sum += weakLength * (2 * selectedShares[neighbor.index] - 1);
+  for (const { neighbor, weakLength } of links)
+    sum += weakLength * (2 * selectedFractions[neighbor.index] - 1);
   return sum;
 }
 
 function scoreAddition(
-  { analysis, earlierSeeds, selectedShares }: SeedContext,
+  { segmentation, earlierSeeds, selectedFractions }: SeedContext,
   seed: LocatedSeed,
   weights: SeedWeights['add'],
 ): number[] {
-  const { segments, surfaceIds, layouts, width, height } = analysis;
+  const { segments, surfaceIds, layouts, width, height } = segmentation;
   const addSeeds = earlierSeeds.filter(({ operation }) => operation === 'add');
   const subtractSeeds = earlierSeeds.filter(({ operation }) => operation === 'subtract');
   const appearanceByOrigin = estimateAppearances(segments, seed);
@@ -74,29 +75,29 @@ function scoreAddition(
       weights.saturation * log(0.1 + min(getSaturation(segment), wallSaturation)) +
       weights.extraBrightness * max(0, segment.luminance - origin.luminance) +
       weights.extraTexture * max(0, segment.texture - wall.texture) +
-      weights.sharedStripes * sqrt(min(segment.stripeShare, wall.stripeShare)) * colorSimilarity +
-      weights.missingStripes * max(0, wall.stripeShare - segment.stripeShare) +
+      weights.sharedStripes * sqrt(min(segment.stripeFraction, wall.stripeFraction)) * colorSimilarity +
+      weights.missingStripes * max(0, wall.stripeFraction - segment.stripeFraction) +
       weights.area * log(segment.area) +
       (weights.horizontalDistance * abs(segment.x - origin.x)) / width +
       (weights.distanceBelow * max(0, segment.y - max(origin.y, HORIZON_RATIO * height))) / height +
-      weights.topBorder * layout.topBorderShare +
-      weights.bottomBorder * layout.bottomBorderShare +
-      weights.sideBorder * layout.sideBorderShare +
-      weights.upperLine * layout.upperLineShare +
+      weights.topBorder * layout.topBorderFraction +
+      weights.bottomBorder * layout.bottomBorderFraction +
+      weights.sideBorder * layout.sideBorderFraction +
+      weights.upperLine * layout.upperLineFraction +
       weights.addedColorDistance * compareSeedColors(segment, addSeeds) +
       weights.subtractedColorDistance * compareSeedColors(segment, subtractSeeds) +
-      (weights.selectedAffinity * measureSelectedAffinity(segment, selectedShares)) / layout.perimeter
+      (weights.selectedAffinity * measureSelectedAffinity(segment, selectedFractions)) / layout.perimeter
     );
   });
 }
 
 function scoreSubtraction(
-  { analysis, earlierSeeds }: SeedContext,
+  { segmentation, earlierSeeds }: SeedContext,
   seed: LocatedSeed,
   weights: SeedWeights['subtract'],
 ): number[] {
   const addSeeds = earlierSeeds.filter(({ operation }) => operation === 'add');
-  return analysis.segments.map(
+  return segmentation.segments.map(
     (segment, index) =>
       weights.bias +
       weights.pathCost * scalePathCost(seed.costs[index]) +

@@ -1,6 +1,6 @@
 import type { MaskOperation } from '../../design/types';
 import type { Point } from '../../geometry/types';
-import type { PhotoAnalysis } from './analyze-photo';
+import type { Segmentation } from './segment-photo';
 import {
   computeColorDistance,
   findShortestPaths,
@@ -30,22 +30,24 @@ export interface SelectionState {
   readonly seeds: readonly LocatedSeed[];
 }
 
-export function createEmptyState({ superpixels }: PhotoAnalysis): SelectionState {
+export function createEmptyState({ superpixels }: Segmentation): SelectionState {
   return { selectedFlags: new Uint8Array(superpixels.length), seeds: [] };
 }
 
 /** `points` lie inside the working copy, at most one pixel apart. */
 export function locateSeed(
-  analysis: PhotoAnalysis,
+  segmentation: Segmentation,
   operation: MaskOperation,
   points: readonly Point[],
 ): LocatedSeed {
   const labels = [
-    ...new Set(points.map(({ x, y }) => analysis.labels[Math.floor(y) * analysis.width + Math.floor(x)])),
+    ...new Set(
+      points.map(({ x, y }) => segmentation.labels[Math.floor(y) * segmentation.width + Math.floor(x)]),
+    ),
   ];
-  const segments = [...new Set(labels.map((label) => analysis.segmentByLabel[label]))];
-  const superpixels = labels.map((label) => analysis.superpixels[label]);
-  const { costs, origins } = findShortestPaths(analysis.segments.length, segments, MAX_PATH_COST);
+  const segments = [...new Set(labels.map((label) => segmentation.segmentByLabel[label]))];
+  const superpixels = labels.map((label) => segmentation.superpixels[label]);
+  const { costs, origins } = findShortestPaths(segmentation.segments.length, segments, MAX_PATH_COST);
   return { operation, points, superpixels, segments, costs, origins };
 }
 
@@ -54,7 +56,7 @@ export function estimateAppearances(segments: readonly Patch[], seed: LocatedSee
   const means = new Map(
     seed.segments.map((origin) => [
       origin,
-      { weightSum: 0, luminance: 0, redBlue: 0, greenMagenta: 0, texture: 0, stripeShare: 0 },
+      { weightSum: 0, luminance: 0, redBlue: 0, greenMagenta: 0, texture: 0, stripeFraction: 0 },
     ]),
   );
   for (const segment of segments) {
@@ -64,12 +66,12 @@ export function estimateAppearances(segments: readonly Patch[], seed: LocatedSee
     if (weight < 1) continue;
     const mean = means.get(origin)!;
     mean.weightSum += weight;
-    const share = weight / mean.weightSum;
-    mean.luminance += share * (segment.luminance - mean.luminance);
-    mean.redBlue += share * (segment.redBlue - mean.redBlue);
-    mean.greenMagenta += share * (segment.greenMagenta - mean.greenMagenta);
-    mean.texture += share * (segment.texture - mean.texture);
-    mean.stripeShare += share * (segment.stripeShare - mean.stripeShare);
+    const fraction = weight / mean.weightSum;
+    mean.luminance += fraction * (segment.luminance - mean.luminance);
+    mean.redBlue += fraction * (segment.redBlue - mean.redBlue);
+    mean.greenMagenta += fraction * (segment.greenMagenta - mean.greenMagenta);
+    mean.texture += fraction * (segment.texture - mean.texture);
+    mean.stripeFraction += fraction * (segment.stripeFraction - mean.stripeFraction);
   }
   return means;
 }
@@ -85,14 +87,14 @@ export function rankPathCosts(segments: readonly Patch[], { costs }: LocatedSeed
 }
 
 /** The selected fraction of each segment's area. */
-export function measureSelectedShares(
-  { segments, superpixels, segmentByLabel }: PhotoAnalysis,
+export function measureSelectedFractions(
+  { segments, superpixels, segmentByLabel }: Segmentation,
   { selectedFlags }: SelectionState,
 ): Float32Array {
-  const shares = new Float32Array(segments.length);
+  const fractions = new Float32Array(segments.length);
   for (let label = selectedFlags.indexOf(1); label >= 0; label = selectedFlags.indexOf(1, label + 1)) {
     const segment = segmentByLabel[label];
-    shares[segment.index] += superpixels[label].area / segment.area;
+    fractions[segment.index] += superpixels[label].area / segment.area;
   }
-  return shares;
+  return fractions;
 }

@@ -1,5 +1,6 @@
 import { clampValue } from '../../clamp';
 import type { SelectionBarrier, SelectionSeed } from '../../design/types';
+import { computeDistance } from '../../geometry/polyline';
 import {
   createImagePoint,
   type ImagePoint,
@@ -7,7 +8,7 @@ import {
   type RgbaImage,
   type Size,
 } from '../../geometry/types';
-import { analyzePhoto } from './analyze-photo';
+import { segmentPhoto } from './segment-photo';
 import { applySeed } from './apply-seed';
 import { createBarrierLine } from './lines';
 import { traceOutlines } from './outline';
@@ -30,7 +31,7 @@ export interface SmartSelector {
 function subdividePolyline(points: readonly Point[]): Point[] {
   return points.flatMap((end, index) => {
     const start = points[Math.max(0, index - 1)];
-    const stepCount = Math.max(1, Math.ceil(Math.hypot(end.x - start.x, end.y - start.y)));
+    const stepCount = Math.max(1, Math.ceil(computeDistance(start, end)));
     return Array.from({ length: stepCount }, (_, step) => ({
       x: start.x + ((end.x - start.x) * (step + 1)) / stepCount,
       y: start.y + ((end.y - start.y) * (step + 1)) / stepCount,
@@ -56,7 +57,7 @@ export function* prepareSmartSelector(
   const barrierLines = barriers.map(({ start, end }) =>
     createBarrierLine(convertToWorkingPoint(start), convertToWorkingPoint(end)),
   );
-  const analysis = yield* analyzePhoto(workingCopy, barrierLines);
+  const segmentation = yield* segmentPhoto(workingCopy, barrierLines);
   const cachedSteps: { readonly key: string; readonly state: SelectionState }[] = [];
 
   return {
@@ -67,23 +68,23 @@ export function* prepareSmartSelector(
           const key = JSON.stringify([selectionThreshold, operation, points]);
           if (cachedSteps[index]?.key !== key) {
             const seed = locateSeed(
-              analysis,
+              segmentation,
               operation,
               subdividePolyline(points.map(convertToWorkingPoint).map(clampPoint)),
             );
             cachedSteps.splice(index, Infinity, {
               key,
-              state: applySeed(analysis, state, seed, selectionThreshold),
+              state: applySeed(segmentation, state, seed, selectionThreshold),
             });
           }
           return cachedSteps[index].state;
-        }, createEmptyState(analysis));
-      const selectedArea = analysis.superpixels.reduce(
+        }, createEmptyState(segmentation));
+      const selectedArea = segmentation.superpixels.reduce(
         (sum, { index, area }) => sum + selectedFlags[index] * area,
         0,
       );
       return {
-        outlines: traceOutlines(analysis, selectedFlags).map((outline) =>
+        outlines: traceOutlines(segmentation, selectedFlags).map((outline) =>
           outline.map(({ x, y }) => createImagePoint(x * scaleX, y * scaleY)),
         ),
         coverageRatio: selectedArea / (width * height),

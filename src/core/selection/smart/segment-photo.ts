@@ -27,7 +27,7 @@ const SEGMENT_LOG_ODDS = -1.5;
 const SURFACE_LOG_ODDS = 0.25;
 
 /** Three nested partitions of the working copy: superpixels, segments and surfaces, from fine to coarse. */
-export interface PhotoAnalysis extends Superpixels, LineMap {
+export interface Segmentation extends Superpixels, LineMap {
   /** Indexed by label. */
   readonly superpixels: readonly Patch[];
   readonly segments: readonly Patch[];
@@ -42,11 +42,11 @@ export interface PhotoAnalysis extends Superpixels, LineMap {
   readonly cornerCandidates: readonly CornerCandidate[];
 }
 
-export function* analyzePhoto(
+export function* segmentPhoto(
   workingCopy: RgbaImage,
   barriers: readonly Line[],
   score = (boundary: Boundary): number => scoreBoundary(boundary, fittedWeights.boundary),
-): SlicedTask<PhotoAnalysis> {
+): SlicedTask<Segmentation> {
   const image = yield* convertToLogColor(workingCopy);
   const stripeFlags = yield* removeStripes(image);
   const detectedLines = yield* detectLines(image);
