@@ -18,7 +18,7 @@ import { findWhiteReference, type WhiteReference } from './white-reference';
 
 /** The reflectance of a `WhiteSample`, such as paper, and that of glossy white trim. */
 const WHITE_ALBEDO = 0.85;
-const TRIM_ALBEDO = 0.87;
+const TRIM_ALBEDO = 0.88;
 /** White paints are slightly warm. */
 const WHITE_PAINT_WARMTH = 0.07;
 /** The log chroma beyond which a wall's tint is its paint rather than its light. */

@@ -3,8 +3,8 @@ import type { Cell, CellGrid } from './cell-grid';
 import { getLuminance } from './linear-color';
 import { DIFFUSE_LIGHT_LIMITS, SUNLIGHT_LIMITS, type ShadeLimits } from './paint-distance';
 
-/** Shares of the photo. House plants stay below `indoor`; `overcast` tells a white sky from a white ceiling. */
-const VEGETATION_SHARES = { overcast: 0.01, indoor: 0.05, outdoor: 0.12 };
+/** Fractions of the photo. House plants stay below `indoor`; `overcast` tells a white sky from a white ceiling. */
+const VEGETATION_FRACTIONS = { overcast: 0.01, indoor: 0.05, outdoor: 0.12 };
 /** The least log difference between adjacent cells of foliage. A green wall is smoother. */
 const MIN_FOLIAGE_STEP = 0.2;
 
@@ -44,7 +44,7 @@ function isLeafGreen({ color, logColor }: Cell): boolean {
   return logColor.magenta < -0.3 && logColor.warmth > 0 && color[1] > color[0];
 }
 
-/** The share of the photo that is lawn or foliage. */
+/** The fraction of the photo that is lawn or foliage. */
 function measureVegetation(grid: CellGrid): number {
   const { cells, height } = grid;
   let vegetationCount = 0;
@@ -59,12 +59,12 @@ function measureVegetation(grid: CellGrid): number {
 
 export function detectEnvironment(grid: CellGrid): Environment {
   const isSunny = hasClearSky(grid);
-  const vegetationShare = measureVegetation(grid);
-  const { overcast, indoor, outdoor } = VEGETATION_SHARES;
-  const hasSky = isSunny || (hasOvercastSky(grid) && vegetationShare > overcast);
+  const vegetationFraction = measureVegetation(grid);
+  const { overcast, indoor, outdoor } = VEGETATION_FRACTIONS;
+  const hasSky = isSunny || (hasOvercastSky(grid) && vegetationFraction > overcast);
   return {
     isSunny,
-    outdoorLikelihood: hasSky ? 1 : clampValue((vegetationShare - indoor) / (outdoor - indoor), 0, 1),
+    outdoorLikelihood: hasSky ? 1 : clampValue((vegetationFraction - indoor) / (outdoor - indoor), 0, 1),
     shadeLimits: isSunny ? SUNLIGHT_LIMITS : DIFFUSE_LIGHT_LIMITS,
   };
 }

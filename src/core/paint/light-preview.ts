@@ -35,7 +35,7 @@ const APPARENT_WHITES: Readonly<Record<Exclude<LightPreview, 'photographed'>, Li
 
 /** Linear sRGB to the Bradford cone space (row-major). */
 const RGB_TO_CONES: Matrix3 = [0.4227, 0.4914, 0.0274, 0.0557, 0.9615, 0.0232, 0.0214, 0.0876, 0.9806];
-/** The brightest colors of a photo also carry the tint of their material, so only this share is the light's. */
+/** The brightest colors of a photo also carry the tint of their material, so only this fraction is the light's. */
 const HIGHLIGHT_TINT_WEIGHT = 0.5;
 /** The `LogColor` chromaticities that a light can have after the camera's white balance. */
 const MAX_CAST = { warmth: 0.7, magenta: 0.12 };

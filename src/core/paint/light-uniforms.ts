@@ -7,15 +7,20 @@ import {
   dividePixel,
   getLuminance,
   scaleColor,
+  setLuminance,
   type LinearColor,
 } from './linear-color';
 import { MODEL_PARAMETERS } from './model-parameters';
 import { MAX_OLD_PAINT_COUNT } from './old-paints';
 import type { WallModel } from './wall-model';
 
+/** The series itself would give 2.3 for off-white, which then looks yellow. */
+const MAX_BOUNCE_TINT = 1.5;
 const MAX_BOUNCE_ALBEDO = 0.9;
+/** The fraction of `bounce` that is removed in the brightest photos. */
+const EXPOSURE_COMPENSATION = 0.3;
 /** Log units. The estimate of the light's warmth is shrunk toward neutral by about this much. */
-const WARMTH_MARGIN = 0.1;
+const WARMTH_MARGIN = 0.12;
 /** The albedo at which half of `sheenContrast` applies. */
 const SHEEN_ALBEDO = 0.05;
 
@@ -24,7 +29,7 @@ export type LightUniforms = {
   readonly oldColors: readonly LinearColor[];
   /** The illumination where the photo shows the old color. */
   readonly referenceLights: readonly LinearColor[];
-  /** The exponent of the shading, and the share of the light's local tint that is kept. */
+  /** The exponent of the shading, and the fraction of the light's local tint that is kept. */
   readonly responses: readonly (readonly [number, number])[];
   /** The factor by which the new finish changes the light, through interreflection and exposure. */
   readonly lightGain: LinearColor;
@@ -38,13 +43,16 @@ export function convertOpacityToWeight(opacity: number): number {
 }
 
 /**
- * Repeated reflection multiplies direct light by the geometric series 1 / (1 - bounce * albedo). Only the
- * first reflection tints it, because the eye adapts to the rest. With all of them, off-white looks yellow.
+ * Repeated reflection multiplies direct light by the geometric series 1 / (1 - bounce * albedo). It also tints
+ * that light. Both fade as `light` nears 1: a camera that exposes so brightly would compensate for them.
  */
-function computeBounceFactor(albedo: LinearColor, bounce: number): LinearColor {
-  const luminance = getLuminance(albedo);
-  const neutralFactor = 1 / (1 - bounce * Math.min(luminance, MAX_BOUNCE_ALBEDO));
-  return createColor((channel) => neutralFactor * (1 + bounce * (albedo[channel] - luminance)));
+function computeBounceFactor(albedo: LinearColor, bounce: number, light: LinearColor): LinearColor {
+  const fade = Math.min(1, getLuminance(light)) ** 2;
+  const neutralBounce = bounce * (1 - EXPOSURE_COMPENSATION * fade);
+  const neutralFactor = 1 / (1 - neutralBounce * Math.min(getLuminance(albedo), MAX_BOUNCE_ALBEDO));
+  const tintWeight = MAX_BOUNCE_TINT * bounce * (1 - fade);
+  const tint = createColor((channel) => Math.exp(tintWeight * albedo[channel]));
+  return setLuminance(tint, neutralFactor);
 }
 
 /**
@@ -52,11 +60,11 @@ function computeBounceFactor(albedo: LinearColor, bounce: number): LinearColor {
  * removing more would turn white over a red wall mint green.
  */
 function computeOldBounceFactor({ roomAlbedo, bounce }: WallModel, light: LinearColor): LinearColor {
-  const factor = computeBounceFactor(roomAlbedo, bounce);
+  const factor = computeBounceFactor(roomAlbedo, bounce, light);
   const cast = convertLinearToLog(factor);
   const { warmth, magenta } = convertLinearToLog(light);
   const tint = createTint(
-    clampValue(cast.warmth, Math.min(0, warmth) - WARMTH_MARGIN, Math.max(0, warmth) + WARMTH_MARGIN),
+    clampValue(cast.warmth, Math.min(0, warmth), Math.max(0, warmth) + WARMTH_MARGIN),
     clampValue(cast.magenta, Math.min(0, magenta), Math.max(0, magenta)),
   );
   return scaleColor(tint, getLuminance(factor));
@@ -84,9 +92,10 @@ export function computeLightUniforms(
   );
   const lights = paints.map(({ color, albedo }) => dividePixel(color, albedo));
   const oldFactor = computeOldBounceFactor(wall, lights[0]);
-  const newFactor = computeBounceFactor(newAlbedo, wall.bounce);
+  const newFactor = computeBounceFactor(newAlbedo, wall.bounce, lights[0]);
   const bounceGain = createColor((channel) => newFactor[channel] / oldFactor[channel]);
-  const level = Math.sqrt(getLuminance(lights[0]) * wall.litIllumination) * getLuminance(bounceGain);
+  // The wall is metered a third of the way from its median to its well-lit part.
+  const level = Math.cbrt(getLuminance(lights[0]) ** 2 * wall.litIllumination) * getLuminance(bounceGain);
   const exposure = 2 ** brightness * computeExposure(level, getLuminance(newAlbedo));
   return {
     oldColors: paints.map(({ color }) => color),

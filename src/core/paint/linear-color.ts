@@ -1,5 +1,6 @@
 import { convertHexToRgb } from '../color/hex';
 import { computeLuminance, LINEAR_BY_BYTE } from '../color/lab';
+import { GOLDEN_RATIO } from '../golden-ratio';
 
 /** Linear-light sRGB. It holds a pixel, an albedo or an illumination, so channels can exceed 1. */
 export type LinearColor = readonly [red: number, green: number, blue: number];
@@ -40,7 +41,7 @@ export function isClipped(color: LinearColor): boolean {
   return Math.min(color[0], color[1], color[2]) > 0.95;
 }
 
-function setLuminance(color: LinearColor, luminance: number): LinearColor {
+export function setLuminance(color: LinearColor, luminance: number): LinearColor {
   return scaleColor(color, luminance / getLuminance(color));
 }
 
@@ -63,8 +64,6 @@ export function createTint(warmth: number, magenta: number): LinearColor {
 
 /** Sorting is slow in Hermes, so a quantile of more values is taken from a sample of this size. */
 const MAX_SAMPLE_COUNT = 255;
-/** Successive multiples spread evenly over a list, whatever the period of its rows. */
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 /** `items` is not empty, and `fraction` ranges from 0 to 1. */
 export function estimateQuantile<Item>(

@@ -8,15 +8,15 @@ import { createSurface, type Surface } from './surface';
 
 /** The paint shader keeps one old paint in each RGB channel of its presence map. */
 export const MAX_OLD_PAINT_COUNT = 3;
-/** A further paint covers at least this share of the mask, and this many cells. */
-const MIN_PAINT_SHARE = 0.03;
+/** A further paint covers at least this fraction of the mask, and this many cells. */
+const MIN_PAINT_FRACTION = 0.03;
 const MIN_PAINT_CELL_COUNT = 12;
 /** Above the limit of 1, because flattening a shadow looks worse than keeping a faint old color. */
 const MIN_PAINT_DISTANCE = 1.25;
 /** Linear. Below it, sheen and noise change the hue of a wall as much as another paint would. */
 const MIN_DISTINCT_LEVEL = 0.08;
-/** A mask with less than this share on its largest surface is trim or clutter, and is measured by itself. */
-const MIN_SURFACE_SHARE = 0.15;
+/** A mask with less than this fraction on its largest surface is trim or clutter, and is measured by itself. */
+const MIN_SURFACE_FRACTION = 0.15;
 
 /** A cell under a mask, with the color of its covered part. */
 export interface MaskedCell extends Cell {
@@ -104,20 +104,19 @@ function arePaintsDistinct(analysis: PhotoAnalysis, first: OldPaint, second: Old
 
 /** The largest wall with the paint of `surface`. Masks on either one are then measured against the same color. */
 function findMainSurface(analysis: PhotoAnalysis, surface: Surface): Surface {
-  const { walls, mainSurfaceCache } = analysis;
-  if (!walls.includes(surface)) return surface;
+  const { walls, isSunny, mainSurfaceCache } = analysis;
+  // Shade under a blue sky has so many tints that different paints would be joined.
+  if (isSunny) return surface;
   if (!mainSurfaceCache.has(surface)) {
-    const mainWall = walls
-      .slice(0, walls.indexOf(surface))
-      .find(
-        (wall) =>
-          Math.abs(wall.logColor.level - surface.logColor.level) <= getPoolingDepth(wall, surface) &&
-          !arePaintsDistinct(
-            analysis,
-            { surface: wall, cells: wall.cells },
-            { surface, cells: surface.cells },
-          ),
-      );
+    // A surface that is no wall can be a wall's shaded part. A brighter one is a door or the ceiling.
+    const candidates = walls.includes(surface)
+      ? walls.slice(0, walls.indexOf(surface))
+      : walls.filter(({ logColor }) => logColor.level > surface.logColor.level);
+    const mainWall = candidates.find(
+      (wall) =>
+        Math.abs(wall.logColor.level - surface.logColor.level) <= getPoolingDepth(wall, surface) &&
+        !arePaintsDistinct(analysis, { surface: wall, cells: wall.cells }, { surface, cells: surface.cells }),
+    );
     mainSurfaceCache.set(surface, mainWall ? findMainSurface(analysis, mainWall) : surface);
   }
   return mainSurfaceCache.get(surface)!;
@@ -144,10 +143,11 @@ export function findOldPaints(analysis: PhotoAnalysis, maskedCells: readonly Mas
   }));
   const [largest, ...others] = candidates.sort((first, second) => second.area - first.area);
   const maskArea = sumCoverage(maskedCells);
-  if (!largest || largest.area < MIN_SURFACE_SHARE * maskArea) return [createSinglePaint(grid, maskedCells)];
+  if (!largest || largest.area < MIN_SURFACE_FRACTION * maskArea)
+    return [createSinglePaint(grid, maskedCells)];
 
   const paints: OldPaint[] = [largest];
-  const minArea = Math.max(MIN_PAINT_CELL_COUNT, MIN_PAINT_SHARE * maskArea);
+  const minArea = Math.max(MIN_PAINT_CELL_COUNT, MIN_PAINT_FRACTION * maskArea);
   for (const candidate of others) {
     if (candidate.area < minArea || paints.length === MAX_OLD_PAINT_COUNT) break;
     if (paints.every((paint) => arePaintsDistinct(analysis, paint, candidate))) paints.push(candidate);

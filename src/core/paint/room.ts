@@ -24,7 +24,7 @@ const POOLING_DEPTH = 1;
 const FRAGMENT_WEIGHT = 0.3;
 /** Log units. White balance leaves a wall's light warm at times, but hardly blue, green or magenta. */
 const MAX_RESIDUAL_TINT = 0.05;
-/** Walls that fill this share of the photo enclose the room. */
+/** Walls that fill this fraction of the photo enclose the room. */
 const ENCLOSING_EXTENT = 0.17;
 
 /** The exchange of light between walls. */

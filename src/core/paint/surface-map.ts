@@ -15,10 +15,10 @@ import {
 /** Smaller segments belong to no surface. */
 const MIN_SEGMENT_CELL_COUNT = 6;
 /** Fractions of the area and of the rows of a surface's largest segment. */
-const MIN_MAIN_SEGMENT_SHARE = 0.12;
+const MIN_MAIN_SEGMENT_FRACTION = 0.12;
 const MIN_MAIN_SEGMENT_ROW_OVERLAP = 0.55;
 /** The largest area, as the same fraction, and paint distance of a shadow that adjoins a wall. */
-const MAX_SHADOW_SHARE = 0.6;
+const MAX_SHADOW_FRACTION = 0.6;
 const MAX_SHADOW_DISTANCE = 2;
 /** Fractions of the photo's height that a wall spans, unlike a ceiling, a floor or most furniture. */
 const EYE_LEVEL = { top: 0.4, bottom: 0.45 };
@@ -29,8 +29,8 @@ const MIN_WALL_EXTENT = 0.015;
 const MIN_SIDE_SEGMENT_CELL_COUNT = 30;
 /** Linear. In the sun, a brighter segment is the lit side of a house whatever its shape. */
 const MAX_ROOF_LUMINANCE = 0.45;
-/** A cell below this share of the lit luminance is in shade. */
-const MIN_SUNLIT_SHARE = 0.4;
+/** A cell below this fraction of the lit luminance is in shade. */
+const MIN_SUNLIT_FRACTION = 0.4;
 
 /** The segments of one surface while they are collected. */
 interface Group {
@@ -54,7 +54,7 @@ export interface SurfaceMap {
 /** False for a segment that can be a door, a window, a roof or a patch of sun rather than more of the wall. */
 function isMainSegment(segment: Surface, largest: Surface, isSunny: boolean): boolean {
   if (measurePaintDistance(segment.logColor, largest.logColor, TEXTURE_LIMITS) <= 1) return true;
-  if (segment.cells.length < MIN_MAIN_SEGMENT_SHARE * largest.cells.length) return false;
+  if (segment.cells.length < MIN_MAIN_SEGMENT_FRACTION * largest.cells.length) return false;
   if (isSunny && getLuminance(segment.color) > MAX_ROOF_LUMINANCE) return true;
   return (
     !isClipped(segment.color) &&
@@ -73,7 +73,7 @@ function findAdjoiningWall(
   for (const cell of segment.cells) {
     for (const offset of [-1, 1, -grid.width, grid.width]) {
       const group = groupByCell[cell.index + offset];
-      if (!group?.isWall || segment.cells.length > MAX_SHADOW_SHARE * group.largest.cells.length) continue;
+      if (!group?.isWall || segment.cells.length > MAX_SHADOW_FRACTION * group.largest.cells.length) continue;
       const { logColor, column } = grid.cells[cell.index + offset];
       if (Math.abs(column - cell.column) > 1) continue;
       const isMatch = measurePaintDistance(cell.logColor, logColor, limits) <= 1;
@@ -91,7 +91,7 @@ function findAdjoiningWall(
 
 /** A camera balances white for the sun, so a sunny surface is measured on its lit side only. */
 function finishGroup(grid: CellGrid, { mainCells, sideCells }: Group, isSunny: boolean): Surface {
-  const minLuminance = isSunny ? MIN_SUNLIT_SHARE * measureLitLuminance(mainCells) : 0;
+  const minLuminance = isSunny ? MIN_SUNLIT_FRACTION * measureLitLuminance(mainCells) : 0;
   const isLit = ({ color }: Cell): boolean => getLuminance(color) >= minLuminance;
   const shadedCells = mainCells.filter((cell) => !isLit(cell));
   return { ...createSurface(grid, mainCells.filter(isLit)), sideCells: [...sideCells, ...shadedCells] };

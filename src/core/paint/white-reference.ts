@@ -119,11 +119,11 @@ export function findWhiteReference(analysis: PhotoAnalysis, surface: Surface): W
   const reference = { logRatio: 0, warmth: 0, magenta: 0 };
   let cumulativeWeight = 0;
   for (const { logRatio, warmth, magenta, confidence } of samples) {
-    const share = getWindowFraction(cumulativeWeight + confidence) - getWindowFraction(cumulativeWeight);
+    const fraction = getWindowFraction(cumulativeWeight + confidence) - getWindowFraction(cumulativeWeight);
     cumulativeWeight += confidence;
-    reference.logRatio += share * logRatio;
-    reference.warmth += share * warmth;
-    reference.magenta += share * magenta;
+    reference.logRatio += fraction * logRatio;
+    reference.warmth += fraction * warmth;
+    reference.magenta += fraction * magenta;
   }
   return { ...reference, confidence: totalWeight / (totalWeight + HALF_CONFIDENCE_WEIGHT) };
 }

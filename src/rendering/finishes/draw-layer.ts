@@ -18,7 +18,7 @@ export interface Layer {
   readonly mesh: MaskMesh;
   /** Null composites by plain coverage, without any treatment of edge pixels. */
   readonly neighbors: readonly NeighborMask[] | null;
-  /** The finish's share of the result, from 0 to 1. */
+  /** The finish's fraction of the result, from 0 to 1. */
   readonly weight: number;
   readonly createShader: (geometry: LayerGeometry) => SkShader;
 }

@@ -21,7 +21,7 @@ export interface LayerGeometry {
   readonly mask: RasterMask;
   /** Null selects the cheaper shader, which does not treat edge pixels. */
   readonly neighbors: readonly NeighborMask[] | null;
-  /** The finish's share of the result, from 0 to 1. */
+  /** The finish's fraction of the result, from 0 to 1. */
   readonly weight: number;
   /** Image pixels per output pixel. */
   readonly pixelSize: number;

@@ -182,6 +182,34 @@ test.each(['#B03030', '#E08A90', '#2F8F7F'])('off-white over %s has no complemen
   ).toBeLessThan(4);
 });
 
+test.each([SAGE, TERRACOTTA, '#F3DDD0'])(
+  '%s is no more saturated than its swatch in a bright room',
+  async (hex) => {
+    const room = await openPhoto(
+      createRoom(
+        () => '#E4E4E4',
+        () => 1,
+      ),
+    );
+    const getSaturation = ({ l, a, b }) => Math.hypot(a, b) / (l + 16);
+    expect(getSaturation(await renderPatchColor(room, hex))).toBeLessThan(
+      1.05 * getSaturation(convertHexToLab(hex)),
+    );
+  },
+);
+
+test('off-white does not turn greenish on the way into a highlight', async () => {
+  const { renderRegions } = await openPhoto(
+    createRoom(
+      () => '#A0A0A0',
+      (x) => 1 - x / 400,
+    ),
+  );
+  const image = await renderRegions([createPaintedRegion(WHOLE_WALL, OFF_WHITE)]);
+  expect(getLab(image, 8, 60).l).toBeGreaterThan(95);
+  expect(Math.min(...mapPixels(0, 60, WIDTH, 61, (x, y) => getLab(image, x, y).a))).toBeGreaterThan(-1.5);
+});
+
 describe.each([
   ['white and bright', OFF_WHITE, 1.05],
   ['beige and dim', BEIGE, 0.3],

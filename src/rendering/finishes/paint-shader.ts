@@ -29,8 +29,11 @@ export const TONE_CURVE_SKSL = `
 const float HIGHLIGHT_KNEE = 0.85;
 
 float3 encodeRadiance(float3 radiance) {
-  float3 excess = max(radiance - HIGHLIGHT_KNEE, 0.0);
-  return encodeSrgb(min(radiance, HIGHLIGHT_KNEE) + excess / (1.0 + excess / (1.0 - HIGHLIGHT_KNEE)));
+  float2 range = float2(min(radiance.r, min(radiance.g, radiance.b)), max(radiance.r, max(radiance.g, radiance.b)));
+  float2 excess = max(range - HIGHLIGHT_KNEE, 0.0);
+  float2 compressed = min(range, HIGHLIGHT_KNEE) + excess / (1.0 + excess / (1.0 - HIGHLIGHT_KNEE));
+  // The middle channel is interpolated, which keeps the hue. Compressed by itself, it turns cream lemon yellow.
+  return encodeSrgb(mix(compressed.xxx, compressed.yyy, (radiance - range.x) / max(range.y - range.x, 0.00001)));
 }`;
 
 const OLD_PAINT_SKSL = `
