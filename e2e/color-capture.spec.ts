@@ -74,6 +74,8 @@ test.describe('with camera permission', () => {
     await tapButton(page, 'Add to palette');
 
     await expect(page.getByRole('heading', { name: 'Living room' })).toBeVisible();
+    // The browser's history goes back after the screen does.
+    await expect(page).toHaveURL(/\/palette\//);
     await page.reload();
     await expect(page.getByText(/#[0-9A-F]{6}/)).toHaveText([shadeColors[0], shadeColors[2]]);
   });

@@ -105,6 +105,7 @@ test('Back asks Save, Discard or Cancel, and a failed save keeps the changes', a
   await tapDialogButton(page, 'Save');
   await tapDialogButton(page, 'Save');
   await expect(page.getByText(/^Saved. Storage is almost full/)).toBeVisible();
+  await expect(page).toHaveURL('/');
   await page.reload();
   await tapButton(page, /^Design 1, edited/);
   await tapImage(page, [ROOM.litWall]);

@@ -66,7 +66,7 @@ test('Android’s Back button or VoiceOver’s escape gesture closes a sheet', a
   const action = await screen.findByRole('button', { name: 'Use a template' });
 
   if (Platform.OS === 'android') await act(() => addBackListener.mock.lastCall[1]());
-  else await fireEvent(action, 'accessibilityEscape');
+  else await fireEvent(screen.getByLabelText('New design'), 'accessibilityEscape');
   expect(action).not.toBeOnTheScreen();
 });
 

@@ -200,9 +200,9 @@ describe('Back up', () => {
       'application/zip',
     );
     let chunkCount = 0;
-    const write = (bytes: Uint8Array) => (++chunkCount === 8 ? dropChunk() : writer.write(bytes));
+    const writeChunk = (bytes: Uint8Array) => (++chunkCount === 8 ? dropChunk() : writer.write(bytes));
     await expect(
-      library.createBackup({ createFile: async () => ({ ...writer, write }) }, ignoreProgress),
+      library.createBackup({ createFile: async () => ({ ...writer, write: writeChunk }) }, ignoreProgress),
     ).rejects.toMatchObject({ code });
     expect(library.platform.externalFiles.size).toBe(0);
   });
