@@ -75,8 +75,9 @@ float estimateWallFraction(float2 position, float depth, float variation) {
   float3 channelWeights = float3(difference.x < 0.0 ? mix(0.65, 0.3, interior) : 1.0, 1.0, 1.0);
   float ownDistance = length(channelWeights * difference);
   float tolerance = mix(0.12, 0.35, interior) + mix(1.0, 8.0, interior) * variation;
+  float adjacency = smoothstep(-2.0, -0.7, depth);
   // Trim is usually lighter than its wall.
-  tolerance *= mix(0.4, 1.0, difference.x > 0.0 ? smoothstep(-0.3, 0.5, depth) : smoothstep(-2.0, -0.7, depth));
+  tolerance *= mix(0.4, 1.0, difference.x > 0.0 ? smoothstep(-0.3, 0.5, depth) : adjacency);
   float fraction = 1.0;
   if (ownDistance > 0.3 * tolerance) {
     // A mixed pixel lies between the most and the least wall-like colors around it.
@@ -87,7 +88,9 @@ float estimateWallFraction(float2 position, float depth, float variation) {
       float sampleDistance = length(channelWeights * (convertToLogColor(photo.eval(position + offset).rgb) - wall));
       distanceRange = float2(min(distanceRange.x, sampleDistance), max(distanceRange.y, sampleDistance));
     }
-    float wallPresence = 1.0 - smoothstep(0.5, 0.6, distanceRange.x / max(tolerance, 0.5 * distanceRange.y));
+    // Away from the outline the match must be closer, or the lightest part of any pattern would count as wall.
+    float maxDistance = max(tolerance, mix(0.25, 0.5, adjacency) * distanceRange.y);
+    float wallPresence = 1.0 - smoothstep(0.5, 0.6, distanceRange.x / maxDistance);
     fraction = wallPresence * saturate((0.85 - ownDistance / distanceRange.y) / 0.4);
   }
   return fraction;
@@ -102,11 +105,12 @@ half4 main(float2 position) {
   float outlineCoverage = saturate(0.5 + depth * cellSize / (1.5 * pixelSize));
 
   // Wall-colored pixels outside the outline count only beside a contrasting object, and reach far only
-  // where the outline is irregular, as around leaves.
+  // where the outline is irregular, as around leaves, and the wall is uniform enough to recognize by color.
   float contrast = smoothstep(0.08, 0.16, neighborhood.g - 1.5 * variation);
   // In a large photo, lens distortion moves a straight edge by several pixels.
   float straightReach = min(0.7, 0.15 * cellSize);
-  float reach = max(smoothstep(-2.0, 0.0, depth / straightReach), smoothstep(0.0, 0.06, neighborhood.b) * (1.0 - guideSample.g));
+  float farReach = smoothstep(0.0, 0.06, neighborhood.b - 2.0 * variation) * (1.0 - guideSample.g);
+  float reach = max(smoothstep(-2.0, 0.0, depth / straightReach), farReach);
   float coverage = max(outlineCoverage, smoothstep(0.4, 0.6, contrast * reach));
   if (coverage > 0.0) coverage *= estimateWallFraction(position, depth, variation);
   return half4(mix(coverage, outlineCoverage, guideSample.b));
