@@ -16,6 +16,8 @@ import fittedWeights from './weights.json';
 /** Higher than for later seeds, to keep the first-tap leak rate below 20 %. */
 const FIRST_SEED_MIN_LOG_ODDS = 0.8;
 const LATER_SEED_MIN_LOG_ODDS = -0.6;
+/** Limits the time of a later tap. */
+const RESCORED_SEED_COUNT = 2;
 /** The weight of a surface's mean in the log odds of its segments. */
 const SURFACE_POOLING = 0.2;
 /** Log odds per unit of `selectionThreshold`. */
@@ -42,6 +44,29 @@ function poolLogOdds(
   );
 }
 
+/**
+ * For each segment, its log odds less the minimum for selection. The first add seeds are scored again,
+ * because `seed` and the selection so far are new evidence for the segments that they left out.
+ */
+function computeAddMargins(context: SeedContext, seed: LocatedSeed, weights: SeedWeights): number[] {
+  const { segmentation, earlierSeeds } = context;
+  const rescoredSeeds = earlierSeeds
+    .filter(({ operation }) => operation === 'add')
+    .slice(0, RESCORED_SEED_COUNT);
+  const margins = segmentation.segments.map(() => -Infinity);
+  for (const source of [...rescoredSeeds, seed]) {
+    const otherSeeds = [...earlierSeeds, seed].filter((other) => other !== source);
+    const minLogOdds =
+      source === seed && earlierSeeds.length > 0 ? LATER_SEED_MIN_LOG_ODDS : FIRST_SEED_MIN_LOG_ODDS;
+    const logOdds = poolLogOdds(
+      segmentation,
+      scoreSegments({ ...context, earlierSeeds: otherSeeds }, source, weights),
+    );
+    logOdds.forEach((value, index) => (margins[index] = Math.max(margins[index], value - minLogOdds)));
+  }
+  return margins;
+}
+
 /** Balances each segment's score against the cost of an outline that follows no visible edge. */
 function chooseSegments(
   context: SeedContext,
@@ -52,15 +77,19 @@ function chooseSegments(
   const { segmentation, earlierSeeds, selectedFractions } = context;
   const isAdding = seed.operation === 'add';
   const thresholdOffset = THRESHOLD_GAIN * (selectionThreshold - DEFAULT_SELECTION_THRESHOLD);
-  const addLogOdds = earlierSeeds.length === 0 ? FIRST_SEED_MIN_LOG_ODDS : LATER_SEED_MIN_LOG_ODDS;
-  const minLogOdds = isAdding ? addLogOdds - thresholdOffset : thresholdOffset;
-  const logOdds = poolLogOdds(segmentation, scoreSegments(context, seed, weights));
+  const margins = isAdding
+    ? computeAddMargins(context, seed, weights)
+    : poolLogOdds(segmentation, scoreSegments(context, seed, weights));
 
   // The gain of selecting a segment is the expected number of its right pixels minus that of its wrong ones.
   const sign = isAdding ? 1 : -1;
+  const subtractSeeds = earlierSeeds.filter(({ operation }) => operation === 'subtract');
   const gains = segmentation.segments.map(({ index, area }) => {
     const isSelected = selectedFractions[index] > 0.5;
-    return sign * area * (isSelected === isAdding ? 1 : Math.tanh((logOdds[index] - minLogOdds) / 2));
+    if (isSelected === isAdding) return sign * area;
+    // What an earlier seed subtracted stays out, unless the new seed is closer to it.
+    if (isAdding && subtractSeeds.some(({ costs }) => costs[index] < seed.costs[index])) return -area;
+    return sign * area * Math.tanh((margins[index] + sign * thresholdOffset) / 2);
   });
   for (const { operation, segments } of [...earlierSeeds, seed]) {
     for (const { index } of segments) gains[index] = operation === 'add' ? Infinity : -Infinity;

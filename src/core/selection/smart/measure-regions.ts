@@ -103,22 +103,28 @@ function measureRow(source: RegionSource, graph: RegionGraph, y: number): void {
     const region = (regions[label] ??= createImageRegion(label, index));
     if (x > 0) measureCrack(source, graph, region, regions[labels[index - 1]], x, y, false);
     const runStart = x;
+    // Under Hermes, local sums are faster than updating `region` for each pixel.
+    let luminanceSum = 0;
+    let redBlueSum = 0;
+    let greenMagentaSum = 0;
+    let xTextureSum = 0;
+    let yTextureSum = 0;
     let leftLuminance = luminance[index];
     do {
       const ownLuminance = luminance[index];
       const xStep =
         ownLuminance > leftLuminance ? ownLuminance - leftLuminance : leftLuminance - ownLuminance;
       leftLuminance = ownLuminance;
-      region.luminanceSum += ownLuminance;
-      region.redBlueSum += redBlue[index];
-      region.greenMagentaSum += greenMagenta[index];
-      region.stripeSum += stripeFlags[index];
-      region.xTextureSum += xStep < maxStep ? xStep : maxStep;
+      luminanceSum += ownLuminance;
+      redBlueSum += redBlue[index];
+      greenMagentaSum += greenMagenta[index];
+      if (stripeFlags[index]) region.stripeSum++;
+      xTextureSum += xStep < maxStep ? xStep : maxStep;
       const upperLabel = y > 0 ? labels[index - width] : -1;
       if (upperLabel === label) {
         const signedStep = ownLuminance - luminance[index - width];
         const yStep = signedStep < 0 ? -signedStep : signedStep;
-        region.yTextureSum += yStep < maxStep ? yStep : maxStep;
+        yTextureSum += yStep < maxStep ? yStep : maxStep;
       } else if (y > 0) {
         measureCrack(source, graph, region, regions[upperLabel], x, y, true);
       }
@@ -127,6 +133,11 @@ function measureRow(source: RegionSource, graph: RegionGraph, y: number): void {
     } while (x < width && labels[index] === label);
     const runLength = x - runStart;
     region.area += runLength;
+    region.luminanceSum += luminanceSum;
+    region.redBlueSum += redBlueSum;
+    region.greenMagentaSum += greenMagentaSum;
+    region.xTextureSum += xTextureSum;
+    region.yTextureSum += yTextureSum;
     region.xSum += (runLength * (runStart + x)) / 2;
     region.ySum += runLength * (y + 0.5);
   }

@@ -1,5 +1,8 @@
 import type { Point } from '../../geometry/types';
-import type { RegionGraph } from './region-graph';
+import { getMergeProbability, type RegionGraph } from './region-graph';
+
+/** The `stripeFraction` from which a region counts as siding. Measured with `npm run evaluate:selection`. */
+const MIN_SIDING_FRACTION = 0.25;
 
 /** Means over a region; colors are in log units. */
 export interface Appearance {
@@ -24,14 +27,8 @@ interface PatchLink {
   readonly neighbor: Patch;
   /** The negative logarithm of the probability that both are one surface. Infinite across a barrier. */
   readonly cost: number;
-  /** Cracks. */
-  readonly length: number;
-  /** `length` times the probability that both are one surface. */
+  /** The cracks between both, times the probability that they are one surface. */
   readonly weakLength: number;
-  readonly invisibleLength: number;
-  readonly invisibleVerticalLength: number;
-  /** Cracks on straight horizontal lines: positive if `neighbor` is above, negative if it is below. */
-  readonly upperLineLength: number;
 }
 
 /** Returns one patch for each of `regions`, in the same order. */
@@ -49,34 +46,22 @@ export function createPatches({ regions, boundaries }: RegionGraph): Patch[] {
     stripeFraction: region.stripeSum / region.area,
     links: [],
   }));
-  const patchByLabel = new Map(regions.map(({ label }, index) => [label, patches[index]]));
+  const patchByLabel: Patch[] = [];
+  regions.forEach(({ label }, index) => (patchByLabel[label] = patches[index]));
   for (const boundary of boundaries) {
-    const first = patchByLabel.get(boundary.first.label)!;
-    const second = patchByLabel.get(boundary.second.label)!;
-    const { length, invisibleLength, invisibleVerticalLength, horizontalLineLength } = boundary;
-    const cost = boundary.barrierLength > 0 ? Infinity : Math.log1p(Math.exp(boundary.logOdds));
-    const weakLength = length * Math.exp(-cost);
-    const upperLineLength = boundary.signedNormalYSum > 0 ? horizontalLineLength : -horizontalLineLength;
-    first.links.push({
-      neighbor: second,
-      cost,
-      length,
-      weakLength,
-      invisibleLength,
-      invisibleVerticalLength,
-      upperLineLength,
-    });
-    second.links.push({
-      neighbor: first,
-      cost,
-      length,
-      weakLength,
-      invisibleLength,
-      invisibleVerticalLength,
-      upperLineLength: -upperLineLength,
-    });
+    const first = patchByLabel[boundary.first.label];
+    const second = patchByLabel[boundary.second.label];
+    const probability = getMergeProbability(boundary);
+    const cost = -Math.log(probability);
+    const weakLength = boundary.length * probability;
+    first.links.push({ neighbor: second, cost, weakLength });
+    second.links.push({ neighbor: first, cost, weakLength });
   }
   return patches;
+}
+
+export function isSiding({ stripeFraction }: Appearance): boolean {
+  return stripeFraction > MIN_SIDING_FRACTION;
 }
 
 /** Log units. Luminance counts little, because shading changes it. */

@@ -108,6 +108,11 @@ export function addBoundary(graph: RegionGraph, first: ImageRegion, second: Imag
   return boundary;
 }
 
+/** The probability that the two regions of `boundary` are one surface. 0 across a barrier. */
+export function getMergeProbability({ barrierLength, logOdds }: Boundary): number {
+  return barrierLength > 0 ? 0 : 1 / (1 + Math.exp(logOdds));
+}
+
 function absorbBoundary(target: Boundary, source: Boundary, sign: number): void {
   target.length += source.length;
   target.horizontalLength += source.horizontalLength;

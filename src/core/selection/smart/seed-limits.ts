@@ -2,7 +2,7 @@ import { getBoundingRectangle } from '../../geometry/rectangle';
 import type { Point, Rectangle } from '../../geometry/types';
 import { findCorners } from './corners';
 import { getLineOffset, isLineBetween, type Line } from './lines';
-import { computeColorDistance, findShortestPaths, type Patch } from './patches';
+import { computeColorDistance, findShortestPaths, isSiding, type Patch } from './patches';
 import { MAX_PATH_COST, type LocatedSeed } from './seed';
 import type { SeedContext } from './seed-model';
 
@@ -11,8 +11,6 @@ import type { SeedContext } from './seed-model';
 // Measured with `npm run evaluate:selection`.
 /** Pixels by which a detached patch may lie to the left or right of its wall. */
 const SPAN_MARGIN = 8;
-/** The `stripeFraction` from which a segment counts as siding. */
-const MIN_SIDING_FRACTION = 0.25;
 /** Log units of luminance between two stretches of siding that face the same way. */
 const MAX_SIDING_DIFFERENCE = 0.15;
 /** Pixels of a segment that may lie beyond a corner. Cutting off so few would only leave a notch. */
@@ -47,7 +45,8 @@ function isWithinSpan({ x }: Point, bounds: Rectangle): boolean {
 
 function isSameSiding(first: Patch, second: Patch): boolean {
   return (
-    Math.min(first.stripeFraction, second.stripeFraction) > MIN_SIDING_FRACTION &&
+    isSiding(first) &&
+    isSiding(second) &&
     Math.abs(first.luminance - second.luminance) < MAX_SIDING_DIFFERENCE
   );
 }

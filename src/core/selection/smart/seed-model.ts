@@ -1,5 +1,5 @@
 import type { Segmentation } from './segment-photo';
-import { computeColorDistance, type Appearance, type Patch } from './patches';
+import { computeColorDistance, isSiding, type Appearance, type Patch } from './patches';
 import { estimateAppearances, rankPathCosts, type LocatedSeed } from './seed';
 import type fittedWeights from './weights.json';
 
@@ -57,6 +57,7 @@ function scoreAddition(
   const addSeeds = earlierSeeds.filter(({ operation }) => operation === 'add');
   const subtractSeeds = earlierSeeds.filter(({ operation }) => operation === 'subtract');
   const appearanceByOrigin = estimateAppearances(segments, seed);
+  const isOnSiding = [...addSeeds, seed].some((addSeed) => addSeed.segments.some(isSiding));
   const pathRanks = rankPathCosts(segments, seed);
   return segments.map((segment, index) => {
     const origin = seed.origins[index];
@@ -77,6 +78,7 @@ function scoreAddition(
       weights.extraTexture * max(0, segment.texture - wall.texture) +
       weights.sharedStripes * sqrt(min(segment.stripeFraction, wall.stripeFraction)) * colorSimilarity +
       weights.missingStripes * max(0, wall.stripeFraction - segment.stripeFraction) +
+      (isOnSiding ? weights.sidingTrim * layout.trimScore : 0) +
       weights.area * log(segment.area) +
       (weights.horizontalDistance * abs(segment.x - origin.x)) / width +
       (weights.distanceBelow * max(0, segment.y - max(origin.y, HORIZON_RATIO * height))) / height +

@@ -72,8 +72,11 @@ export function* segmentPhoto(
   for (const superpixel of superpixels)
     superpixelsBySegment[segmentByLabel[superpixel.index].index].push(superpixel);
 
-  yield* mergeRegions(segmentGraph, SEGMENT_LOG_ODDS, SURFACE_LOG_ODDS, score);
   const bridges = yield* findBridges(labelMap, lineMap, superpixels, segmentByLabel);
+  // Both read the boundaries between segments, which the merge into surfaces changes.
+  const layouts = measureLayouts(labelMap, segments, segmentByLabel, segmentGraph.boundaries);
+  const cutEdges = createCutEdges(segmentGraph.boundaries, segmentByLabel, bridges);
+  yield* mergeRegions(segmentGraph, SEGMENT_LOG_ODDS, SURFACE_LOG_ODDS, score);
   return {
     ...labelMap,
     ...lineMap,
@@ -82,8 +85,8 @@ export function* segmentPhoto(
     segmentByLabel,
     superpixelsBySegment,
     surfaceIds: segmentGraph.regions.map((region) => findRoot(region).label),
-    layouts: measureLayouts(labelMap, segments, segmentByLabel),
-    findMinimumCut: createCutSolver(segments.length, createCutEdges(segments, bridges)),
+    layouts,
+    findMinimumCut: createCutSolver(segments.length, cutEdges),
     cornerCandidates,
   };
 }
