@@ -25,38 +25,52 @@ interface CrackBuckets {
   readonly links: Int32Array;
 }
 
+/** Inserts the left and top cracks of row `y` into their buckets. */
 function sortCracks(
-  image: LogColorImage,
+  { luminance, redBlue, greenMagenta, width }: LogColorImage,
   { lines, lineNumbers }: LineMap,
   { heads, links }: CrackBuckets,
-  start: number,
-  end: number,
+  y: number,
 ): void {
-  const { luminance, redBlue, greenMagenta, width } = image;
   const { sqrt } = Math;
-  const [levelScale, maxLevel] = [LEVEL_SCALE, BLOCKED_LEVEL - 1];
-  for (let index = start; index < end; index++) {
-    const ownLuminance = luminance[index];
-    const ownRedBlue = redBlue[index];
-    const ownGreenMagenta = greenMagenta[index];
-    for (let side = index % width === 0 ? 1 : 0; side < 2; side++) {
-      const neighbor = side === 0 ? index - 1 : index - width;
-      if (neighbor < 0) break;
-      const luminanceStep = 2 * (ownLuminance - luminance[neighbor]);
-      const redBlueStep = ownRedBlue - redBlue[neighbor];
-      const greenStep = ownGreenMagenta - greenMagenta[neighbor];
-      const difference =
-        (luminanceStep < 0 ? -luminanceStep : luminanceStep) +
-        (redBlueStep < 0 ? -redBlueStep : redBlueStep) +
-        (greenStep < 0 ? -greenStep : greenStep);
-      const crack = 2 * index + side;
-      const lineNumber = lineNumbers[crack];
-      let level = (levelScale * sqrt(difference) + (lineNumber === 0 ? 0 : LINE_LEVEL_BONUS)) | 0;
-      if (level > maxLevel) level = maxLevel;
-      if (lineNumber !== 0 && lines[lineNumber - 1].isBarrier) level = BLOCKED_LEVEL;
-      links[crack] = heads[level];
-      heads[level] = crack;
+  const levelScale = LEVEL_SCALE;
+  const maxLevel = BLOCKED_LEVEL - 1;
+  const startCrack = 2 * y * width;
+  const endCrack = startCrack + 2 * width;
+  // Array reads dominate under Hermes, so a pixel's color stays in variables until it is the left neighbor.
+  let ownLuminance = 0;
+  let ownRedBlue = 0;
+  let ownGreenMagenta = 0;
+  for (let crack = startCrack; crack < endCrack; crack++) {
+    let luminanceStep = ownLuminance;
+    let redBlueStep = ownRedBlue;
+    let greenStep = ownGreenMagenta;
+    const index = crack >> 1;
+    if (crack & 1) {
+      if (y === 0) continue;
+      const upperIndex = index - width;
+      luminanceStep -= luminance[upperIndex];
+      redBlueStep -= redBlue[upperIndex];
+      greenStep -= greenMagenta[upperIndex];
+    } else {
+      ownLuminance = luminance[index];
+      ownRedBlue = redBlue[index];
+      ownGreenMagenta = greenMagenta[index];
+      if (crack === startCrack) continue;
+      luminanceStep -= ownLuminance;
+      redBlueStep -= ownRedBlue;
+      greenStep -= ownGreenMagenta;
     }
+    const difference =
+      (luminanceStep < 0 ? -2 : 2) * luminanceStep +
+      (redBlueStep < 0 ? -redBlueStep : redBlueStep) +
+      (greenStep < 0 ? -greenStep : greenStep);
+    const lineNumber = lineNumbers[crack];
+    let level = (levelScale * sqrt(difference) + (lineNumber ? LINE_LEVEL_BONUS : 0)) | 0;
+    if (level > maxLevel) level = maxLevel;
+    if (lineNumber && lines[lineNumber - 1].isBarrier) level = BLOCKED_LEVEL;
+    links[crack] = heads[level];
+    heads[level] = crack;
   }
 }
 
@@ -122,7 +136,9 @@ export function* computeSuperpixels(image: LogColorImage, lineMap: LineMap): Sli
   const labelByRoot = parents.slice();
   const labels = new Uint16Array(pixelCount);
   let labelCount = 0;
-  yield* processInChunks(pixelCount, 2, (start, end) => sortCracks(image, lineMap, buckets, start, end));
+  yield* processInChunks(height, 2 * width, (start, end) => {
+    for (let y = start; y < end; y++) sortCracks(image, lineMap, buckets, y);
+  });
   yield* processInChunks(2 * pixelCount, 1, (start, end) =>
     mergeCracks(buckets, parents, width, end - start),
   );
