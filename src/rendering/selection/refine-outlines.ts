@@ -98,7 +98,8 @@ function renderGuide(
       const blurPaint = track(Skia.Paint());
       blurPaint.setImageFilter(track(Skia.ImageFilter.MakeBlur(1, 1, TileMode.Clamp)));
       // With bounds, the blur clamps at the photo's border instead of fading to black.
-      canvas.saveLayer(blurPaint, createRectangleAtOrigin(size));
+      // They must be a Skia object: native saveLayer frees its copy of a plain object before reading it.
+      canvas.saveLayer(blurPaint, Skia.XYWHRect(0, 0, size.width, size.height));
       canvas.drawColor(Skia.Color('black'));
       mapBoundsToCanvas(canvas, createRectangleAtOrigin(getImageSize(photo)), size);
       const fillPaint = track(Skia.Paint());
